@@ -1,0 +1,41 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { DB } from './generated/schema.ts';
+
+export type Database = Kysely<DB>;
+
+const CONNECTION_TIMEOUT_MS = 5_000;
+
+function createTypeParsers(): pg.CustomTypesConfig {
+  const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(DATE, String);
+  types.setTypeParser(INT8, Number);
+  types.setTypeParser(TIMESTAMPTZ, (text: string) => new Date(text).toISOString());
+  return types;
+}
+
+export function createPool(databaseUrl: string, size: number, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: size,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    // JIT compilation costs more than it saves on queries of this size.
+    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+    types: createTypeParsers(),
+  });
+  // An 'error' event without a listener ends the process; idle and checked-out clients emit one.
+  const logConnectionError = (error: Error) => logger.warn({ error }, 'database connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('connect', client => client.on('error', logConnectionError));
+  return pool;
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  return new Kysely<DB>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}

@@ -1,0 +1,62 @@
+import type { RouteConfig, z } from '@hono/zod-openapi';
+import { bodyLimit } from 'hono/body-limit';
+import { requireAccess, type Access } from './access.ts';
+import { ApiError } from './apiError.ts';
+import { ErrorResponseSchema } from './schemas.ts';
+
+const MAX_JSON_BODY_BYTES = 1024 * 1024;
+
+const limitJsonBody = bodyLimit({
+  maxSize: MAX_JSON_BODY_BYTES,
+  onError: () => {
+    throw new ApiError('payload_too_large', `body exceeds ${MAX_JSON_BODY_BYTES} bytes`);
+  },
+});
+
+interface JsonContent<Schema> {
+  content: { 'application/json': { schema: Schema } };
+}
+
+export function defineJsonBody<Schema extends z.ZodType>(
+  schema: Schema,
+): JsonContent<Schema> & { required: true } {
+  return { required: true, content: { 'application/json': { schema } } };
+}
+
+export function defineJsonResponse<Schema extends z.ZodType>(
+  schema: Schema,
+  description = 'OK',
+): JsonContent<Schema> & { description: string } {
+  return { description, content: { 'application/json': { schema } } };
+}
+
+/** The responses of a create that takes the client's id. */
+export function defineCreateResponses<Schema extends z.ZodType>(
+  schema: Schema,
+): Record<200 | 201, JsonContent<Schema> & { description: string }> {
+  return {
+    200: defineJsonResponse(schema, 'Replay of an applied request'),
+    201: defineJsonResponse(schema, 'Created'),
+  };
+}
+
+/**
+ * Declares a route. The declaration drives validation, the access check and openapi.json. In the
+ * app, a mutation refetches the queries that share one of its `tags`.
+ */
+export function defineRoute<
+  const Path extends string,
+  Route extends RouteConfig & { path: Path; operationId: string; access: Access },
+>(declaration: Route): Route {
+  const { access, ...route } = declaration;
+  const hasJsonBody = route.request?.body?.content['application/json'] !== undefined;
+  const routeConfig: RouteConfig = {
+    ...route,
+    'x-access': access,
+    security: access === 'public' ? [] : [{ bearer: [] }],
+    middleware: hasJsonBody ? [requireAccess(access), limitJsonBody] : [requireAccess(access)],
+    responses: { ...route.responses, default: defineJsonResponse(ErrorResponseSchema, 'Error') },
+  };
+  // Handlers are typed by the declaration alone; errors are thrown, never returned.
+  return routeConfig as Route;
+}

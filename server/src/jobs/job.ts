@@ -1,0 +1,20 @@
+import { sql } from 'kysely';
+import type { AppContext } from '../context.ts';
+
+/** A background job. It is retried with backoff when it throws, so `run` must be repeatable. */
+export interface Job<Payload = unknown> {
+  name: string;
+  /** A crontab pattern in UTC. Each occurrence runs in one of the server processes. */
+  schedule?: string;
+  run(context: AppContext, payload: Payload): Promise<void>;
+}
+
+/** Enqueues `job` in the transaction of `context`, so that it exists only if that commits. */
+export async function enqueueJob<Payload>(
+  context: Pick<AppContext, 'db'>,
+  job: Job<Payload>,
+  payload: Payload,
+): Promise<void> {
+  const query = sql`select graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json)`;
+  await query.execute(context.db);
+}

@@ -1,0 +1,37 @@
+import { z } from '@hono/zod-openapi';
+import { attempt } from 'es-toolkit';
+import { createTextSchema, IdSchema, TimestampSchema } from '../../http/schemas.ts';
+
+const DEFAULT_LEAVE_DAYS = 14;
+
+function isTimeZone(timeZone: string): boolean {
+  const [error] = attempt(() => new Intl.DateTimeFormat('en', { timeZone }));
+  return error === null;
+}
+
+const companyFields = {
+  name: createTextSchema(120),
+  currency: z.string().trim().toUpperCase().length(3),
+  timeZone: createTextSchema(64).refine(isTimeZone, 'must be an IANA time zone'),
+  leaveYearStartMonth: z.int().min(1).max(12),
+  defaultLeaveDays: z.int().min(0).max(366),
+};
+
+export const CompanySchema = z
+  .object({
+    id: IdSchema,
+    ...companyFields,
+    currencyExponent: z.int().describe('The number of decimals of the currency.'),
+    createdAt: TimestampSchema,
+  })
+  .openapi('Company');
+export type Company = z.infer<typeof CompanySchema>;
+
+export const CreateCompanyInputSchema = z
+  .object({
+    id: IdSchema,
+    ...companyFields,
+    defaultLeaveDays: companyFields.defaultLeaveDays.default(DEFAULT_LEAVE_DAYS),
+  })
+  .openapi('CreateCompanyInput');
+export type CreateCompanyInput = z.infer<typeof CreateCompanyInputSchema>;

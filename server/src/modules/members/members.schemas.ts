@@ -1,0 +1,19 @@
+import { z } from '@hono/zod-openapi';
+import { createPageSchema } from '../../http/pagination.ts';
+import { IdSchema } from '../../http/schemas.ts';
+import { ROLES } from './roles.ts';
+
+export const RoleSchema = z.enum(ROLES).openapi('Role');
+
+export const MemberSchema = z
+  .object({
+    userId: IdSchema,
+    displayName: z.string(),
+    email: z.string().nullable().describe('Null unless the caller is an admin.'),
+    role: RoleSchema,
+    status: z.enum(['active', 'removed']),
+  })
+  .openapi('Member');
+export type Member = z.infer<typeof MemberSchema>;
+
+export const MemberPageSchema = createPageSchema(MemberSchema, 'MemberPage');

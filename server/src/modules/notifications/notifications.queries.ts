@@ -1,0 +1,85 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { CompanyScope, MemberContext } from '../../context.ts';
+import type { Database } from '../../db/database.ts';
+import { buildPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.ts';
+import type { Role } from '../members/roles.ts';
+import type { Notification } from './notifications.schemas.ts';
+
+export interface NewNotification extends Pick<
+  Notification,
+  'type' | 'recordId' | 'title' | 'actorId'
+> {
+  /** The active members who have one of these ids or roles, except `actorId`. */
+  recipients: { userIds?: (string | null)[]; roles?: readonly Role[] };
+  /** Limits the notification to one per member, record, type and key. */
+  occurrenceKey?: string;
+}
+
+/** Returns the ids of the users who were notified. */
+export async function insertNotifications(
+  { db, companyId }: CompanyScope,
+  { recipients, type, recordId, title, actorId, occurrenceKey }: NewNotification,
+  at: string,
+): Promise<string[]> {
+  const { rows } = await sql<{ userId: string }>`
+    insert into notifications
+      (company_id, user_id, type, record_id, title, actor_id, occurrence_key, at)
+    select company_id, user_id, ${type}, ${recordId}, ${title}, ${actorId}, ${occurrenceKey ?? null}, ${at}
+    from memberships
+    where company_id = ${companyId}
+      and status = 'active'
+      and user_id is distinct from ${actorId}
+      and (user_id = any(${recipients.userIds ?? []}) or role = any(${recipients.roles ?? []}))
+    on conflict do nothing
+    returning user_id
+  `.execute(db);
+  return rows.map(row => row.userId);
+}
+
+function selectOwnNotifications({ db, companyId, userId }: MemberContext) {
+  return db
+    .selectFrom('notifications')
+    .where('companyId', '=', companyId)
+    .where('userId', '=', userId);
+}
+
+export async function findNotificationPage(
+  context: MemberContext,
+  query: PageQuery,
+): Promise<Page<Notification>> {
+  const lastSequence = decodeCursor(query.cursor, z.int());
+  let select = selectOwnNotifications(context)
+    .select(['id', 'sequence', 'type', 'recordId', 'title', 'actorId', 'isRead', 'at'])
+    .orderBy('sequence', 'desc')
+    .limit(query.limit + 1);
+  if (lastSequence) {
+    select = select.where('sequence', '<', lastSequence);
+  }
+  return buildPage(await select.execute(), query.limit, notification => notification.sequence);
+}
+
+export function countUnreadNotifications(context: MemberContext): Promise<{ unreadCount: number }> {
+  return selectOwnNotifications(context)
+    .select(({ fn }) => fn.countAll<number>().as('unreadCount'))
+    .where(sql<boolean>`not is_read`)
+    .executeTakeFirstOrThrow();
+}
+
+export async function updateNotificationsAsRead(
+  { db, companyId, userId }: MemberContext,
+  throughSequence: number,
+): Promise<void> {
+  await db
+    .updateTable('notifications')
+    .set({ isRead: true })
+    .where('companyId', '=', companyId)
+    .where('userId', '=', userId)
+    .where(sql<boolean>`not is_read`)
+    .where('sequence', '<=', throughSequence)
+    .execute();
+}
+
+export async function deleteNotificationsBefore(db: Database, timestamp: string): Promise<void> {
+  await db.deleteFrom('notifications').where('at', '<', timestamp).execute();
+}

@@ -1,0 +1,32 @@
+import { getTimestamp } from '../../clock.ts';
+import type { AppContext, CompanyScope, MemberContext } from '../../context.ts';
+import { getMemberRooms } from '../../realtime/realtime.ts';
+import {
+  insertNotifications,
+  updateNotificationsAsRead,
+  type NewNotification,
+} from './notifications.queries.ts';
+
+function emitNotificationsChanged(context: AppContext & CompanyScope, userIds: string[]): void {
+  context.realtime.emit(getMemberRooms(context.companyId, userIds), {
+    name: 'refetch',
+    payload: { tag: 'Notifications' },
+  });
+}
+
+/** Call it in the transaction that causes the notification. */
+export async function notifyMembers(
+  context: AppContext & CompanyScope,
+  notification: NewNotification,
+): Promise<void> {
+  const userIds = await insertNotifications(context, notification, getTimestamp(context.clock));
+  emitNotificationsChanged(context, userIds);
+}
+
+export async function markNotificationsRead(
+  context: MemberContext,
+  throughSequence: number,
+): Promise<void> {
+  await updateNotificationsAsRead(context, throughSequence);
+  emitNotificationsChanged(context, [context.userId]);
+}

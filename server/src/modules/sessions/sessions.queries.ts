@@ -1,0 +1,77 @@
+import type { Insertable, Selectable } from 'kysely';
+import type { Database } from '../../db/database.ts';
+import type { SessionTokens } from '../../db/generated/schema.ts';
+import type { Company } from '../company/company.schemas.ts';
+import type { Role } from '../members/roles.ts';
+
+export interface Caller {
+  userId: string;
+  sessionId: string;
+  memberships: { role: Role; company: Company }[];
+}
+
+/** Resolves an access token to its user and that user's active memberships, in one query. */
+export async function findCaller(
+  db: Database,
+  accessTokenHash: Buffer,
+  now: string,
+): Promise<Caller | undefined> {
+  const rows = await db
+    .selectFrom('sessionTokens')
+    .leftJoin('memberships', join =>
+      join.onRef('memberships.userId', '=', 'sessionTokens.userId').on('status', '=', 'active'),
+    )
+    .leftJoin('companies', 'companies.id', 'memberships.companyId')
+    .select(['sessionTokens.userId', 'sessionId', 'role'])
+    .selectAll('companies')
+    .where('accessTokenHash', '=', accessTokenHash)
+    .where('accessExpiresAt', '>', now)
+    .execute();
+  const memberships = rows.flatMap(({ userId, sessionId, role, ...company }) =>
+    role ? [{ role, company: company as Company }] : [],
+  );
+  return rows[0] && { userId: rows[0].userId, sessionId: rows[0].sessionId, memberships };
+}
+
+export async function insertTokens(db: Database, row: Insertable<SessionTokens>): Promise<void> {
+  await db.insertInto('sessionTokens').values(row).execute();
+}
+
+export function findTokensByRefreshToken(
+  db: Database,
+  refreshTokenHash: Buffer,
+  now: string,
+): Promise<Selectable<SessionTokens> | undefined> {
+  return db
+    .selectFrom('sessionTokens')
+    .selectAll()
+    .where('refreshTokenHash', '=', refreshTokenHash)
+    .where('refreshExpiresAt', '>', now)
+    .executeTakeFirst();
+}
+
+/** Serialises refreshes and sign-outs of one user, so that a refresh cannot outlive a sign-out. */
+export async function lockUserSessions(db: Database, userId: string): Promise<void> {
+  await db.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
+}
+
+/** Deletes every pair of the session except `tokens` and the pairs issued from it. */
+export async function deleteSupersededTokens(
+  db: Database,
+  tokens: { id: string; sessionId: string },
+): Promise<void> {
+  await db
+    .deleteFrom('sessionTokens')
+    .where('sessionId', '=', tokens.sessionId)
+    .where('id', '!=', tokens.id)
+    .where('parentId', 'is distinct from', tokens.id)
+    .execute();
+}
+
+export async function deleteSession(db: Database, sessionId: string): Promise<void> {
+  await db.deleteFrom('sessionTokens').where('sessionId', '=', sessionId).execute();
+}
+
+export async function deleteExpiredTokens(db: Database, now: string): Promise<void> {
+  await db.deleteFrom('sessionTokens').where('refreshExpiresAt', '<=', now).execute();
+}

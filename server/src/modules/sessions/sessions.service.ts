@@ -1,0 +1,102 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS, getTimestamp, MINUTE_MS } from '../../clock.ts';
+import type { AppContext, MemberContext, UserContext } from '../../context.ts';
+import { runInTransaction } from '../../db/transaction.ts';
+import { ApiError } from '../../http/apiError.ts';
+import { getSessionRooms } from '../../realtime/realtime.ts';
+import { generateToken, hashToken } from '../../text/secrets.ts';
+import {
+  deleteSession,
+  deleteSupersededTokens,
+  findCaller,
+  findTokensByRefreshToken,
+  insertTokens,
+  lockUserSessions,
+  type Caller,
+} from './sessions.queries.ts';
+import type { TokenPair } from './sessions.schemas.ts';
+
+export const ACCESS_TOKEN_TTL_MS = 15 * MINUTE_MS;
+export const REFRESH_TOKEN_TTL_MS = 90 * DAY_MS;
+
+async function issueTokens(
+  { db, clock }: AppContext,
+  session: { sessionId: string; userId: string; parentId: string | null },
+): Promise<TokenPair> {
+  const tokens = { accessToken: generateToken(), refreshToken: generateToken() };
+  await insertTokens(db, {
+    ...session,
+    accessTokenHash: hashToken(tokens.accessToken),
+    accessExpiresAt: getTimestamp(clock, ACCESS_TOKEN_TTL_MS),
+    refreshTokenHash: hashToken(tokens.refreshToken),
+    refreshExpiresAt: getTimestamp(clock, REFRESH_TOKEN_TTL_MS),
+  });
+  return tokens;
+}
+
+export function createSession(context: AppContext, userId: string): Promise<TokenPair> {
+  return issueTokens(context, { sessionId: randomUUID(), userId, parentId: null });
+}
+
+async function requireRefreshToken({ db, clock }: AppContext, refreshToken: string) {
+  const tokens = await findTokensByRefreshToken(db, hashToken(refreshToken), getTimestamp(clock));
+  if (!tokens) {
+    throw new ApiError('unauthenticated', 'refreshToken is unknown or expired');
+  }
+  return tokens;
+}
+
+/** Rotates the tokens. `refreshToken` stays valid until a successor is used. */
+export function refreshSession(context: AppContext, refreshToken: string): Promise<TokenPair> {
+  return runInTransaction(context, async transaction => {
+    const { userId } = await requireRefreshToken(transaction, refreshToken);
+    await lockUserSessions(transaction.db, userId);
+    // The session may have ended while this transaction waited for the lock.
+    const { id, sessionId } = await requireRefreshToken(transaction, refreshToken);
+    await deleteSupersededTokens(transaction.db, { id, sessionId });
+    return issueTokens(transaction, { sessionId, userId, parentId: id });
+  });
+}
+
+export function endSession(context: UserContext): Promise<void> {
+  return runInTransaction(context, async ({ db, realtime, userId, sessionId }) => {
+    await lockUserSessions(db, userId);
+    await deleteSession(db, sessionId);
+    realtime.disconnect(getSessionRooms([sessionId]));
+  });
+}
+
+async function requireCaller({ db, clock }: AppContext, accessToken: string): Promise<Caller> {
+  const caller = await findCaller(db, hashToken(accessToken), getTimestamp(clock));
+  if (!caller) {
+    throw new ApiError('unauthenticated', 'access token is missing, unknown or expired');
+  }
+  return caller;
+}
+
+export async function authenticateUser(
+  context: AppContext,
+  accessToken: string,
+): Promise<UserContext> {
+  const { userId, sessionId } = await requireCaller(context, accessToken);
+  return { ...context, userId, sessionId };
+}
+
+/** `companyId` may be left out by a caller with exactly one active membership. */
+export async function authenticateMember(
+  context: AppContext,
+  accessToken: string,
+  companyId: string | undefined,
+): Promise<MemberContext> {
+  const { userId, sessionId, memberships } = await requireCaller(context, accessToken);
+  if (!companyId && memberships.length > 1) {
+    throw new ApiError('malformed_request', 'X-Company-Id is required with several memberships');
+  }
+  const membership = memberships.find(
+    ({ company }) => !companyId || company.id === companyId.toLowerCase(),
+  );
+  if (!membership) {
+    throw new ApiError('not_a_member', `userId ${userId} has no active membership in the company`);
+  }
+  return { ...context, ...membership, userId, sessionId, companyId: membership.company.id };
+}

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import type { CompanyScope } from '../../context.ts';
+import { buildPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.ts';
+import { StockMovementSchema, type StockMovement } from './stock.schemas.ts';
+
+const MOVEMENT_COLUMNS = StockMovementSchema.keyof().options;
+
+function selectMovements({ db, companyId }: CompanyScope) {
+  return db
+    .selectFrom('stockMovements')
+    .select(MOVEMENT_COLUMNS)
+    .where('companyId', '=', companyId);
+}
+
+/** Lists an item's movements, the most recently applied first. */
+export async function findMovementPage(
+  scope: CompanyScope,
+  itemId: string,
+  query: PageQuery,
+): Promise<Page<StockMovement>> {
+  const lastRevision = decodeCursor(query.cursor, z.int32());
+  let select = selectMovements(scope)
+    .where('itemId', '=', itemId)
+    .orderBy('itemRevision', 'desc')
+    .limit(query.limit + 1);
+  if (lastRevision) {
+    select = select.where('itemRevision', '<', lastRevision);
+  }
+  return buildPage(await select.execute(), query.limit, movement => movement.itemRevision);
+}
+
+export function getMovement(scope: CompanyScope, movementId: string): Promise<StockMovement> {
+  return selectMovements(scope).where('id', '=', movementId).executeTakeFirstOrThrow();
+}
+
+export async function insertMovement(
+  { db, companyId }: CompanyScope,
+  movement: StockMovement,
+): Promise<void> {
+  await db
+    .insertInto('stockMovements')
+    .values({ ...movement, companyId })
+    .execute();
+}

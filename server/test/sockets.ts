@@ -1,0 +1,33 @@
+import { once } from 'node:events';
+import { io } from 'socket.io-client';
+import { onTestFinished } from 'vitest';
+import { getMemberRooms } from '../src/realtime/realtime.ts';
+
+export function openSocket(server, member) {
+  const socket = io(server.url, {
+    auth: { token: member.accessToken, companyId: member.companyId },
+    transports: ['websocket'],
+    reconnection: false,
+    forceNew: true,
+  });
+  onTestFinished(() => void socket.close());
+  return socket;
+}
+
+/** Connects as `member`. `getEvents` returns everything that `server` has emitted to it so far. */
+export async function connectSocket(server, member) {
+  const socket = openSocket(server, member);
+  const events = [];
+  socket.onAny((name, payload) => events.push({ name, payload }));
+  await once(socket, 'connect');
+
+  async function getEvents() {
+    server.context.realtime.emit(getMemberRooms(member.companyId, [member.userId]), {
+      name: 'sentinel',
+    });
+    await once(socket, 'sentinel');
+    return events.filter(event => event.name !== 'sentinel');
+  }
+
+  return { socket, getEvents };
+}
