@@ -1,0 +1,7 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    ['transform-inline-environment-variables', { include: ['FIRMHAND_API_URL'] }],
+    'react-native-worklets/plugin',
+  ],
+};

@@ -1,0 +1,653 @@
+// Generated from server/openapi.json by `npm run generate`. Do not edit.
+import { baseApi as api } from '../baseApi';
+export const addTagTypes = [
+  'Company',
+  'Members',
+  'Notifications',
+  'Stock',
+  'Tasks',
+  'User',
+] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: build => ({
+      signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
+        query: queryArg => ({
+          url: `/auth/signup`,
+          method: 'POST',
+          body: queryArg.signUpInput,
+        }),
+        invalidatesTags: [],
+      }),
+      signIn: build.mutation<SignInApiResponse, SignInApiArg>({
+        query: queryArg => ({
+          url: `/auth/signin`,
+          method: 'POST',
+          body: queryArg.signInInput,
+        }),
+        invalidatesTags: [],
+      }),
+      refreshSession: build.mutation<RefreshSessionApiResponse, RefreshSessionApiArg>({
+        query: queryArg => ({
+          url: `/auth/refresh`,
+          method: 'POST',
+          body: queryArg.refreshInput,
+        }),
+        invalidatesTags: [],
+      }),
+      signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+        query: () => ({ url: `/auth/signout`, method: 'POST' }),
+        invalidatesTags: [],
+      }),
+      createCompany: build.mutation<CreateCompanyApiResponse, CreateCompanyApiArg>({
+        query: queryArg => ({
+          url: `/companies`,
+          method: 'POST',
+          body: queryArg.createCompanyInput,
+        }),
+        invalidatesTags: ['Company'],
+      }),
+      getCompany: build.query<GetCompanyApiResponse, GetCompanyApiArg>({
+        query: () => ({ url: `/company` }),
+        providesTags: ['Company'],
+      }),
+      getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+        query: () => ({ url: `/health` }),
+        providesTags: [],
+      }),
+      listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
+        query: queryArg => ({
+          url: `/members`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['Members'],
+      }),
+      listNotifications: build.query<ListNotificationsApiResponse, ListNotificationsApiArg>({
+        query: queryArg => ({
+          url: `/notifications`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['Notifications'],
+      }),
+      getUnreadCount: build.query<GetUnreadCountApiResponse, GetUnreadCountApiArg>({
+        query: () => ({ url: `/notifications/unread-count` }),
+        providesTags: ['Notifications'],
+      }),
+      markNotificationsRead: build.mutation<
+        MarkNotificationsReadApiResponse,
+        MarkNotificationsReadApiArg
+      >({
+        query: queryArg => ({
+          url: `/notifications/read`,
+          method: 'POST',
+          body: queryArg.markNotificationsReadInput,
+        }),
+        invalidatesTags: ['Notifications'],
+      }),
+      listStockItems: build.query<ListStockItemsApiResponse, ListStockItemsApiArg>({
+        query: queryArg => ({
+          url: `/stock/items`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            search: queryArg.search,
+            includeArchived: queryArg.includeArchived,
+          },
+        }),
+        providesTags: ['Stock'],
+      }),
+      createStockItem: build.mutation<CreateStockItemApiResponse, CreateStockItemApiArg>({
+        query: queryArg => ({
+          url: `/stock/items`,
+          method: 'POST',
+          body: queryArg.createStockItemInput,
+        }),
+        invalidatesTags: ['Stock'],
+      }),
+      getStockItem: build.query<GetStockItemApiResponse, GetStockItemApiArg>({
+        query: queryArg => ({ url: `/stock/items/${queryArg.id}` }),
+        providesTags: ['Stock'],
+      }),
+      updateStockItem: build.mutation<UpdateStockItemApiResponse, UpdateStockItemApiArg>({
+        query: queryArg => ({
+          url: `/stock/items/${queryArg.id}`,
+          method: 'PATCH',
+          body: queryArg.updateStockItemInput,
+        }),
+        invalidatesTags: ['Stock'],
+      }),
+      listStockMovements: build.query<ListStockMovementsApiResponse, ListStockMovementsApiArg>({
+        query: queryArg => ({
+          url: `/stock/items/${queryArg.id}/movements`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['Stock'],
+      }),
+      createStockMovement: build.mutation<
+        CreateStockMovementApiResponse,
+        CreateStockMovementApiArg
+      >({
+        query: queryArg => ({
+          url: `/stock/items/${queryArg.id}/movements`,
+          method: 'POST',
+          body: queryArg.createStockMovementInput,
+        }),
+        invalidatesTags: ['Stock'],
+      }),
+      listTasks: build.query<ListTasksApiResponse, ListTasksApiArg>({
+        query: queryArg => ({
+          url: `/tasks`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+            search: queryArg.search,
+            status: queryArg.status,
+            assigneeId: queryArg.assigneeId,
+          },
+        }),
+        providesTags: ['Tasks'],
+      }),
+      createTask: build.mutation<CreateTaskApiResponse, CreateTaskApiArg>({
+        query: queryArg => ({
+          url: `/tasks`,
+          method: 'POST',
+          body: queryArg.createTaskInput,
+        }),
+        invalidatesTags: ['Tasks'],
+      }),
+      getTask: build.query<GetTaskApiResponse, GetTaskApiArg>({
+        query: queryArg => ({ url: `/tasks/${queryArg.id}` }),
+        providesTags: ['Tasks'],
+      }),
+      updateTask: build.mutation<UpdateTaskApiResponse, UpdateTaskApiArg>({
+        query: queryArg => ({
+          url: `/tasks/${queryArg.id}`,
+          method: 'PATCH',
+          body: queryArg.updateTaskInput,
+        }),
+        invalidatesTags: ['Tasks'],
+      }),
+      listTaskComments: build.query<ListTaskCommentsApiResponse, ListTaskCommentsApiArg>({
+        query: queryArg => ({
+          url: `/tasks/${queryArg.id}/comments`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['Tasks'],
+      }),
+      createTaskComment: build.mutation<CreateTaskCommentApiResponse, CreateTaskCommentApiArg>({
+        query: queryArg => ({
+          url: `/tasks/${queryArg.id}/comments`,
+          method: 'POST',
+          body: queryArg.createTaskCommentInput,
+        }),
+        invalidatesTags: ['Tasks'],
+      }),
+      getCurrentUser: build.query<GetCurrentUserApiResponse, GetCurrentUserApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ['User', 'Company', 'Members'],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as generatedApi };
+export type SignUpApiResponse = /** status 201 OK */ AuthResult;
+export type SignUpApiArg = {
+  signUpInput: SignUpInput;
+};
+export type SignInApiResponse = /** status 200 OK */ AuthResult;
+export type SignInApiArg = {
+  signInInput: SignInInput;
+};
+export type RefreshSessionApiResponse = /** status 200 OK */ TokenPair;
+export type RefreshSessionApiArg = {
+  refreshInput: RefreshInput;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type CreateCompanyApiResponse =
+  /** status 200 Replay of an applied request */ Company | /** status 201 Created */ Company;
+export type CreateCompanyApiArg = {
+  createCompanyInput: CreateCompanyInput;
+};
+export type GetCompanyApiResponse = /** status 200 OK */ Company;
+export type GetCompanyApiArg = void;
+export type GetHealthApiResponse = /** status 200 OK */ {
+  status: 'ok';
+};
+export type GetHealthApiArg = void;
+export type ListMembersApiResponse = /** status 200 OK */ MemberPage;
+export type ListMembersApiArg = {
+  limit?: number;
+  cursor?: string;
+};
+export type ListNotificationsApiResponse = /** status 200 OK */ NotificationPage;
+export type ListNotificationsApiArg = {
+  limit?: number;
+  cursor?: string;
+};
+export type GetUnreadCountApiResponse = /** status 200 OK */ UnreadCount;
+export type GetUnreadCountApiArg = void;
+export type MarkNotificationsReadApiResponse = unknown;
+export type MarkNotificationsReadApiArg = {
+  markNotificationsReadInput: MarkNotificationsReadInput;
+};
+export type ListStockItemsApiResponse = /** status 200 OK */ StockItemPage;
+export type ListStockItemsApiArg = {
+  limit?: number;
+  cursor?: string;
+  search?: string;
+  includeArchived?: boolean;
+};
+export type CreateStockItemApiResponse =
+  /** status 200 Replay of an applied request */ StockItem | /** status 201 Created */ StockItem;
+export type CreateStockItemApiArg = {
+  createStockItemInput: CreateStockItemInput;
+};
+export type GetStockItemApiResponse = /** status 200 OK */ StockItem;
+export type GetStockItemApiArg = {
+  id: string;
+};
+export type UpdateStockItemApiResponse = /** status 200 OK */ StockItem;
+export type UpdateStockItemApiArg = {
+  id: string;
+  updateStockItemInput: UpdateStockItemInput;
+};
+export type ListStockMovementsApiResponse = /** status 200 OK */ StockMovementPage;
+export type ListStockMovementsApiArg = {
+  id: string;
+  limit?: number;
+  cursor?: string;
+};
+export type CreateStockMovementApiResponse =
+  | /** status 200 Replay of an applied request */ StockMovementResult
+  | /** status 201 Created */ StockMovementResult;
+export type CreateStockMovementApiArg = {
+  id: string;
+  createStockMovementInput: CreateStockMovementInput;
+};
+export type ListTasksApiResponse = /** status 200 OK */ TaskPage;
+export type ListTasksApiArg = {
+  limit?: number;
+  cursor?: string;
+  search?: string;
+  status?: 'todo' | 'in_progress' | 'done' | 'cancelled' | 'open';
+  assigneeId?: string;
+};
+export type CreateTaskApiResponse =
+  /** status 200 Replay of an applied request */ Task | /** status 201 Created */ Task;
+export type CreateTaskApiArg = {
+  createTaskInput: CreateTaskInput;
+};
+export type GetTaskApiResponse = /** status 200 OK */ Task;
+export type GetTaskApiArg = {
+  id: string;
+};
+export type UpdateTaskApiResponse = /** status 200 OK */ Task;
+export type UpdateTaskApiArg = {
+  id: string;
+  updateTaskInput: UpdateTaskInput;
+};
+export type ListTaskCommentsApiResponse = /** status 200 OK */ TaskCommentPage;
+export type ListTaskCommentsApiArg = {
+  id: string;
+  limit?: number;
+  cursor?: string;
+};
+export type CreateTaskCommentApiResponse =
+  | /** status 200 Replay of an applied request */ TaskCommentResult
+  | /** status 201 Created */ TaskCommentResult;
+export type CreateTaskCommentApiArg = {
+  id: string;
+  createTaskCommentInput: CreateTaskCommentInput;
+};
+export type GetCurrentUserApiResponse = /** status 200 OK */ User;
+export type GetCurrentUserApiArg = void;
+export type Role = 'admin' | 'finance' | 'staff';
+export type Company = {
+  id: string;
+  name: string;
+  currency: string;
+  timeZone: string;
+  leaveYearStartMonth: number;
+  defaultLeaveDays: number;
+  /** The number of decimals of the currency. */
+  currencyExponent: number;
+  createdAt: string;
+};
+export type Membership = {
+  companyId: string;
+  role: Role;
+  company: Company;
+};
+export type User = {
+  id: string;
+  email: string;
+  displayName: string;
+  phone: string | null;
+  createdAt: string;
+  memberships: Membership[];
+};
+export type AuthResult = {
+  accessToken: string;
+  refreshToken: string;
+  user: User;
+};
+export type ErrorCode =
+  | 'malformed_request'
+  | 'unauthenticated'
+  | 'forbidden'
+  | 'not_a_member'
+  | 'not_found'
+  | 'id_conflict'
+  | 'payload_too_large'
+  | 'invalid_value'
+  | 'rate_limited'
+  | 'internal_error'
+  | 'service_unavailable'
+  | 'invalid_credentials'
+  | 'reauthentication_failed'
+  | 'email_taken'
+  | 'last_credential'
+  | 'invalid_code'
+  | 'invalid_passkey'
+  | 'already_member'
+  | 'currency_locked'
+  | 'invite_already_pending'
+  | 'invite_not_pending'
+  | 'last_admin'
+  | 'invite_email_mismatch'
+  | 'invite_expired'
+  | 'member_not_active'
+  | 'barcode_taken'
+  | 'item_archived'
+  | 'not_enough_stock'
+  | 'sku_taken'
+  | 'stock_count_conflict'
+  | 'quantity_limit_exceeded'
+  | 'invalid_status_transition'
+  | 'account_archived'
+  | 'account_has_entries'
+  | 'opening_balance_exists'
+  | 'balance_limit_exceeded'
+  | 'template_has_no_draft'
+  | 'template_not_published'
+  | 'template_version_conflict'
+  | 'template_has_no_fields'
+  | 'leave_already_decided'
+  | 'leave_not_cancellable'
+  | 'leave_overlap'
+  | 'no_working_days'
+  | 'not_enough_leave'
+  | 'file_not_found'
+  | 'file_too_large'
+  | 'unsupported_file_type'
+  | 'import_too_large'
+  | 'import_has_errors'
+  | 'import_unreadable';
+export type ErrorResponse = {
+  code: ErrorCode;
+  message: string;
+  requestId: string;
+  fieldErrors?: {
+    [key: string]: string;
+  };
+  currentQuantity?: string;
+  remainingDays?: number;
+  leaveYear?: number;
+  companyIds?: string[];
+  retryAfterSeconds?: number;
+};
+export type SignUpInput = {
+  email: string;
+  password: string;
+  displayName: string;
+};
+export type SignInInput = {
+  email: string;
+  password: string;
+};
+export type TokenPair = {
+  accessToken: string;
+  refreshToken: string;
+};
+export type RefreshInput = {
+  refreshToken: string;
+};
+export type CreateCompanyInput = {
+  id: string;
+  name: string;
+  currency: string;
+  timeZone: string;
+  leaveYearStartMonth: number;
+  defaultLeaveDays?: number;
+};
+export type Member = {
+  userId: string;
+  displayName: string;
+  /** Null unless the caller is an admin. */
+  email: string | null;
+  role: Role;
+  status: 'active' | 'removed';
+};
+export type MemberPage = {
+  items: Member[];
+  nextCursor: string | null;
+};
+export type Notification = {
+  id: string;
+  /** Increases with each notification. */
+  sequence: number;
+  type:
+    | 'task_assigned'
+    | 'task_commented'
+    | 'task_due'
+    | 'leave_requested'
+    | 'leave_approved'
+    | 'leave_rejected'
+    | 'stock_low'
+    | 'document_expiring';
+  recordId: string;
+  /** The record's name. For leave, its ISO 8601 date interval. */
+  title: string;
+  actorId: string | null;
+  isRead: boolean;
+  at: string;
+};
+export type NotificationPage = {
+  items: Notification[];
+  nextCursor: string | null;
+};
+export type UnreadCount = {
+  unreadCount: number;
+};
+export type MarkNotificationsReadInput = {
+  throughSequence: number;
+};
+export type StockItem = {
+  id: string;
+  companyId: string;
+  name: string;
+  sku: string;
+  barcode: string | null;
+  unit: string;
+  quantity: string;
+  minQuantity: string;
+  archived: boolean;
+  revision: number;
+  updatedAt: string;
+};
+export type StockItemPage = {
+  items: StockItem[];
+  nextCursor: string | null;
+};
+export type CreateStockItemInput = {
+  id: string;
+  name: string;
+  sku: string;
+  barcode?: string | null;
+  unit: string;
+  minQuantity?: string;
+  /** Stored as a receive movement. */
+  initialQuantity?: string;
+};
+export type UpdateStockItemInput = {
+  name?: string;
+  sku?: string;
+  barcode?: string | null;
+  unit?: string;
+  minQuantity?: string;
+  archived?: boolean;
+  mutationId?: string;
+};
+export type StockMovementType = 'receive' | 'issue' | 'adjust';
+export type StockMovement = {
+  id: string;
+  itemId: string;
+  /** The item revision that this movement produced. */
+  itemRevision: number;
+  type: StockMovementType;
+  /** For adjust, the signed difference. */
+  quantity: string;
+  resultingQuantity: string;
+  note: string | null;
+  userId: string;
+  at: string;
+};
+export type StockMovementPage = {
+  items: StockMovement[];
+  nextCursor: string | null;
+};
+export type StockMovementResult = {
+  id: string;
+  itemId: string;
+  /** The item revision that this movement produced. */
+  itemRevision: number;
+  type: StockMovementType;
+  /** For adjust, the signed difference. */
+  quantity: string;
+  resultingQuantity: string;
+  note: string | null;
+  userId: string;
+  at: string;
+  item: StockItem;
+};
+export type CreateStockMovementInput = {
+  id: string;
+  type: StockMovementType;
+  /** For adjust, the counted quantity. */
+  quantity: string;
+  /** For adjust, the quantity the user saw. */
+  expectedQuantity?: string;
+  note?: string | null;
+  at?: string;
+};
+export type TaskPriority = 'low' | 'normal' | 'high';
+export type TaskStatus = 'todo' | 'in_progress' | 'done' | 'cancelled';
+export type Task = {
+  id: string;
+  companyId: string;
+  /** Increases with each created task. */
+  sequence: number;
+  title: string;
+  description: string | null;
+  assigneeId: string | null;
+  dueDate: string | null;
+  priority: TaskPriority;
+  status: TaskStatus;
+  commentCount: number;
+  revision: number;
+  createdBy: string;
+  createdAt: string;
+  updatedAt: string;
+};
+export type TaskPage = {
+  items: Task[];
+  nextCursor: string | null;
+};
+export type CreateTaskInput = {
+  id: string;
+  title: string;
+  description?: string | null;
+  assigneeId?: string | null;
+  dueDate?: string | null;
+  priority?: TaskPriority;
+  at?: string;
+};
+export type UpdateTaskInput = {
+  title?: string;
+  description?: string | null;
+  assigneeId?: string | null;
+  dueDate?: string | null;
+  priority?: TaskPriority;
+  status?: TaskStatus;
+  mutationId?: string;
+};
+export type TaskComment = {
+  id: string;
+  taskId: string;
+  /** 1 for the task's first comment. */
+  position: number;
+  userId: string;
+  text: string;
+  at: string;
+};
+export type TaskCommentPage = {
+  items: TaskComment[];
+  nextCursor: string | null;
+};
+export type TaskCommentResult = {
+  id: string;
+  taskId: string;
+  /** 1 for the task's first comment. */
+  position: number;
+  userId: string;
+  text: string;
+  at: string;
+  task: Task;
+};
+export type CreateTaskCommentInput = {
+  id: string;
+  text: string;
+  at?: string;
+};
+export const {
+  useSignUpMutation,
+  useSignInMutation,
+  useRefreshSessionMutation,
+  useSignOutMutation,
+  useCreateCompanyMutation,
+  useGetCompanyQuery,
+  useGetHealthQuery,
+  useListMembersQuery,
+  useListNotificationsQuery,
+  useGetUnreadCountQuery,
+  useMarkNotificationsReadMutation,
+  useListStockItemsQuery,
+  useCreateStockItemMutation,
+  useGetStockItemQuery,
+  useUpdateStockItemMutation,
+  useListStockMovementsQuery,
+  useCreateStockMovementMutation,
+  useListTasksQuery,
+  useCreateTaskMutation,
+  useGetTaskQuery,
+  useUpdateTaskMutation,
+  useListTaskCommentsQuery,
+  useCreateTaskCommentMutation,
+  useGetCurrentUserQuery,
+} = injectedRtkApi;

@@ -1,0 +1,45 @@
+// Generated from server/openapi.json by `npm run generate`. Do not edit.
+
+import { definePagedQuery } from '../definePagedQuery';
+import type * as Types from './endpoints';
+import { generatedApi } from './endpoints';
+
+export const pagedApi = generatedApi.injectEndpoints({
+  endpoints: build => ({
+    listMembersPages: definePagedQuery<Types.ListMembersApiResponse, Types.ListMembersApiArg>(
+      build,
+      ['Members'],
+      params => ({ url: `/members`, params }),
+    ),
+    listNotificationsPages: definePagedQuery<
+      Types.ListNotificationsApiResponse,
+      Types.ListNotificationsApiArg
+    >(build, ['Notifications'], params => ({ url: `/notifications`, params })),
+    listStockItemsPages: definePagedQuery<
+      Types.ListStockItemsApiResponse,
+      Types.ListStockItemsApiArg
+    >(build, ['Stock'], params => ({ url: `/stock/items`, params })),
+    listStockMovementsPages: definePagedQuery<
+      Types.ListStockMovementsApiResponse,
+      Types.ListStockMovementsApiArg
+    >(build, ['Stock'], ({ id, ...params }) => ({ url: `/stock/items/${id}/movements`, params })),
+    listTasksPages: definePagedQuery<Types.ListTasksApiResponse, Types.ListTasksApiArg>(
+      build,
+      ['Tasks'],
+      params => ({ url: `/tasks`, params }),
+    ),
+    listTaskCommentsPages: definePagedQuery<
+      Types.ListTaskCommentsApiResponse,
+      Types.ListTaskCommentsApiArg
+    >(build, ['Tasks'], ({ id, ...params }) => ({ url: `/tasks/${id}/comments`, params })),
+  }),
+});
+
+export const {
+  useListMembersPagesInfiniteQuery,
+  useListNotificationsPagesInfiniteQuery,
+  useListStockItemsPagesInfiniteQuery,
+  useListStockMovementsPagesInfiniteQuery,
+  useListTasksPagesInfiniteQuery,
+  useListTaskCommentsPagesInfiniteQuery,
+} = pagedApi;

@@ -1,0 +1,60 @@
+import { useMemo } from 'react';
+import type { Page } from './definePagedQuery';
+import { convertToFailure, isRejection, type Failure } from './failure';
+
+/** What a screen needs to show a skeleton, an error or its data. */
+export interface LoadState {
+  /** Whether there is data to show, cached or fresh. */
+  isLoaded: boolean;
+  failure?: Failure;
+  /** Resolves with the failure, if the refresh had one. */
+  refresh(): Promise<Failure | undefined>;
+  isLoadingMore?: boolean;
+  /** Set while the list has further pages. */
+  loadMore?(): void;
+}
+
+/** The state of data that exists only on the phone. */
+export const LOCAL_STATE: LoadState = { isLoaded: true, refresh: async () => undefined };
+
+interface QueryResult<Data> {
+  data?: Data;
+  currentData?: Data;
+  error?: unknown;
+  isFetching: boolean;
+  refetch(): PromiseLike<{ error?: unknown }>;
+}
+
+interface PagedQueryResult<Item> extends QueryResult<{ pages: Page<Item>[] }> {
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  fetchNextPage(): unknown;
+}
+
+function getFailure({ error }: { error?: unknown }): Failure | undefined {
+  return error ? convertToFailure(error) : undefined;
+}
+
+/** Reads a query hook's result. Cached data is withheld once the server has refused it. */
+export function getQueryState<Data>(query: QueryResult<Data>): LoadState & { data?: Data } {
+  const failure = getFailure(query);
+  const data = failure && isRejection(failure) ? undefined : query.currentData;
+  return {
+    data,
+    isLoaded: data !== undefined,
+    failure: query.isFetching ? undefined : failure,
+    refresh: async () => getFailure(await query.refetch()),
+  };
+}
+
+/** Reads the result of a `use…PagesInfiniteQuery` hook as one list. */
+export function usePagedList<Item>(query: PagedQueryResult<Item>): LoadState & { items: Item[] } {
+  const { data, ...state } = getQueryState(query);
+  const items = useMemo(() => data?.pages.flatMap(page => page.items) ?? [], [data]);
+  return {
+    ...state,
+    items,
+    isLoadingMore: query.hasNextPage && query.isFetching,
+    loadMore: query.hasNextPage ? () => void query.fetchNextPage() : undefined,
+  };
+}

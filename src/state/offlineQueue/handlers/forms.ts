@@ -1,0 +1,5 @@
+import type { WriteHandlers } from '../queuedWrite';
+
+export interface FormWritePayloads {}
+
+export const formWriteHandlers: WriteHandlers<FormWritePayloads> = {};

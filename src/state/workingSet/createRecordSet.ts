@@ -1,0 +1,137 @@
+import {
+  createEntityAdapter,
+  createSelector,
+  createSlice,
+  original,
+  type EntityState,
+  type PayloadAction,
+  type Reducer,
+  type ThunkAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import type { Api, ApiRequest } from '../../services/api';
+import type { Page } from '../api/definePagedQuery';
+import { convertToFailure, type Failure } from '../api/failure';
+import { cacheRestored } from '../persistence/cacheRestored';
+
+const PAGE_SIZE = 1000;
+
+export interface RecordSetState<Item> extends EntityState<Item, string> {
+  /** Whether the whole set has been fetched, now or before the last restart. */
+  isLoaded: boolean;
+  failure?: Failure;
+}
+
+type StateWith<Name extends string, Item> = Record<Name, RecordSetState<Item>>;
+
+interface RecordSetOptions<Name, Item> {
+  name: Name;
+  /** The OpenAPI tag whose `refetch` event refreshes the set. */
+  tag: string;
+  /** The paged list that returns the whole set. */
+  request: ApiRequest;
+  getId(item: Item): string;
+  /** Whether `received` replaces `stored`. Responses and events can arrive in any order. */
+  isNewer(received: Item, stored: Item): boolean;
+}
+
+/** Records that the phone holds whole, whether or not a screen has shown them. */
+export interface RecordSet<Name extends string, Item> {
+  name: Name;
+  tag: string;
+  reducer: Reducer<RecordSetState<Item>>;
+  receive(items: Item[]): UnknownAction;
+  /** Fetches every page. Resolves with the failure, if there was one. */
+  refresh(): ThunkAction<
+    Promise<Failure | undefined>,
+    StateWith<Name, Item>,
+    { api: Api },
+    UnknownAction
+  >;
+  selectAll(state: StateWith<Name, Item>): Item[];
+}
+
+async function fetchAllPages<Item>(api: Api, request: ApiRequest): Promise<Item[]> {
+  const items: Item[] = [];
+  let cursor: string | null = '';
+  while (cursor !== null) {
+    const params: ApiRequest['params'] = { ...request.params, limit: PAGE_SIZE, cursor };
+    const page: Page<Item> = await api.request({ ...request, params });
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  }
+  return items;
+}
+
+export function createRecordSet<Name extends string, Item>({
+  name,
+  tag,
+  request,
+  getId,
+  isNewer,
+}: RecordSetOptions<Name, Item>): RecordSet<Name, Item> {
+  type State = RecordSetState<Item>;
+  const adapter = createEntityAdapter<Item, string>({ selectId: getId });
+  const initialState: State = adapter.getInitialState({ isLoaded: false });
+
+  function keepNewerItems(state: State, items: Item[]) {
+    // Reading through the draft would create a proxy for every record.
+    const { entities } = original<object>(state) as State;
+    const newerItems = items.filter(item => {
+      const storedItem = entities[getId(item)];
+      return !storedItem || isNewer(item, storedItem);
+    });
+    adapter.setMany(state, newerItems);
+  }
+
+  const { reducer, actions } = createSlice({
+    name,
+    initialState,
+    reducers: {
+      received(state, { payload }: PayloadAction<Item[]>) {
+        keepNewerItems(state as State, payload);
+      },
+      refreshed(state, { payload }: PayloadAction<{ items: Item[]; removedIds: string[] }>) {
+        keepNewerItems(state as State, payload.items);
+        adapter.removeMany(state as State, payload.removedIds);
+        state.isLoaded = true;
+        state.failure = undefined;
+      },
+      refreshFailed(state, { payload }: PayloadAction<Failure>) {
+        state.failure = payload;
+      },
+    },
+    extraReducers: builder =>
+      builder.addCase(cacheRestored, (state, { payload }) => {
+        const items = payload[name] as Item[] | undefined;
+        return items ? adapter.setAll({ ...initialState, isLoaded: true }, items) : state;
+      }),
+  });
+
+  return {
+    name,
+    tag,
+    reducer,
+    receive: actions.received,
+    selectAll: createSelector([(state: StateWith<Name, Item>) => state[name].entities], entities =>
+      Object.values(entities),
+    ),
+    refresh:
+      () =>
+      async (dispatch, getState, { api }) => {
+        const entitiesBefore = getState()[name].entities;
+        try {
+          const items = await fetchAllPages<Item>(api, request);
+          const listedIds = new Set(items.map(getId));
+          const { ids, entities } = getState()[name];
+          // A record that changed during the refresh may be missing from pages that were read earlier.
+          const removedIds = ids.filter(
+            id => !listedIds.has(id) && entities[id] === entitiesBefore[id],
+          );
+          dispatch(actions.refreshed({ items, removedIds }));
+        } catch (error) {
+          return dispatch(actions.refreshFailed(convertToFailure(error))).payload;
+        }
+      },
+  };
+}

@@ -1,0 +1,83 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { createSearchTextGetter } from '../../utils/search';
+import { calculateResultingQuantity, isLowStock } from '../../utils/stock';
+import { compareText } from '../../utils/text';
+import type { ListStockItemsApiArg, StockItem } from '../api/generated/endpoints';
+import type { QueuedWrite } from '../offlineQueue/queuedWrite';
+import { selectWritesByRecordId } from '../offlineQueue/queueSlice';
+import type { RootState } from '../store';
+import { createRecordSet } from './createRecordSet';
+import { createWriteMerger, type WithSyncStatus } from './mergeQueuedWrites';
+
+/** An item with its queued writes applied. */
+export type LocalStockItem = WithSyncStatus<Omit<StockItem, 'companyId'>>;
+
+export const stockItemSet = createRecordSet({
+  name: 'stockItems',
+  tag: 'Stock',
+  request: {
+    url: '/stock/items',
+    params: { includeArchived: true } satisfies ListStockItemsApiArg,
+  },
+  getId: (item: StockItem) => item.id,
+  isNewer: (received, stored) => received.revision > stored.revision,
+});
+
+function applyWrite(
+  item: LocalStockItem | undefined,
+  write: QueuedWrite,
+): LocalStockItem | undefined {
+  switch (write.kind) {
+    case 'createStockItem': {
+      const { initialQuantity = '0', minQuantity = '0', barcode = null, ...values } = write.payload;
+      const defaults = { archived: false, revision: 0, updatedAt: write.createdAt };
+      return item ?? { ...defaults, ...values, quantity: initialQuantity, minQuantity, barcode };
+    }
+    case 'updateStockItem':
+      return item && { ...item, ...write.payload };
+    case 'createStockMovement': {
+      const { input, resultingQuantity } = write.payload;
+      return (
+        item && {
+          ...item,
+          quantity: resultingQuantity ?? calculateResultingQuantity(item.quantity, input),
+        }
+      );
+    }
+    default:
+      return item;
+  }
+}
+
+const { mergeOne, mergeAll } = createWriteMerger(applyWrite);
+
+export const getItemSearchText = createSearchTextGetter((item: LocalStockItem) => [
+  item.name,
+  item.sku,
+  item.barcode,
+]);
+
+/** Every item, archived ones included, by name. */
+export const selectStockItems = createSelector(
+  [stockItemSet.selectAll, selectWritesByRecordId],
+  (items, writes): LocalStockItem[] =>
+    [...mergeAll(items, writes)].sort((left, right) =>
+      compareText(getItemSearchText(left), getItemSearchText(right)),
+    ),
+);
+
+export const selectActiveStockItems = createSelector([selectStockItems], items =>
+  items.filter(item => !item.archived),
+);
+
+export const selectArchivedStockItems = createSelector([selectStockItems], items =>
+  items.filter(item => item.archived),
+);
+
+export const selectLowStockItems = createSelector([selectActiveStockItems], items =>
+  items.filter(isLowStock),
+);
+
+export function selectStockItem(state: RootState, itemId: string): LocalStockItem | undefined {
+  return mergeOne(state.stockItems.entities[itemId], selectWritesByRecordId(state)[itemId]);
+}

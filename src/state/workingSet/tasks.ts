@@ -1,0 +1,63 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { ListTasksApiArg, Task } from '../api/generated/endpoints';
+import type { QueuedWrite } from '../offlineQueue/queuedWrite';
+import { selectWritesByRecordId } from '../offlineQueue/queueSlice';
+import type { RootState } from '../store';
+import { createRecordSet } from './createRecordSet';
+import { createWriteMerger, type WithSyncStatus } from './mergeQueuedWrites';
+
+/** A task with its queued writes applied. */
+export type LocalTask = WithSyncStatus<Omit<Task, 'companyId' | 'sequence'>>;
+
+/** Every open task. A closed task stays from the time it is received until the next refresh. */
+export const taskSet = createRecordSet({
+  name: 'tasks',
+  tag: 'Tasks',
+  request: { url: '/tasks', params: { status: 'open' } satisfies ListTasksApiArg },
+  getId: (task: Task) => task.id,
+  isNewer: (received, stored) => received.revision > stored.revision,
+});
+
+const NEW_TASK_DEFAULTS = {
+  description: null,
+  assigneeId: null,
+  dueDate: null,
+  priority: 'normal',
+  status: 'todo',
+  commentCount: 0,
+  revision: 0,
+} as const;
+
+function applyWrite(task: LocalTask | undefined, write: QueuedWrite): LocalTask | undefined {
+  switch (write.kind) {
+    case 'createTask': {
+      const { input, createdBy } = write.payload;
+      const timestamps = { createdAt: write.createdAt, updatedAt: write.createdAt };
+      return task ?? { ...NEW_TASK_DEFAULTS, ...input, ...timestamps, createdBy };
+    }
+    case 'updateTask':
+      return task && { ...task, ...write.payload, updatedAt: write.createdAt };
+    case 'createTaskComment':
+      return task && { ...task, commentCount: task.commentCount + 1 };
+    default:
+      return task;
+  }
+}
+
+const { mergeOne, mergeAll } = createWriteMerger(applyWrite);
+
+export function isOpenTask({ status }: Pick<Task, 'status'>): boolean {
+  return status === 'todo' || status === 'in_progress';
+}
+
+export function isOverdueTask(task: LocalTask, today: string): boolean {
+  return isOpenTask(task) && task.dueDate !== null && task.dueDate < today;
+}
+
+export const selectTasks = createSelector([taskSet.selectAll, selectWritesByRecordId], mergeAll);
+
+export const selectOpenTasks = createSelector([selectTasks], tasks => tasks.filter(isOpenTask));
+
+export function selectTask(state: RootState, taskId: string): LocalTask | undefined {
+  return mergeOne(state.tasks.entities[taskId], selectWritesByRecordId(state)[taskId]);
+}

@@ -1,0 +1,4 @@
+export type { ColorName, Tone } from './colors';
+export * from './metrics';
+export * from './theme';
+export * from './typography';

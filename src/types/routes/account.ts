@@ -1,0 +1,6 @@
+export type AccountRoutes = {
+  SignIn: undefined;
+  Profile: undefined;
+  Security: undefined;
+  DeleteAccount: undefined;
+};

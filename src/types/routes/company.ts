@@ -1,0 +1,8 @@
+export type CompanyRoutes = {
+  CreateCompany: undefined;
+  JoinCompany: undefined;
+  Settings: undefined;
+  Members: undefined;
+  Invites: undefined;
+  DeleteCompany: undefined;
+};

@@ -1,0 +1,4 @@
+export type FormRoutes = {
+  FormTemplate: { templateId: string };
+  FormFill: { templateId: string; rejectedWriteId?: string };
+};

@@ -1,0 +1,4 @@
+export type HomeRoutes = {
+  Notifications: undefined;
+  Search: undefined;
+};

@@ -1,0 +1,4 @@
+export type TaskRoutes = {
+  Task: { taskId: string; rejectedWriteId?: string };
+  TaskForm: { taskId?: string; rejectedWriteId?: string } | undefined;
+};

@@ -1,0 +1,37 @@
+import deburr from 'lodash/deburr';
+
+/** Folds letter case and accents, as the server's search does. */
+export function normalizeSearchText(text: string): string {
+  return deburr(text.normalize('NFD')).toUpperCase();
+}
+
+/** Returns a function that builds a record's normalised search text, once per record object. */
+export function createSearchTextGetter<Item extends object>(
+  getValues: (item: Item) => (string | null | undefined)[],
+): (item: Item) => string {
+  const cache = new WeakMap<Item, string>();
+  return item => {
+    let searchText = cache.get(item);
+    if (searchText === undefined) {
+      searchText = normalizeSearchText(getValues(item).filter(Boolean).join('\n'));
+      cache.set(item, searchText);
+    }
+    return searchText;
+  };
+}
+
+/** Keeps the items whose normalised search text holds every word of `search`. */
+export function filterBySearch<Item>(
+  items: Item[],
+  search: string,
+  getSearchText: (item: Item) => string,
+): Item[] {
+  const terms = normalizeSearchText(search).split(/\s+/).filter(Boolean);
+  if (terms.length === 0) {
+    return items;
+  }
+  return items.filter(item => {
+    const searchText = getSearchText(item);
+    return terms.every(term => searchText.includes(term));
+  });
+}
