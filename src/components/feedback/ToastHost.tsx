@@ -1,0 +1,105 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { ANIMATION_DURATION_MS, createStyles, GUTTER, radii, shadows, spacing } from '../../theme';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { TextButton } from '../ui/TextButton';
+import { dismissToast, renderActiveToast, type ToastContent } from './toasts';
+
+/** Clears the tab bar and a pinned main button. */
+const BOTTOM_OFFSET = 84;
+const ICONS = { success: 'checkmark-circle', error: 'alert-circle', pending: 'sync' } as const;
+
+function ToastView({ kind, title, detail, action }: ToastContent): ReactElement {
+  const styles = useStyles();
+  return (
+    <Animated.View
+      role="alert"
+      entering={FadeIn.duration(ANIMATION_DURATION_MS)}
+      style={styles.toast}
+    >
+      <Icon name={ICONS[kind]} size={22} color={kind === 'error' ? 'toastError' : 'toastAction'} />
+      <View style={styles.text}>
+        <Text variant="label" color="onToast">
+          {title}
+        </Text>
+        {detail !== undefined && (
+          <Text variant="detail" color="onToast">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {action && (
+        <TextButton
+          label={action.label}
+          color="toastAction"
+          onPress={() => {
+            dismissToast();
+            action.onPress();
+          }}
+        />
+      )}
+    </Animated.View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  app: ({ props, isVisible }) => isVisible && <ToastView {...props} />,
+};
+
+const hostStack: ((isActive: boolean) => void)[] = [];
+
+/**
+ * A modal covers the app's host, so each modal renders its own, at the top. Only the newest host is
+ * active, and it takes over the toast that is showing.
+ */
+export function ToastHost({
+  position = 'bottom',
+}: {
+  position?: 'top' | 'bottom';
+}): ReactElement | null {
+  const insets = useSafeAreaInsets();
+  const [isActive, setIsActive] = useState(true);
+
+  useEffect(() => {
+    hostStack.at(-1)?.(false);
+    hostStack.push(setIsActive);
+    return () => {
+      hostStack.splice(hostStack.indexOf(setIsActive), 1);
+      hostStack.at(-1)?.(true);
+    };
+  }, []);
+  useEffect(renderActiveToast, [isActive]);
+
+  if (!isActive) {
+    return null;
+  }
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="app"
+      position={position}
+      topOffset={insets.top + spacing.md}
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      keyboardOffset={BOTTOM_OFFSET}
+    />
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  toast: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginHorizontal: GUTTER,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.button,
+    backgroundColor: colors.toast,
+    boxShadow: shadows.floating,
+  },
+  text: { flex: 1, paddingVertical: 14 },
+}));

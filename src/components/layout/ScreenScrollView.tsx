@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import type { LoadState } from '../../state/api/loadState';
+import { GUTTER, spacing } from '../../theme';
+import { useBottomInset } from './useBottomInset';
+import { useRefreshControl } from './useRefreshControl';
+
+/** Keeps the focused field and its error above the pinned main button. */
+const KEYBOARD_CLEARANCE = 130;
+
+interface ScreenScrollViewProps {
+  ref?: Ref<KeyboardAwareScrollViewRef>;
+  onRefresh?: LoadState['refresh'];
+  children: ReactNode;
+}
+
+/** The content of a screen that is not a list. */
+export function ScreenScrollView({
+  ref,
+  onRefresh,
+  children,
+}: ScreenScrollViewProps): ReactElement {
+  const paddingBottom = useBottomInset() + spacing.xxl;
+  return (
+    <KeyboardAwareScrollView
+      ref={ref}
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={useRefreshControl(onRefresh)}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, padding: GUTTER },
+});

@@ -1,0 +1,130 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import type { LoadState } from '../../state/api/loadState';
+import { createStyles, GUTTER, radii, spacing, useTheme } from '../../theme';
+import { LoadPlaceholder } from '../feedback/LoadPlaceholder';
+import { StatusView, type StatusViewProps } from '../feedback/StatusView';
+import { Column } from '../layout/Stacks';
+import { useBottomInset } from '../layout/useBottomInset';
+import { useRefreshControl } from '../layout/useRefreshControl';
+import { ADD_BUTTON_SIZE } from '../ui/AddButton';
+import { SectionTitle } from '../ui/SectionTitle';
+import { TextButton } from '../ui/TextButton';
+import { buildListEntries, type ListEntry, type ListSection } from './listEntries';
+import { RowDivider } from './RowGroup';
+
+interface CardListProps<Item> {
+  /** The rows of one card. Pass either this or `sections`, with a stable identity. */
+  items?: readonly Item[];
+  /** One titled card per section. */
+  sections?: readonly ListSection<Item>[];
+  state: LoadState;
+  getKey(item: Item): string;
+  renderRow(item: Item): ReactElement;
+  /** Shown when the list is loaded and has no rows. */
+  empty: StatusViewProps | ReactElement;
+  /** Scrolls with the rows. Its children are spaced like a screen's content. */
+  header?: ReactNode;
+  /** The list returns to its top when this changes, as it does with a search or filter. */
+  scrollResetKey?: string;
+}
+
+/** A virtualised list whose rows form cards. It covers loading, failure, refresh and paging. */
+export function CardList<Item>({
+  items,
+  sections,
+  state,
+  getKey,
+  renderRow,
+  empty,
+  header,
+  scrollResetKey,
+}: CardListProps<Item>): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const listRef = useRef<FlashListRef<ListEntry<Item>>>(null);
+  const paddingBottom = useBottomInset() + ADD_BUTTON_SIZE + GUTTER;
+  const entries = useMemo(
+    () => buildListEntries(sections ?? [{ items: items ?? [] }]),
+    [items, sections],
+  );
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
+
+  function renderEntry({ item: entry }: { item: ListEntry<Item> }) {
+    if (entry.type === 'title') {
+      return (
+        <View style={styles.block}>
+          <SectionTitle {...entry.props} />
+        </View>
+      );
+    }
+    return (
+      <View style={[styles.row, entry.isFirst && styles.firstRow, entry.isLast && styles.lastRow]}>
+        {!entry.isFirst && <RowDivider />}
+        {renderRow(entry.item)}
+      </View>
+    );
+  }
+
+  function renderEmpty() {
+    if (!state.isLoaded) {
+      return <LoadPlaceholder state={state} />;
+    }
+    return 'title' in empty ? <StatusView {...empty} /> : empty;
+  }
+
+  function renderFooter() {
+    if (state.isLoadingMore) {
+      return <ActivityIndicator aria-label="Loading more" color={colors.primary} />;
+    }
+    return state.failure && state.loadMore ? (
+      <TextButton label="Couldn’t load more. Retry" onPress={state.loadMore} />
+    ) : null;
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={entries}
+      renderItem={renderEntry}
+      getItemType={entry => entry.type}
+      keyExtractor={entry => (entry.type === 'row' ? getKey(entry.item) : entry.props.title)}
+      ListHeaderComponent={header ? <Column style={styles.block}>{header}</Column> : null}
+      ListEmptyComponent={renderEmpty()}
+      ListFooterComponent={renderFooter()}
+      onEndReached={state.loadMore}
+      onEndReachedThreshold={1}
+      refreshControl={useRefreshControl(state.refresh)}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ padding: GUTTER, paddingBottom }}
+    />
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  block: { paddingBottom: spacing.md },
+  // Rows are separate cells, so a border outlines the card where a shadow would show seams.
+  row: {
+    overflow: 'hidden',
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  firstRow: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  lastRow: {
+    marginBottom: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+}));
