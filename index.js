@@ -1,0 +1,11 @@
+import 'react-native-get-random-values';
+import { AppRegistry } from 'react-native';
+import { name as appName } from './app.json';
+import { App } from './src/app/App';
+import { nativeServices } from './src/services/native/nativeServices';
+
+function Firmhand() {
+  return <App services={nativeServices} />;
+}
+
+AppRegistry.registerComponent(appName, () => Firmhand);

@@ -1,0 +1,63 @@
+import { screen } from '@testing-library/react-native';
+import { createTestItem } from '../../../dev/testing/factories/stock';
+import { applyChange, fillField, press, renderApp } from '../../../dev/testing/renderApp';
+import { createTestCompany } from '../../../dev/testing/testCompany';
+
+async function openEditForm(member) {
+  const { id } = createTestItem(member);
+  await renderApp(member, 'Stock');
+  await press(/Packing tape/);
+  await press('Edit item');
+  return id;
+}
+
+it('marks a SKU that another item has in another letter case', async () => {
+  const { staff } = createTestCompany();
+  createTestItem(staff, { sku: 'PK-1' });
+  await renderApp(staff, 'Stock');
+  await press('Add item');
+  await fillField('Name', 'Duct tape');
+  await fillField('SKU', 'pk-1');
+
+  await press('Save item');
+
+  expect(screen.getByText('Packing tape already has this SKU')).toBeOnTheScreen();
+});
+
+it("keeps a colleague's change to a field that the user did not touch", async () => {
+  const { staff, admin } = createTestCompany();
+  const id = await openEditForm(staff);
+  await applyChange(() =>
+    admin.call('updateStockItem', { id, updateStockItemInput: { unit: 'm' } }),
+  );
+  await fillField('Name', 'Duct tape');
+
+  await press('Save item');
+
+  expect(admin.call('getStockItem', { id })).toMatchObject({ name: 'Duct tape', unit: 'm' });
+});
+
+it('asks before it closes with changes', async () => {
+  await openEditForm(createTestCompany().staff);
+  await fillField('Name', 'Duct tape');
+
+  await press('Close');
+
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});
+
+it('lets an admin archive the item', async () => {
+  const { admin } = createTestCompany();
+  const id = await openEditForm(admin);
+
+  await press('Archive item');
+  await press('Archive');
+
+  expect(admin.call('getStockItem', { id }).archived).toBe(true);
+});
+
+it('offers staff no archiving', async () => {
+  await openEditForm(createTestCompany().staff);
+
+  expect(screen.queryByRole('button', { name: 'Archive item' })).toBeNull();
+});

@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+import { createTestItem, createTestMovement } from '../../../dev/testing/factories/stock';
+import {
+  applyChange,
+  createSignedInDevice,
+  fillField,
+  press,
+  renderApp,
+  startApp,
+} from '../../../dev/testing/renderApp';
+import { createTestCompany } from '../../../dev/testing/testCompany';
+
+it('finds an item regardless of letter case and accents', async () => {
+  const { staff } = createTestCompany();
+  createTestItem(staff, { name: 'Café filter' });
+  createTestItem(staff, { name: 'Hex bolt', sku: 'HW-1' });
+  await renderApp(staff, 'Stock');
+
+  await fillField('Search name or SKU', 'CAFE');
+
+  expect(screen.getByText('Café filter')).toBeOnTheScreen();
+  expect(screen.queryByText('Hex bolt')).toBeNull();
+});
+
+it('lists only items at or below their minimum under Low stock', async () => {
+  const { staff } = createTestCompany();
+  createTestItem(staff, { name: 'Gloves', initialQuantity: '5', minQuantity: '5' });
+  createTestItem(staff, { name: 'Hex bolt', initialQuantity: '6', minQuantity: '5' });
+  await renderApp(staff, 'Stock');
+
+  await press('Low stock · 1', 'radio');
+
+  expect(screen.getByText('Gloves')).toBeOnTheScreen();
+  expect(screen.queryByText('Hex bolt')).toBeNull();
+});
+
+it("shows a colleague's movement live", async () => {
+  const { staff, admin } = createTestCompany();
+  const item = createTestItem(staff, { initialQuantity: '10' });
+  await renderApp(staff, 'Stock');
+
+  await applyChange(() => createTestMovement(admin, item, { type: 'issue', quantity: '3' }));
+
+  expect(screen.getByText('7 rolls')).toBeOnTheScreen();
+});
+
+it('loads the list on Retry after a server error', async () => {
+  const { staff } = createTestCompany();
+  createTestItem(staff);
+  const device = await createSignedInDevice(staff);
+  device.faults.status = 500;
+  await startApp(device);
+  await press('Stock', 'tab');
+  device.faults.status = undefined;
+
+  await press('Retry');
+
+  expect(screen.getByText('Packing tape')).toBeOnTheScreen();
+});

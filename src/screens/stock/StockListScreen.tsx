@@ -1,0 +1,105 @@
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { NO_MATCHES, type StatusViewProps } from '../../components/feedback/StatusView';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { CardList } from '../../components/lists/CardList';
+import { AddButton } from '../../components/ui/AddButton';
+import { FilterChips } from '../../components/ui/FilterChips';
+import { SearchField } from '../../components/ui/SearchField';
+import { useAppSelector } from '../../state/hooks';
+import {
+  getItemSearchText,
+  selectActiveStockItems,
+  selectArchivedStockItems,
+  selectLowStockItems,
+  stockItemSet,
+} from '../../state/workingSet/stockItems';
+import { useRecordSetState } from '../../state/workingSet/useRecordSetState';
+import type { TabScreenProps } from '../../types/navigation';
+import { formatNumber } from '../../utils/numbers';
+import { filterBySearch } from '../../utils/search';
+import { formatCount, joinDetails } from '../../utils/text';
+import { StockItemRow } from './components/StockItemRow';
+
+const EMPTY_STATUSES = {
+  all: {
+    icon: 'cube-outline',
+    title: 'Know what’s on the shelf',
+    message: 'Track what comes in and goes out.',
+  },
+  low: {
+    icon: 'checkmark-circle-outline',
+    title: 'Nothing is running low',
+    message: 'Items at or below their minimum show up here.',
+  },
+  archived: {
+    icon: 'archive-outline',
+    tone: 'neutral',
+    title: 'No archived items',
+    message: 'Items you no longer stock keep their history here.',
+  },
+} satisfies Record<string, StatusViewProps>;
+
+export function StockListScreen({ navigation, route }: TabScreenProps<'Stock'>): ReactElement {
+  const filter = route.params?.filter ?? 'all';
+  const [search, setSearch] = useState('');
+  const deferredSearch = useDeferredValue(search);
+  const state = useRecordSetState(stockItemSet);
+  const itemsByFilter = {
+    all: useAppSelector(selectActiveStockItems),
+    low: useAppSelector(selectLowStockItems),
+    archived: useAppSelector(selectArchivedStockItems),
+  };
+  const filteredItems = itemsByFilter[filter];
+  const matchingItems = useMemo(
+    () => filterBySearch(filteredItems, deferredSearch, getItemSearchText),
+    [filteredItems, deferredSearch],
+  );
+  const hasItems = itemsByFilter.all.length + itemsByFilter.archived.length > 0;
+  const lowCount = itemsByFilter.low.length > 0 && formatNumber(itemsByFilter.low.length);
+  const subtitle = hasItems
+    ? joinDetails(formatCount(itemsByFilter.all.length, 'item'), lowCount && `${lowCount} low`)
+    : 'No items yet';
+  const addAction = {
+    label: 'Add item',
+    icon: 'add',
+    onPress: () => navigation.navigate('StockItemForm'),
+  } as const;
+
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader variant="tab" title="Stock" subtitle={state.isLoaded ? subtitle : undefined}>
+          <SearchField placeholder="Search name or SKU" value={search} onChangeText={setSearch} />
+        </ScreenHeader>
+      }
+    >
+      <CardList
+        state={state}
+        items={matchingItems}
+        getKey={item => item.id}
+        renderRow={item => <StockItemRow item={item} />}
+        scrollResetKey={filter + deferredSearch}
+        empty={
+          filteredItems.length > 0
+            ? NO_MATCHES
+            : { ...EMPTY_STATUSES[filter], action: hasItems ? undefined : addAction }
+        }
+        header={
+          hasItems && (
+            <FilterChips
+              options={[
+                { value: 'all', label: 'All' },
+                { value: 'low', label: joinDetails('Low stock', lowCount) },
+                { value: 'archived', label: 'Archived' },
+              ]}
+              value={filter}
+              onChange={value => navigation.setParams({ filter: value })}
+            />
+          )
+        }
+      />
+      {hasItems && <AddButton {...addAction} />}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { Row } from '../../../components/layout/Stacks';
+import { Button } from '../../../components/ui/Button';
+import type { StockMovementType } from '../../../state/api/generated/endpoints';
+import { MOVEMENT_LABELS } from '../stockLabels';
+
+const MOVEMENT_TYPES: StockMovementType[] = ['receive', 'issue', 'adjust'];
+
+export function MovementButtons({
+  onSelect,
+}: {
+  onSelect(type: StockMovementType): void;
+}): ReactElement {
+  return (
+    <Row gap="sm">
+      {MOVEMENT_TYPES.map(type => {
+        const { action, icon, tone } = MOVEMENT_LABELS[type];
+        return (
+          <Button
+            key={type}
+            label={action}
+            icon={icon}
+            tone={tone}
+            variant="tinted"
+            isFlexible
+            onPress={() => onSelect(type)}
+          />
+        );
+      })}
+    </Row>
+  );
+}

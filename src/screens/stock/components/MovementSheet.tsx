@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { TextField } from '../../../components/forms/TextField';
+import { requireDecimal } from '../../../components/forms/validators';
+import { Sheet } from '../../../components/modals/Sheet';
+import { useSheet } from '../../../components/modals/useSheet';
+import { Button } from '../../../components/ui/Button';
+import { Notice } from '../../../components/ui/Notice';
+import { LIMITS } from '../../../state/api/generated/limits';
+import { parseDecimalInput } from '../../../utils/decimalInput';
+import { MAX_QUANTITY, QUANTITY_DECIMALS } from '../../../utils/stock';
+import { useMovementForm, type MovementFormOptions } from '../hooks/useMovementForm';
+import { formatQuantity, MOVEMENT_LABELS } from '../stockLabels';
+import { QuantityStepper } from './QuantityStepper';
+
+export function MovementSheet({
+  onClose,
+  ...options
+}: MovementFormOptions & { onClose(): void }): ReactElement {
+  const { item, type } = options;
+  const sheet = useSheet(onClose);
+  const { form, submit, conflictQuantity } = useMovementForm(options, sheet.close);
+  const isCount = type === 'adjust';
+  const { action } = MOVEMENT_LABELS[type];
+
+  const validators = {
+    format: requireDecimal({
+      maxDecimals: QUANTITY_DECIMALS,
+      max: MAX_QUANTITY,
+      sign: isCount ? 'nonNegative' : 'positive',
+      requiredMessage: 'Enter a quantity',
+    }),
+    availability: (text: string) =>
+      type !== 'issue' ||
+      Number(parseDecimalInput(text).value ?? 0) <= Number(item.quantity) ||
+      'Not enough stock',
+  };
+
+  function getSubmitLabel() {
+    const { value } = parseDecimalInput(form.watch('quantity'));
+    const verb = isCount ? `${conflictQuantity ? 'Keep' : 'Save'} count` : action;
+    return value ? `${verb}${isCount ? ' of' : ''} ${formatQuantity(value, item.unit)}` : verb;
+  }
+
+  return (
+    <Sheet
+      controller={sheet}
+      title={`${action} stock`}
+      subtitle={`${item.name} · ${formatQuantity(item.quantity, item.unit)} in stock`}
+      hasChanges={form.formState.isDirty}
+      footer={<Button label={getSubmitLabel()} isLoading={submit.isRunning} onPress={submit.run} />}
+    >
+      {conflictQuantity !== undefined && (
+        <Notice
+          tone="warning"
+          icon="warning"
+          message={`Someone moved this item, and the record now says ${formatQuantity(conflictQuantity, item.unit)}. Keep your count, or count again.`}
+        />
+      )}
+      <QuantityStepper
+        control={form.control}
+        name="quantity"
+        label={isCount ? 'Counted quantity' : 'Quantity'}
+        unit={item.unit}
+        rules={{ validate: validators }}
+      />
+      <TextField
+        control={form.control}
+        name="note"
+        label="Note (optional)"
+        maxLength={LIMITS.CreateStockMovementInput.note.maxLength}
+        enterKeyHint="done"
+        onSubmitEditing={() => submit.run()}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { Column } from '../../../components/layout/Stacks';
+import { Badge } from '../../../components/ui/Badge';
+import { Text } from '../../../components/ui/Text';
+import type { LocalStockItem } from '../../../state/workingSet/stockItems';
+import { formatNumber } from '../../../utils/numbers';
+import { getLowStockFlag } from '../stockLabels';
+
+export function StockItemHeader({ item }: { item: LocalStockItem }): ReactElement {
+  const navigation = useNavigation();
+  const flag = getLowStockFlag(item);
+  const minimum = formatNumber(item.minQuantity);
+  return (
+    <ScreenHeader
+      title={item.name}
+      subtitle={item.sku}
+      actions={[
+        {
+          icon: 'create-outline',
+          label: 'Edit item',
+          onPress: () => navigation.navigate('StockItemForm', { itemId: item.id }),
+        },
+      ]}
+    >
+      <Column gap="xs" align="center">
+        <Text variant="hero" color="onHeader" align="center" maxFontSizeMultiplier={1.2}>
+          {formatNumber(item.quantity)}
+          <Text variant="title" weight="medium" color="onHeader">
+            {` ${item.unit}`}
+          </Text>
+        </Text>
+        {flag ? (
+          <Badge icon="warning" tone={flag.tone} label={`${flag.label} · minimum ${minimum}`} />
+        ) : (
+          <Text variant="detail" weight="medium" color="onHeaderSecondary">
+            Minimum {minimum}
+          </Text>
+        )}
+      </Column>
+    </ScreenHeader>
+  );
+}

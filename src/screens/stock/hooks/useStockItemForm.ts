@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import type { Action } from '../../../components/feedback/useAction';
+import { useQueuedWrite } from '../../../components/feedback/useQueuedWrite';
+import { useRecordId } from '../../../components/forms/useRecordId';
+import { useSubmit } from '../../../components/forms/useSubmit';
+import type { CreateStockItemInput } from '../../../state/api/generated/endpoints';
+import { useWorkspace } from '../../../state/hooks';
+import { useRejectedWrite } from '../../../state/offlineQueue/useRejectedWrite';
+import {
+  selectStockItem,
+  selectStockItems,
+  type LocalStockItem,
+} from '../../../state/workingSet/stockItems';
+import type { StockRoutes } from '../../../types/routes/stock';
+import { formatDecimalInput, getDecimalValue } from '../../../utils/decimalInput';
+import { pickChanges } from '../../../utils/pickChanges';
+import { buildSkuKey } from '../../../utils/stock';
+import { buildCreateItemWrite, buildUpdateItemWrite } from '../stockWrites';
+
+type ItemFormValues = Record<'name' | 'sku' | 'unit' | 'minQuantity' | 'initialQuantity', string>;
+
+interface StockItemForm {
+  form: UseFormReturn<ItemFormValues>;
+  submit: Action<[]>;
+  /** The item as it was when the form opened. It is undefined for a new item. */
+  editedItem?: LocalStockItem;
+  validateUniqueSku(sku: string): true | string;
+}
+
+function buildFormValues(item: Partial<CreateStockItemInput>): ItemFormValues {
+  return {
+    name: item.name ?? '',
+    sku: item.sku ?? '',
+    unit: item.unit ?? 'pcs',
+    minQuantity: formatDecimalInput(item.minQuantity ?? ''),
+    initialQuantity: formatDecimalInput(item.initialQuantity ?? ''),
+  };
+}
+
+export function useStockItemForm(
+  params: StockRoutes['StockItemForm'],
+  onSaved: () => void,
+): StockItemForm {
+  const { store } = useWorkspace();
+  const submitWrite = useQueuedWrite();
+  const newId = useRecordId();
+  const id = params?.itemId ?? newId;
+  const rejectedWrite = useRejectedWrite(params?.rejectedWriteId, [
+    'createStockItem',
+    'updateStockItem',
+  ]);
+  const [editedItem] = useState(() =>
+    rejectedWrite?.kind === 'createStockItem' ? undefined : selectStockItem(store.getState(), id),
+  );
+  const form = useForm({
+    defaultValues: buildFormValues({ ...editedItem, ...rejectedWrite?.payload }),
+  });
+
+  const submit = useSubmit(form, {
+    failureTitle: 'Couldn’t save the item.',
+    async save({ name, sku, unit, minQuantity, initialQuantity }) {
+      const fields = {
+        name: name.trim(),
+        sku: sku.trim(),
+        unit: unit.trim(),
+        minQuantity: getDecimalValue(minQuantity),
+      };
+      const write = editedItem
+        ? buildUpdateItemWrite(editedItem, pickChanges(fields, editedItem), 'Item edited')
+        : buildCreateItemWrite({
+            id,
+            ...fields,
+            initialQuantity: getDecimalValue(initialQuantity),
+          });
+      await submitWrite(write, rejectedWrite);
+      onSaved();
+    },
+  });
+
+  function validateUniqueSku(sku: string) {
+    const skuKey = buildSkuKey(sku);
+    const otherItem = selectStockItems(store.getState()).find(
+      item => item.id !== id && buildSkuKey(item.sku) === skuKey,
+    );
+    return otherItem ? `${otherItem.name} already has this SKU` : true;
+  }
+
+  return { form, submit, editedItem, validateUniqueSku };
+}

@@ -1,0 +1,80 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useAction } from '../../components/feedback/useAction';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { CardList } from '../../components/lists/CardList';
+import type { ListSection } from '../../components/lists/listEntries';
+import { ConfirmDialog } from '../../components/modals/ConfirmDialog';
+import { Button } from '../../components/ui/Button';
+import { LOCAL_STATE } from '../../state/api/loadState';
+import { useAppSelector, useWorkspace } from '../../state/hooks';
+import type { QueuedWrite } from '../../state/offlineQueue/queuedWrite';
+import { selectQueuedWrites } from '../../state/offlineQueue/queueSlice';
+import { formatCount } from '../../utils/text';
+import { PendingWriteRow } from './components/PendingWriteRow';
+import { StoppedWriteRow } from './components/StoppedWriteRow';
+
+function isPending(write: QueuedWrite): boolean {
+  return write.status === 'pending';
+}
+
+export function SyncScreen(): ReactElement {
+  const { queue } = useWorkspace();
+  const writes = useAppSelector(selectQueuedWrites);
+  const [writeToDiscard, setWriteToDiscard] = useState<QueuedWrite>();
+  const sections = useMemo<ListSection<QueuedWrite>[]>(
+    () => [
+      { title: 'Not synced', color: 'error', items: writes.filter(write => !isPending(write)) },
+      { title: 'Waiting to be sent', items: writes.filter(isPending) },
+    ],
+    [writes],
+  );
+  const discard = useAction('Couldn’t discard the change.', async (write: QueuedWrite) => {
+    await queue.discard(write);
+    setWriteToDiscard(undefined);
+  });
+
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader
+          title="Sync"
+          subtitle={
+            writes.length > 0 ? `${formatCount(writes.length, 'change')} on this phone` : undefined
+          }
+        />
+      }
+      footer={
+        writes.some(isPending) && <Button label="Retry now" icon="sync" onPress={queue.flush} />
+      }
+    >
+      <CardList
+        state={LOCAL_STATE}
+        sections={sections}
+        getKey={write => write.id}
+        renderRow={write =>
+          isPending(write) ? (
+            <PendingWriteRow write={write} />
+          ) : (
+            <StoppedWriteRow write={write} onDiscard={() => setWriteToDiscard(write)} />
+          )
+        }
+        empty={{
+          icon: 'cloud-done-outline',
+          title: 'Everything is synced',
+          message: 'Changes you make offline wait here until they’re sent.',
+        }}
+      />
+      {writeToDiscard && (
+        <ConfirmDialog
+          title="Discard this change?"
+          message={`“${writeToDiscard.summary.title}: ${writeToDiscard.summary.detail}” will be removed from this phone and never sent.`}
+          confirmLabel="Discard change"
+          isLoading={discard.isRunning}
+          onConfirm={() => discard.run(writeToDiscard)}
+          onCancel={() => setWriteToDiscard(undefined)}
+        />
+      )}
+    </ScreenLayout>
+  );
+}
