@@ -1,4 +1,8 @@
 import { sendMailJob } from '../mail/mail.jobs.ts';
+import { archiveJobs } from '../modules/archive/archive.jobs.ts';
+import { authJobs } from '../modules/auth/auth.jobs.ts';
+import { fileJobs } from '../modules/files/files.jobs.ts';
+import { inviteJobs } from '../modules/invites/invites.jobs.ts';
 import { removeOldNotificationsJob } from '../modules/notifications/notifications.jobs.ts';
 import { removeExpiredSessionsJob } from '../modules/sessions/sessions.jobs.ts';
 import { notifyDueTasksJob } from '../modules/tasks/tasks.jobs.ts';
@@ -6,6 +10,10 @@ import { removeFilesJob } from '../storage/storage.jobs.ts';
 import type { Job } from './job.ts';
 
 export const JOBS: Job[] = [
+  ...archiveJobs,
+  ...authJobs,
+  ...fileJobs,
+  ...inviteJobs,
   notifyDueTasksJob,
   removeExpiredSessionsJob,
   removeFilesJob,

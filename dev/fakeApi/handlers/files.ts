@@ -1,0 +1,5 @@
+import type { FakeHandlers } from '../fakeTypes';
+
+export function createFileHandlers(): FakeHandlers {
+  return {};
+}

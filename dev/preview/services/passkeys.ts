@@ -1,0 +1,3 @@
+import type { Passkeys } from '../../../src/services/passkeys';
+
+export const browserPasskeys = { isSupported: () => false } as Passkeys;

@@ -1,0 +1,3 @@
+import type { SeedTeam } from './seedContext.mts';
+
+export async function seedForms(_team: SeedTeam): Promise<void> {}

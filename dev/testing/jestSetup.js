@@ -1,0 +1,13 @@
+/* global jest */
+require('react-native-gesture-handler/jestSetup');
+require('@shopify/flash-list/jestSetup');
+require('react-native-reanimated').setUpTests();
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);

@@ -1,0 +1,76 @@
+import { createRecord, createTestCompany, signInSeededUser } from '../support/backend';
+import { test } from '../support/fixtures';
+import { capture } from './capture';
+
+test('stock list', async ({ openApp }) => {
+  const app = await openApp(await signInSeededUser('admin'));
+  await app.openTab('Stock');
+  await app.waitForText('Pallet wrap');
+  await capture(app, 'stock-list');
+  await app.fillField('Search name or SKU', 'anvil');
+  await capture(app, 'stock-no-matches');
+  await app.press('Clear search');
+  await app.press('Archived', 'radio');
+  await app.press(/Fax paper/);
+  await app.waitForText('No movements yet');
+  await capture(app, 'stock-item-archived');
+});
+
+test('stock item', async ({ openApp }) => {
+  const app = await openApp(await signInSeededUser('admin'));
+  await app.openTab('Stock');
+  await app.press(/Packing tape/);
+  await app.waitForText('Issued');
+  await capture(app, 'stock-item');
+  await app.press('Issue');
+  await app.fillField('Quantity', '5');
+  await app.fillField('Note (optional)', 'Order 1043');
+  await app.press('Issue 5 rolls');
+  await capture(app, 'stock-movement-refused');
+  await app.page.keyboard.press('Escape');
+  await capture(app, 'stock-movement-discard');
+  await app.press('Discard');
+  await app.press('Edit item');
+  await capture(app, 'stock-item-edit');
+});
+
+test('empty stock', async ({ openApp }) => {
+  const app = await openApp(await createTestCompany());
+  await app.openTab('Stock');
+  await app.waitForText('No items yet');
+  await capture(app, 'stock-empty');
+  await app.press('Add item');
+  await app.fillField('Minimum quantity', '1,250');
+  await app.press('Save item');
+  await capture(app, 'stock-item-new-invalid');
+});
+
+test('stock with long names and large quantities', async ({ openApp }) => {
+  const admin = await createTestCompany();
+  await createRecord(admin, '/stock/items', {
+    name: 'Stainless steel countersunk self-tapping screws with Torx drive, marine grade A4',
+    sku: 'HW-STAINLESS-COUNTERSUNK-TORX-A4-0450',
+    unit: 'half pallets',
+    initialQuantity: '999999999.999',
+  });
+  const app = await openApp(admin);
+  await app.openTab('Stock');
+  await app.waitForText('1 item');
+  await capture(app, 'stock-list-long');
+  await app.press(/Stainless/);
+  await app.waitForText('Received');
+  await capture(app, 'stock-item-long');
+});
+
+for (const [name, faults, expectedText] of [
+  ['loading', { delay: '600000' }, 'Stock'],
+  ['error', { status: '500' }, 'Couldn’t load this'],
+  ['offline-uncached', { offline: '' }, 'Not saved on this phone'],
+]) {
+  test(`stock ${name}`, async ({ openApp }) => {
+    const app = await openApp(await signInSeededUser('staff'), faults);
+    await app.openTab('Stock');
+    await app.waitForText(expectedText);
+    await capture(app, `stock-${name}`);
+  });
+}
