@@ -1,5 +1,6 @@
 import reactNativeConfig from '@react-native/eslint-config/flat';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import { hermesLintRules } from './scripts/hermesLintRules.mjs';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 
@@ -55,6 +56,7 @@ export default defineConfig(
       ],
       '@typescript-eslint/no-non-null-assertion': 'error',
       'no-console': 'error',
+      ...hermesLintRules,
     },
   },
   defineLayer('app', restrictImports([])),
