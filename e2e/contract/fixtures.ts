@@ -57,7 +57,6 @@ export const test = baseTest.extend({
   implementation: ['server', { option: true }],
 
   // Playwright reads a fixture's dependencies from the destructuring pattern.
-  // eslint-disable-next-line no-empty-pattern
   files: ({}, provide) => provide(createMemoryFileStorage()),
 
   /** `connect(authResult, companyId)` returns a client; without arguments, a signed-out one. */

@@ -6,6 +6,7 @@ import { CardList } from '../../components/lists/CardList';
 import type { ListSection } from '../../components/lists/listEntries';
 import { ConfirmDialog } from '../../components/modals/ConfirmDialog';
 import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
 import { LOCAL_STATE } from '../../state/api/loadState';
 import { useAppSelector, useWorkspace } from '../../state/hooks';
 import type { QueuedWrite } from '../../state/offlineQueue/queuedWrite';
@@ -21,6 +22,7 @@ function isPending(write: QueuedWrite): boolean {
 export function SyncScreen(): ReactElement {
   const { queue } = useWorkspace();
   const writes = useAppSelector(selectQueuedWrites);
+  const unreadableCount = useAppSelector(state => state.queue.unreadableCount);
   const [writeToDiscard, setWriteToDiscard] = useState<QueuedWrite>();
   const sections = useMemo<ListSection<QueuedWrite>[]>(
     () => [
@@ -51,6 +53,15 @@ export function SyncScreen(): ReactElement {
       <CardList
         state={LOCAL_STATE}
         sections={sections}
+        header={
+          unreadableCount > 0 && (
+            <Notice
+              tone="warning"
+              icon="warning"
+              message={`${formatCount(unreadableCount, 'change')} on this phone can’t be read by this version of the app. Nothing was deleted; check for an update.`}
+            />
+          )
+        }
         getKey={write => write.id}
         renderRow={write =>
           isPending(write) ? (

@@ -1,0 +1,44 @@
+import { addTestMember, createRecord, createTestCompany, runQuery } from '../support/backend';
+import { test } from '../support/fixtures';
+import { capture } from './capture';
+
+async function queueMovement(app, action, quantity) {
+  await app.press(action);
+  await app.fillField('Quantity', quantity);
+  await app.press(`${action} ${quantity} rolls`);
+}
+
+test('sync', async ({ openApp }) => {
+  const admin = await createTestCompany();
+  const staff = await addTestMember(admin, 'staff');
+  const item = await createRecord(admin, '/stock/items', {
+    name: 'Packing tape 48 mm',
+    sku: 'PK-0048',
+    unit: 'rolls',
+    initialQuantity: '10',
+  });
+  const app = await openApp(staff);
+  await app.openTab('Stock');
+  await app.press(/Packing tape/);
+  await app.waitForText('Received');
+  await app.setOnline(false);
+  await app.press('View');
+  await capture(app, 'sync-empty');
+
+  await app.press('Back');
+  await queueMovement(app, 'Issue', '8');
+  await queueMovement(app, 'Receive', '2');
+  await capture(app, 'stock-item-pending');
+  await app.press('View');
+  await capture(app, 'sync-pending');
+
+  await createRecord(admin, `/stock/items/${item.id}/movements`, { type: 'issue', quantity: '7' });
+  await app.setOnline(true);
+  await app.waitForText('Not enough stock · 3 on record');
+  await capture(app, 'sync-rejected');
+
+  await runQuery("update memberships set status = 'removed' where user_id = $1", [staff.userId]);
+  await app.restart();
+  await app.waitForText('Access ended');
+  await capture(app, 'sync-membership-ended');
+});

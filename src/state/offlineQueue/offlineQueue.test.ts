@@ -1,0 +1,133 @@
+import { v4 as generateUuid } from 'uuid';
+import { createTestItem } from '../../../dev/testing/factories/stock';
+import { createTestCompany } from '../../../dev/testing/testCompany';
+import { createTestDevice } from '../../../dev/testing/testServices';
+import { openTestWorkspace } from '../../../dev/testing/testWorkspace';
+import { buildMovementWrite } from '../../screens/stock/stockWrites';
+import { getStoragePath } from '../persistence/storagePaths';
+import { selectStockItem } from '../workingSet/stockItems';
+import { selectQueuedWrites } from './queueSlice';
+
+afterEach(() => jest.clearAllTimers());
+
+async function setUpQueue() {
+  const { backend, admin, staff } = createTestCompany();
+  const item = createTestItem(admin, { initialQuantity: '10' });
+  const device = createTestDevice(backend);
+  const workspace = await openTestWorkspace(device, admin);
+  return {
+    admin,
+    staff,
+    item,
+    device,
+    workspace,
+    submitMovement: (type, quantity, target = item) =>
+      workspace.queue.submit(buildMovementWrite(target, { id: generateUuid(), type, quantity })),
+    getServerQuantity: (target = item) => admin.call('getStockItem', target).quantity,
+    listWrites: ({ store } = workspace) => selectQueuedWrites(store.getState()),
+  };
+}
+
+async function reconnect(device) {
+  // The attempts that were started offline fail first.
+  await jest.advanceTimersByTimeAsync(0);
+  device.setOnline(true);
+  await jest.advanceTimersByTimeAsync(0);
+}
+
+it('includes queued movements in the quantity', async () => {
+  const { device, workspace, item, submitMovement } = await setUpQueue();
+  device.setOnline(false);
+
+  await submitMovement('issue', '3');
+  await submitMovement('receive', '0.5');
+
+  expect(selectStockItem(workspace.store.getState(), item.id).quantity).toBe('7.5');
+});
+
+it("sends a record's writes in order on reconnect", async () => {
+  const { device, submitMovement, getServerQuantity } = await setUpQueue();
+  device.setOnline(false);
+  await submitMovement('receive', '5');
+  await submitMovement('issue', '14');
+
+  await reconnect(device);
+
+  expect(getServerQuantity()).toBe('1');
+});
+
+it.each([429, 500, 503])('retries by itself after a %i', async status => {
+  const { device, submitMovement, getServerQuantity } = await setUpQueue();
+  device.faults.status = status;
+  await submitMovement('issue', '3');
+  device.faults.status = undefined;
+
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(getServerQuantity()).toBe('7');
+});
+
+it('sends other records past a write that keeps failing', async () => {
+  const { admin, device, item, submitMovement, getServerQuantity } = await setUpQueue();
+  const otherItem = createTestItem(admin, { initialQuantity: '10' });
+  device.setOnline(false);
+  await submitMovement('issue', '1');
+  await submitMovement('issue', '2', otherItem);
+  Object.assign(device.faults, { status: 500, appliesTo: ({ url }) => url.includes(item.id) });
+
+  await reconnect(device);
+
+  expect(getServerQuantity(otherItem)).toBe('8');
+});
+
+it('takes a write out of the queue when its form receives the rejection', async () => {
+  const { submitMovement, listWrites } = await setUpQueue();
+
+  await expect(submitMovement('issue', '11')).rejects.toMatchObject({
+    failure: { code: 'not_enough_stock' },
+  });
+
+  expect(listWrites()).toEqual([]);
+});
+
+it('holds later writes of a record behind its rejected write', async () => {
+  const { device, submitMovement, listWrites } = await setUpQueue();
+  device.setOnline(false);
+  await submitMovement('issue', '11');
+  await submitMovement('receive', '1');
+
+  await reconnect(device);
+
+  expect(listWrites().map(write => write.status)).toEqual(['rejected', 'pending']);
+});
+
+it("neither shows nor sends another user's writes", async () => {
+  const { staff, device, workspace, submitMovement, getServerQuantity, listWrites } =
+    await setUpQueue();
+  device.setOnline(false);
+  await submitMovement('issue', '3');
+  await jest.advanceTimersByTimeAsync(0);
+  await workspace.close();
+  await reconnect(device);
+
+  const otherWorkspace = await openTestWorkspace(device, staff, 'staff');
+
+  expect(listWrites(otherWorkspace)).toEqual([]);
+  expect(getServerQuantity()).toBe('10');
+});
+
+it('leaves an unreadable write on disk and sends the others', async () => {
+  const { admin, device, workspace, submitMovement, getServerQuantity } = await setUpQueue();
+  const damagedKey = `${getStoragePath(admin, 'queue')}/damaged`;
+  await device.services.keyValueStorage.setItem(damagedKey, '{"formatVer');
+  device.setOnline(false);
+  await submitMovement('issue', '3');
+  await jest.advanceTimersByTimeAsync(0);
+  await workspace.close();
+  await reconnect(device);
+
+  await openTestWorkspace(device, admin);
+
+  expect(await device.services.keyValueStorage.getItem(damagedKey)).toBe('{"formatVer');
+  expect(getServerQuantity()).toBe('7');
+});
