@@ -38,6 +38,7 @@ const server = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
     MAIL_FROM,
     STORAGE_DIRECTORY: path.join(directory, 'storage'),
     LOG_LEVEL: 'error',
+    CLIENT_ADDRESS_LIMIT_FACTOR: '1000',
   },
 });
 

@@ -16,6 +16,7 @@ const ConfigSchema = z.object({
   DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(10),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   TRUSTED_PROXIES: CommaSeparatedList,
+  CLIENT_ADDRESS_LIMIT_FACTOR: z.coerce.number().int().min(1).max(10_000).default(1),
   APP_ID: z.string().default('com.firmhand.app'),
   APPLE_TEAM_ID: z.string().optional(),
   ANDROID_CERTIFICATE_FINGERPRINTS: CommaSeparatedList.pipe(

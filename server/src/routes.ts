@@ -14,6 +14,7 @@ import { linkRoutes } from './modules/links/links.routes.ts';
 import { memberRoutes } from './modules/members/members.routes.ts';
 import { notificationRoutes } from './modules/notifications/notifications.routes.ts';
 import { passkeyRoutes } from './modules/passkeys/passkeys.routes.ts';
+import { searchRoutes } from './modules/search/search.routes.ts';
 import { stockRoutes } from './modules/stock/stock.routes.ts';
 import { taskRoutes } from './modules/tasks/tasks.routes.ts';
 import { userRoutes } from './modules/users/users.routes.ts';
@@ -34,6 +35,7 @@ const MODULE_ROUTERS = [
   memberRoutes,
   notificationRoutes,
   passkeyRoutes,
+  searchRoutes,
   stockRoutes,
   taskRoutes,
   userRoutes,

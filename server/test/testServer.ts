@@ -63,6 +63,7 @@ export function setUpTestServer(environment = {}) {
       PUBLIC_URL: 'https://firmhand.example',
       SMTP_URL: 'smtp://127.0.0.1',
       MAIL_FROM: 'Firmhand <mail@firmhand.example>',
+      CLIENT_ADDRESS_LIMIT_FACTOR: '1000',
       ...environment,
     });
     Object.assign(server, await startTestServer(config));

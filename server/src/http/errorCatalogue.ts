@@ -44,6 +44,7 @@ export const ERROR_STATUSES = {
   // Finance
   account_archived: 409,
   account_has_entries: 409,
+  currency_changed: 409,
   opening_balance_exists: 409,
   balance_limit_exceeded: 422,
 

@@ -48,6 +48,7 @@ const MESSAGES: Record<FailureCode, string | ((failure: Failure) => string)> = {
 
   account_archived: 'This account is archived. Restore it first.',
   account_has_entries: 'An account with entries can only be archived.',
+  currency_changed: 'The company’s currency has changed. Check the amount and save again.',
   opening_balance_exists: 'This account already has an opening balance.',
   balance_limit_exceeded: 'That takes the balance past what an account can hold',
 
