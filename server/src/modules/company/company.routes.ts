@@ -5,8 +5,14 @@ import {
   defineRoute,
 } from '../../http/route.ts';
 import { createRouter } from '../../http/router.ts';
-import { CompanySchema, CreateCompanyInputSchema } from './company.schemas.ts';
+import {
+  CompanyOptionsSchema,
+  CompanySchema,
+  CreateCompanyInputSchema,
+} from './company.schemas.ts';
 import { createCompany } from './company.service.ts';
+import { CURRENCIES } from './currencies.ts';
+import { listTimeZones } from './timeZones.ts';
 
 export const companyRoutes = createRouter();
 
@@ -36,4 +42,15 @@ companyRoutes.openapi(
     responses: { 200: defineJsonResponse(CompanySchema) },
   }),
   c => c.json(c.var.member.company, 200),
+);
+
+companyRoutes.openapi(
+  defineRoute({
+    method: 'get',
+    path: '/companies/options',
+    operationId: 'getCompanyOptions',
+    access: 'user',
+    responses: { 200: defineJsonResponse(CompanyOptionsSchema) },
+  }),
+  c => c.json({ currencies: CURRENCIES, timeZones: listTimeZones() }, 200),
 );

@@ -6,7 +6,8 @@ const DEFAULT_LEAVE_DAYS = 14;
 
 function isTimeZone(timeZone: string): boolean {
   const [error] = attempt(() => new Intl.DateTimeFormat('en', { timeZone }));
-  return error === null;
+  // Newer engines also accept offsets such as +01:00, which phones reject.
+  return error === null && /^[A-Z]/.test(timeZone);
 }
 
 const companyFields = {
@@ -35,3 +36,17 @@ export const CreateCompanyInputSchema = z
   })
   .openapi('CreateCompanyInput');
 export type CreateCompanyInput = z.infer<typeof CreateCompanyInputSchema>;
+
+export const UpdateCompanyInputSchema = z
+  .object(companyFields)
+  .partial()
+  .openapi('UpdateCompanyInput');
+export type UpdateCompanyInput = z.infer<typeof UpdateCompanyInputSchema>;
+
+export const CompanyOptionsSchema = z
+  .object({
+    currencies: z.array(z.object({ code: z.string(), name: z.string(), exponent: z.int() })),
+    timeZones: z.array(z.object({ id: z.string(), city: z.string(), name: z.string() })),
+  })
+  .openapi('CompanyOptions');
+export type CompanyOptions = z.infer<typeof CompanyOptionsSchema>;

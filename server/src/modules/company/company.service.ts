@@ -2,7 +2,7 @@ import { getTimestamp } from '../../clock.ts';
 import type { UserContext } from '../../context.ts';
 import { runIdempotentWrite, type WriteResult } from '../../db/idempotency.ts';
 import { createFieldError, requireFound } from '../../http/apiError.ts';
-import { insertMembership } from '../members/members.service.ts';
+import { admitMember } from '../members/members.service.ts';
 import { findCompany, insertCompany } from './company.queries.ts';
 import type { Company, CreateCompanyInput } from './company.schemas.ts';
 import { CURRENCIES } from './currencies.ts';
@@ -31,7 +31,7 @@ export function createCompany(
         currencyExponent: getCurrencyExponent(input.currency),
         createdAt: getTimestamp(context.clock),
       });
-      await insertMembership(transaction, context.userId, 'admin');
+      await admitMember(transaction, context.userId, 'admin');
       return company;
     },
   });

@@ -2,7 +2,6 @@ import type { CompanyScope } from '../../context.ts';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.ts';
 import { IdSchema } from '../../http/schemas.ts';
 import type { Member } from './members.schemas.ts';
-import type { Role } from './roles.ts';
 
 function selectMembers({ db, companyId }: CompanyScope) {
   return db
@@ -27,10 +26,10 @@ export async function findMemberPage(scope: CompanyScope, query: PageQuery): Pro
   return buildPage(await select.execute(), query.limit, member => member.userId);
 }
 
-export async function insertMembership(
-  { db, companyId }: CompanyScope,
-  userId: string,
-  role: Role,
-): Promise<void> {
-  await db.insertInto('memberships').values({ companyId, userId, role }).execute();
+export async function hasActiveMemberWithEmail(
+  scope: CompanyScope,
+  email: string,
+): Promise<boolean> {
+  const member = await selectMembers(scope).where('email', '=', email).executeTakeFirst();
+  return member?.status === 'active';
 }

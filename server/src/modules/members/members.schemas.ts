@@ -17,3 +17,11 @@ export const MemberSchema = z
 export type Member = z.infer<typeof MemberSchema>;
 
 export const MemberPageSchema = createPageSchema(MemberSchema, 'MemberPage');
+
+export const MemberParamsSchema = z.object({ userId: IdSchema });
+
+export const UpdateMemberInputSchema = z.object({ role: RoleSchema }).openapi('UpdateMemberInput');
+
+export const RemoveMemberQuerySchema = z.object({
+  reassignTasksTo: IdSchema.optional().describe('The member who takes over the open tasks.'),
+});

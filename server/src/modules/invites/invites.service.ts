@@ -1,0 +1,168 @@
+import { getTimestamp } from '../../clock.ts';
+import type { AppContext, MemberContext, UserContext } from '../../context.ts';
+import { runIdempotentWrite, type WriteResult } from '../../db/idempotency.ts';
+import { runInTransaction } from '../../db/transaction.ts';
+import { createFieldError, requireFound } from '../../http/apiError.ts';
+import type { RateLimit } from '../../http/rateLimiter.ts';
+import { enqueueJob } from '../../jobs/job.ts';
+import { getRoleRooms } from '../../realtime/realtime.ts';
+import { generateCode, hashCode } from '../../text/secrets.ts';
+import {
+  admitMember,
+  findMember,
+  hasActiveMemberWithEmail,
+  runAsAdmin,
+} from '../members/members.service.ts';
+import { ADMIN_ROLES } from '../members/roles.ts';
+import { sendInviteMailJob } from './invites.jobs.ts';
+import {
+  findUserEmail,
+  insertInvite,
+  lockInvite,
+  lockInviteByCode,
+  updateInvite,
+} from './invites.queries.ts';
+import {
+  buildInviteUrl,
+  INVITE_TTL_MS,
+  requireAcceptableInvite,
+  requireInviteStatus,
+} from './invites.rules.ts';
+import type {
+  AcceptedInvite,
+  CreateInviteInput,
+  Invite,
+  SharedInviteCode,
+} from './invites.schemas.ts';
+
+export { findInvitePage, hasPendingInvite, revokeInvitesSentBy } from './invites.queries.ts';
+
+const SENDER_LIMIT: RateLimit = { name: 'invite_sender', maxCount: 200, windowSeconds: 86_400 };
+const RECIPIENT_LIMIT: RateLimit = { name: 'invite_recipient', maxCount: 5, windowSeconds: 3600 };
+const CODE_ATTEMPT_LIMIT: RateLimit = { name: 'invite_code', maxCount: 10, windowSeconds: 900 };
+
+async function consumeMailLimits(
+  { rateLimiter, userId }: MemberContext,
+  email: string,
+): Promise<void> {
+  await rateLimiter.consume(RECIPIENT_LIMIT, `${userId} ${email}`);
+  await rateLimiter.consume(SENDER_LIMIT, userId);
+}
+
+function emitInvitesChanged({ realtime, companyId }: MemberContext): void {
+  realtime.emit(getRoleRooms(companyId, ADMIN_ROLES), {
+    name: 'refetch',
+    payload: { tag: 'Members' },
+  });
+}
+
+async function getInvite(context: MemberContext, inviteId: string): Promise<Invite> {
+  return requireFound(await lockInvite(context, inviteId), `inviteId ${inviteId}`);
+}
+
+async function enqueueInviteMail(transaction: MemberContext, inviteId: string): Promise<Invite> {
+  await enqueueJob(transaction, sendInviteMailJob, { inviteId });
+  emitInvitesChanged(transaction);
+  return getInvite(transaction, inviteId);
+}
+
+export async function createInvite(
+  context: MemberContext,
+  input: CreateInviteInput,
+): Promise<WriteResult<Invite>> {
+  const { companyId, userId, clock } = context;
+  await consumeMailLimits(context, input.email);
+  return runAsAdmin(context, transaction =>
+    runIdempotentWrite(transaction, {
+      id: input.id,
+      request: ['createInvite', input],
+      read: () => getInvite(transaction, input.id),
+      write: async () => {
+        if (await hasActiveMemberWithEmail(transaction, input.email)) {
+          throw createFieldError('already_member', 'email', 'email belongs to an active member');
+        }
+        const expiresAt = getTimestamp(clock, INVITE_TTL_MS);
+        if (
+          !(await insertInvite(transaction, { ...input, companyId, invitedBy: userId, expiresAt }))
+        ) {
+          throw createFieldError(
+            'invite_already_pending',
+            'email',
+            'email has a pending invitation',
+          );
+        }
+        return enqueueInviteMail(transaction, input.id);
+      },
+    }),
+  );
+}
+
+/** Starts a new validity period, voids the earlier codes and mails a new one. */
+export async function resendInvite(context: MemberContext, inviteId: string): Promise<Invite> {
+  await consumeMailLimits(context, (await getInvite(context, inviteId)).email);
+  return runAsAdmin(context, async transaction => {
+    requireInviteStatus(await getInvite(transaction, inviteId), ['pending', 'expired']);
+    await updateInvite(transaction.db, inviteId, {
+      mailedCodeHash: null,
+      sharedCodeHash: null,
+      invitedBy: context.userId,
+      expiresAt: getTimestamp(context.clock, INVITE_TTL_MS),
+    });
+    return enqueueInviteMail(transaction, inviteId);
+  });
+}
+
+/** The caller becomes the sender, so that no code they have seen outlives their admin role. */
+export function createInviteCode(
+  context: MemberContext,
+  inviteId: string,
+): Promise<SharedInviteCode> {
+  return runAsAdmin(context, async transaction => {
+    requireInviteStatus(await getInvite(transaction, inviteId), ['pending']);
+    const code = generateCode();
+    await updateInvite(transaction.db, inviteId, {
+      sharedCodeHash: hashCode(code),
+      invitedBy: context.userId,
+    });
+    return { code, url: buildInviteUrl(context.config.PUBLIC_URL, code) };
+  });
+}
+
+export function revokeInvite(context: MemberContext, inviteId: string): Promise<Invite> {
+  return runInTransaction(context, async transaction => {
+    const invite = await getInvite(transaction, inviteId);
+    requireInviteStatus(invite, ['pending', 'expired', 'revoked']);
+    await updateInvite(transaction.db, inviteId, { status: 'revoked' });
+    emitInvitesChanged(transaction);
+    return { ...invite, status: 'revoked' };
+  });
+}
+
+/** Joins `userId` to the inviting company. The caller limits the rate of attempts. */
+export function acceptInvite(
+  context: AppContext,
+  userId: string,
+  code: string,
+): Promise<AcceptedInvite> {
+  return runInTransaction(context, async transaction => {
+    const invite = await lockInviteByCode(transaction, hashCode(code));
+    if (invite?.acceptedBy === userId) {
+      // A retry after a lost response succeeds, for as long as the membership lasts.
+      const member = await findMember({ ...transaction, companyId: invite.companyId }, userId);
+      if (member?.status === 'active') {
+        return { companyId: invite.companyId, role: member.role };
+      }
+    }
+    const email = await findUserEmail(transaction.db, userId);
+    const { id, companyId, role } = requireAcceptableInvite(invite, email);
+    await updateInvite(transaction.db, id, { status: 'accepted', acceptedBy: userId });
+    return { companyId, role: await admitMember({ ...transaction, companyId }, userId, role) };
+  });
+}
+
+export async function joinCompany(context: UserContext, code: string): Promise<AcceptedInvite> {
+  await context.rateLimiter.consume(CODE_ATTEMPT_LIMIT, context.userId);
+  const acceptedInvite = await acceptInvite(context, context.userId, code);
+  await context.rateLimiter.refund(CODE_ATTEMPT_LIMIT, context.userId);
+  return acceptedInvite;
+}
