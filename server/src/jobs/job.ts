@@ -6,6 +6,8 @@ export interface Job<Payload = unknown> {
   name: string;
   /** A crontab pattern in UTC. Each occurrence runs in one of the server processes. */
   schedule?: string;
+  /** Jobs with a higher number run later. The default is 0. */
+  priority?: number;
   run(context: AppContext, payload: Payload): Promise<void>;
 }
 
@@ -15,6 +17,9 @@ export async function enqueueJob<Payload>(
   job: Job<Payload>,
   payload: Payload,
 ): Promise<void> {
-  const query = sql`select graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json)`;
-  await query.execute(context.db);
+  await sql`
+    select graphile_worker.add_job(
+      ${job.name}, ${JSON.stringify(payload)}::json, priority => ${job.priority ?? 0}
+    )
+  `.execute(context.db);
 }
