@@ -1,5 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { createSearchTextGetter } from '../../utils/search';
+import { compareText } from '../../utils/text';
 import type { ListTasksApiArg, Task } from '../api/generated/endpoints';
+import { createCachedItemsSelector } from '../api/createCachedItemsSelector';
 import type { QueuedWrite } from '../offlineQueue/queuedWrite';
 import { selectWritesByRecordId } from '../offlineQueue/queueSlice';
 import type { RootState } from '../store';
@@ -38,7 +41,9 @@ function applyWrite(task: LocalTask | undefined, write: QueuedWrite): LocalTask 
     case 'updateTask':
       return task && { ...task, ...write.payload, updatedAt: write.createdAt };
     case 'createTaskComment':
-      return task && { ...task, commentCount: task.commentCount + 1 };
+      return (
+        task && { ...task, commentCount: write.payload.resultingCount ?? task.commentCount + 1 }
+      );
     default:
       return task;
   }
@@ -54,9 +59,39 @@ export function isOverdueTask(task: LocalTask, today: string): boolean {
   return isOpenTask(task) && task.dueDate !== null && task.dueDate < today;
 }
 
+export const getTaskSearchText = createSearchTextGetter((task: LocalTask) => [
+  task.title,
+  task.description,
+]);
+
+const PRIORITY_RANKS = { high: 0, normal: 1, low: 2 };
+const MAX_DATE = '9999-12-31';
+
+function compareByUrgency(left: LocalTask, right: LocalTask): number {
+  return (
+    compareText(left.dueDate ?? MAX_DATE, right.dueDate ?? MAX_DATE) ||
+    PRIORITY_RANKS[left.priority] - PRIORITY_RANKS[right.priority] ||
+    compareText(right.createdAt, left.createdAt)
+  );
+}
+
 export const selectTasks = createSelector([taskSet.selectAll, selectWritesByRecordId], mergeAll);
 
-export const selectOpenTasks = createSelector([selectTasks], tasks => tasks.filter(isOpenTask));
+/** Ordered by due date, then priority, then newest first. */
+export const selectOpenTasks = createSelector([selectTasks], tasks =>
+  tasks.filter(isOpenTask).sort(compareByUrgency),
+);
+
+export const selectOpenTasksOfAssignee = createSelector(
+  [selectOpenTasks, (_: RootState, assigneeId: string) => assigneeId],
+  (tasks, assigneeId) => tasks.filter(task => task.assigneeId === assigneeId),
+);
+
+/** The done and cancelled tasks of the list pages that the phone has cached. */
+export const selectCachedClosedTasks = createSelector(
+  [createCachedItemsSelector('listTasksPages')],
+  tasks => tasks.filter(task => !isOpenTask(task)),
+);
 
 export function selectTask(state: RootState, taskId: string): LocalTask | undefined {
   return mergeOne(state.tasks.entities[taskId], selectWritesByRecordId(state)[taskId]);

@@ -12,7 +12,13 @@ import type { WriteHandlers } from '../queuedWrite';
 export interface TaskWritePayloads {
   createTask: { input: CreateTaskInput; createdBy: string };
   updateTask: UpdateTaskInput & { mutationId: string };
-  createTaskComment: CreateTaskCommentInput;
+  createTaskComment: CreateTaskCommentInput & {
+    /**
+     * The task's comment count with this comment. It is fixed before the first attempt, so that an
+     * event that overtakes the response cannot count the comment twice.
+     */
+    resultingCount?: number;
+  };
 }
 
 const { endpoints } = generatedApi;
@@ -33,8 +39,12 @@ export const taskWriteHandlers: WriteHandlers<TaskWritePayloads> = {
   },
 
   createTaskComment: {
-    async send(createTaskCommentInput, { store, recordId: id }) {
-      const args = { id, createTaskCommentInput };
+    async send({ resultingCount, ...input }, { store, recordId: id, savePayload }) {
+      const storedTask = store.getState().tasks.entities[id];
+      if (storedTask && resultingCount === undefined) {
+        await savePayload({ ...input, resultingCount: storedTask.commentCount + 1 });
+      }
+      const args = { id, createTaskCommentInput: input };
       const request = endpoints.createTaskComment.initiate(args, { track: false });
       const { task, ...comment } = await store.dispatch(request).unwrap();
       store.dispatch(taskSet.receive([task]));

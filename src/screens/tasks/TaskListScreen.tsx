@@ -1,0 +1,103 @@
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import { NO_MATCHES, type StatusViewProps } from '../../components/feedback/StatusView';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { CardList } from '../../components/lists/CardList';
+import { AddButton } from '../../components/ui/AddButton';
+import type { TaskStatus } from '../../state/api/generated/endpoints';
+import { useAppSelector } from '../../state/hooks';
+import { useCurrentUser } from '../../state/session/sessionContext';
+import { selectOpenTasks, selectOpenTasksOfAssignee } from '../../state/workingSet/tasks';
+import type { TabScreenProps } from '../../types/navigation';
+import { StatusChips } from './components/StatusChips';
+import { TaskListHeader } from './components/TaskListHeader';
+import { TaskRow } from './components/TaskRow';
+import { useTaskSections } from './hooks/useTaskSections';
+
+const EMPTY_STATUSES = {
+  mine: {
+    icon: 'checkmark-done-outline',
+    title: 'Nothing on your list',
+    message: 'Tasks assigned to you show up here.',
+  },
+  all: {
+    icon: 'checkbox-outline',
+    title: 'Keep the work moving',
+    message: 'Give each job an owner and a due date.',
+  },
+  todo: {
+    icon: 'checkbox-outline',
+    title: 'Nothing to do',
+    message: 'New tasks wait here until someone starts them.',
+  },
+  in_progress: {
+    icon: 'contrast',
+    tone: 'info',
+    title: 'Nothing in progress',
+    message: 'Tap a task’s circle to start it.',
+  },
+  done: {
+    icon: 'checkmark-circle-outline',
+    title: 'Nothing done yet',
+    message: 'Finished tasks are kept here.',
+  },
+  cancelled: {
+    icon: 'close-circle-outline',
+    tone: 'neutral',
+    title: 'No cancelled tasks',
+    message: 'Tasks you call off are kept here.',
+  },
+} satisfies Record<string, StatusViewProps>;
+
+export function TaskListScreen({ navigation, route }: TabScreenProps<'Tasks'>): ReactElement {
+  const view = route.params?.view ?? 'mine';
+  const userId = useCurrentUser().id;
+  const [status, setStatus] = useState<TaskStatus>('todo');
+  const [search, setSearch] = useState('');
+  const deferredSearch = useDeferredValue(search.trim());
+  const openTasks = useAppSelector(state =>
+    view === 'mine' ? selectOpenTasksOfAssignee(state, userId) : selectOpenTasks(state),
+  );
+  const { state, sections } = useTaskSections(
+    openTasks,
+    view === 'status' ? status : undefined,
+    deferredSearch,
+  );
+
+  const listName = view === 'status' ? status : view;
+  const isEmpty =
+    state.isLoaded && !deferredSearch && sections.every(({ items }) => items.length === 0);
+  const addAction = {
+    label: 'Add task',
+    icon: 'add',
+    onPress: () => navigation.navigate('TaskForm'),
+  } as const;
+
+  return (
+    <ScreenLayout
+      header={
+        <TaskListHeader
+          openTasks={openTasks}
+          view={view}
+          search={search}
+          onViewChange={value => navigation.setParams({ view: value })}
+          onSearchChange={setSearch}
+        />
+      }
+    >
+      <CardList
+        state={state}
+        sections={sections}
+        getKey={task => task.id}
+        renderRow={task => <TaskRow task={task} showsAssignee={view !== 'mine'} />}
+        scrollResetKey={listName + deferredSearch}
+        empty={deferredSearch ? NO_MATCHES : { ...EMPTY_STATUSES[listName], action: addAction }}
+        header={
+          view === 'status' && (
+            <StatusChips openTasks={openTasks} value={status} onChange={setStatus} />
+          )
+        }
+      />
+      {!isEmpty && <AddButton {...addAction} />}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,54 @@
+import { useState, type ReactElement } from 'react';
+import { Row } from '../../../components/layout/Stacks';
+import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
+import { Button } from '../../../components/ui/Button';
+import { isOpenTask, type LocalTask } from '../../../state/workingSet/tasks';
+import { useStatusChange } from '../hooks/useStatusChange';
+import { NEXT_STEPS } from '../taskSteps';
+
+export function StatusButtons({ task }: { task: LocalTask }): ReactElement | null {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const changeStatus = useStatusChange(task);
+  const step = NEXT_STEPS[task.status];
+  if (!step) {
+    return null;
+  }
+
+  function cancelTask() {
+    setIsConfirming(false);
+    changeStatus('cancelled');
+  }
+
+  return (
+    <Row gap="sm">
+      {isOpenTask(task) && (
+        <Button
+          label="Cancel task"
+          icon="close"
+          variant="tinted"
+          tone="error"
+          isFlexible
+          onPress={() => setIsConfirming(true)}
+        />
+      )}
+      <Button
+        label={step.label}
+        icon={step.icon}
+        variant={isOpenTask(task) ? 'solid' : 'tinted'}
+        isFlexible
+        onPress={() => changeStatus(step.status)}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          icon="close-circle-outline"
+          title="Cancel this task?"
+          message="It moves to Cancelled with its comments, and can’t be reopened."
+          confirmLabel="Yes, cancel it"
+          cancelLabel="Keep task"
+          onConfirm={cancelTask}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </Row>
+  );
+}
