@@ -1,0 +1,107 @@
+import { randomUUID } from 'node:crypto';
+import type { IncomingMessage } from 'node:http';
+import { sumBy } from 'es-toolkit';
+import { fileTypeFromFile } from 'file-type';
+import { getTimestamp } from '../../clock.ts';
+import type { MemberContext } from '../../context.ts';
+import { ApiError } from '../../http/apiError.ts';
+import { readMultipart } from '../../http/multipart.ts';
+import {
+  findUnclaimedFiles,
+  insertFile,
+  updateUnclaimedFile,
+  deleteFileRow,
+} from './files.queries.ts';
+import { ACCEPTED_MIME_TYPES, MAX_FILE_BYTES } from './files.rules.ts';
+import type { UploadedFile } from './files.schemas.ts';
+import { deleteUnclaimedFiles, getFileKey, requireFile } from './files.service.ts';
+import { renderPagesAsPdf } from './images.ts';
+
+/** Variants that users know as PNG and HEIC files. */
+const MIME_TYPE_ALIASES: Record<string, string> = {
+  'image/apng': 'image/png',
+  'image/heif': 'image/heic',
+};
+
+async function detectMimeType(path: string): Promise<string> {
+  const detectedType = (await fileTypeFromFile(path))?.mime ?? 'unknown';
+  const mimeType = MIME_TYPE_ALIASES[detectedType] ?? detectedType;
+  if (!ACCEPTED_MIME_TYPES.includes(mimeType)) {
+    throw new ApiError(
+      'unsupported_file_type',
+      `file type ${mimeType} is not one of ${ACCEPTED_MIME_TYPES.join(', ')}`,
+    );
+  }
+  return mimeType;
+}
+
+function requireAcceptedSize(sizeBytes: number): void {
+  if (sizeBytes > MAX_FILE_BYTES) {
+    throw new ApiError('file_too_large', `sizeBytes ${sizeBytes} exceeds ${MAX_FILE_BYTES}`);
+  }
+}
+
+/** Creates an unclaimed file from the bytes that `writeContent` stores at the key it is given. */
+async function createFile(
+  context: MemberContext,
+  writeContent: (key: string) => Promise<unknown>,
+): Promise<UploadedFile> {
+  const { fileStorage } = context;
+  const fileRef = randomUUID();
+  const key = getFileKey(context.companyId, fileRef);
+  await insertFile(context, fileRef, getTimestamp(context.clock));
+  try {
+    await writeContent(key);
+    const sizeBytes = await fileStorage.getSizeBytes(key);
+    requireAcceptedSize(sizeBytes);
+    const mimeType = await detectMimeType(fileStorage.getPath(key));
+    return requireFile(
+      await updateUnclaimedFile(context, fileRef, { mimeType, sizeBytes }),
+      fileRef,
+    );
+  } catch (error) {
+    await fileStorage.remove(key);
+    await deleteFileRow(context, fileRef);
+    throw error;
+  }
+}
+
+export function uploadFile(
+  context: MemberContext,
+  request: IncomingMessage,
+): Promise<UploadedFile> {
+  return createFile(context, key =>
+    readMultipart(request, {
+      maxFileBytes: MAX_FILE_BYTES,
+      tooLargeCode: 'file_too_large',
+      consumeFile: content => context.fileStorage.write(key, content),
+    }),
+  );
+}
+
+/** Replaces the caller's unclaimed JPEG uploads with one unclaimed PDF, a page for each. */
+export async function combinePages(
+  context: MemberContext,
+  fileRefs: string[],
+): Promise<UploadedFile> {
+  const { fileStorage, companyId } = context;
+  const files = await findUnclaimedFiles(context, fileRefs);
+  const pages = fileRefs.map(fileRef =>
+    requireFile(
+      files.find(file => file.fileRef === fileRef),
+      fileRef,
+    ),
+  );
+  const otherFile = pages.find(page => page.mimeType !== 'image/jpeg');
+  if (otherFile) {
+    throw new ApiError('unsupported_file_type', `fileRef ${otherFile.fileRef} is not image/jpeg`);
+  }
+  requireAcceptedSize(sumBy(pages, page => page.sizeBytes));
+
+  const pdf = await renderPagesAsPdf(
+    fileRefs.map(fileRef => fileStorage.getPath(getFileKey(companyId, fileRef))),
+  );
+  const combinedFile = await createFile(context, key => fileStorage.write(key, pdf));
+  await deleteUnclaimedFiles(context, { fileRefs });
+  return combinedFile;
+}
