@@ -1,6 +1,10 @@
 import type { Context } from 'hono';
 import { HTTPException } from 'hono/http-exception';
-import { isTransientDatabaseError } from '../db/databaseErrors.ts';
+import {
+  isForeignKeyViolation,
+  isPrimaryKeyViolation,
+  isTransientDatabaseError,
+} from '../db/databaseErrors.ts';
 import { ApiError } from './apiError.ts';
 import type { AppEnv } from './router.ts';
 
@@ -10,6 +14,12 @@ function convertToApiError(error: Error): ApiError {
   }
   if (error instanceof HTTPException && error.status < 500) {
     return new ApiError('malformed_request', error.message);
+  }
+  if (isPrimaryKeyViolation(error)) {
+    return new ApiError('id_conflict', 'id belongs to a record that the server created');
+  }
+  if (isForeignKeyViolation(error)) {
+    return new ApiError('not_found', 'a referenced record was deleted during the request');
   }
   if (isTransientDatabaseError(error)) {
     return new ApiError('service_unavailable', 'the database is unavailable; retry the request');
