@@ -1,8 +1,22 @@
 import { v4 as generateUuid } from 'uuid';
 import { ApiError, createFieldError, requireFound } from '../../../server/src/http/apiError.ts';
-import type { AuthResult, User } from '../../../src/state/api/generated/endpoints';
+import type {
+  AuthResult,
+  Reauthentication,
+  User,
+} from '../../../src/state/api/generated/endpoints';
 import { getTimestamp } from '../fakeRecords';
 import type { FakeDatabase, FakeHandlers } from '../fakeTypes';
+
+export function requireReauthentication(
+  database: FakeDatabase,
+  userId: string,
+  { password }: Reauthentication,
+): void {
+  if (!password || database.users.get(userId)?.password !== password) {
+    throw new ApiError('reauthentication_failed', `the credential does not match userId ${userId}`);
+  }
+}
 
 export function createAccountHandlers(database: FakeDatabase): FakeHandlers {
   function getUser(userId: string): User {
@@ -14,7 +28,13 @@ export function createAccountHandlers(database: FakeDatabase): FakeHandlers {
         role,
         company: requireFound(database.companies.get(companyId), `companyId ${companyId}`),
       }));
-    return { ...profile, memberships };
+    return {
+      ...profile,
+      hasPassword: !!password,
+      hasPasskey: false,
+      hasPendingInvite: false,
+      memberships,
+    };
   }
 
   function buildAuthResult(userId: string): AuthResult {

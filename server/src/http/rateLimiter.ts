@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { memoize } from 'es-toolkit';
 import type pg from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import type { Config } from '../config.ts';
 import { ApiError } from './apiError.ts';
 
 export interface RateLimit {
@@ -15,6 +16,11 @@ export interface RateLimiter {
   consume(limit: RateLimit, key: string): Promise<void>;
   /** Takes back one attempt, so that only failed attempts count. */
   refund(limit: RateLimit, key: string): Promise<void>;
+}
+
+/** Applies `CLIENT_ADDRESS_LIMIT_FACTOR` to a limit whose key is the client address. */
+export function scaleAddressLimit(config: Config, limit: RateLimit): RateLimit {
+  return { ...limit, maxCount: limit.maxCount * config.CLIENT_ADDRESS_LIMIT_FACTOR };
 }
 
 /**
@@ -33,6 +39,7 @@ export function createRateLimiter(pool: pg.Pool): RateLimiter {
         points: limit.maxCount,
         duration: limit.windowSeconds,
       }),
+    { getCacheKey: limit => limit.name },
   );
 
   return {

@@ -10,8 +10,11 @@ import {
   SignUpInputSchema,
 } from './auth.schemas.ts';
 import { signIn, signUp } from './auth.service.ts';
+import { passkeyAuthRoutes } from './passkeyAuth.routes.ts';
 
 export const authRoutes = createRouter();
+
+authRoutes.route('/', passkeyAuthRoutes);
 
 authRoutes.openapi(
   defineRoute({
@@ -34,7 +37,7 @@ authRoutes.openapi(
     request: { body: defineJsonBody(SignInInputSchema) },
     responses: { 200: defineJsonResponse(AuthResultSchema) },
   }),
-  async c => c.json(await signIn(c.var.app, c.req.valid('json')), 200),
+  async c => c.json(await signIn(c.var.app, c.req.valid('json'), getClientAddress(c)), 200),
 );
 
 authRoutes.openapi(

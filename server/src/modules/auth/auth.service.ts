@@ -1,17 +1,27 @@
-import { hash, verify } from '@node-rs/argon2';
 import type { AppContext } from '../../context.ts';
 import { runInTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../http/apiError.ts';
-import type { RateLimit } from '../../http/rateLimiter.ts';
+import { acceptInvite } from '../invites/invites.service.ts';
 import { createSession } from '../sessions/sessions.service.ts';
-import { createUser, findUserByEmail, getUser } from '../users/users.service.ts';
-import type { AuthResult, SignInInput, SignUpInput } from './auth.schemas.ts';
+import { createUser, findAccount, getUser, lockAccount } from '../users/users.service.ts';
+import type { AuthResult, SignInInput, SignUpInput, SignUpProfile } from './auth.schemas.ts';
+import { consumeAddressLimit, limitGuesses } from './authLimits.ts';
+import { hashPassword, verifyPassword } from './passwordHashes.ts';
 
-const SIGN_UP_LIMIT: RateLimit = { name: 'sign_up', maxCount: 1000, windowSeconds: 3600 };
-const SIGN_IN_LIMIT: RateLimit = { name: 'sign_in', maxCount: 10, windowSeconds: 900 };
-
-async function buildAuthResult(context: AppContext, userId: string): Promise<AuthResult> {
+export async function startSession(context: AppContext, userId: string): Promise<AuthResult> {
   return { ...(await createSession(context, userId)), user: await getUser(context, userId) };
+}
+
+/** Creates the user, joins the company of `inviteCode`, and returns the user's id. */
+export async function registerUser(
+  transaction: AppContext,
+  { inviteCode, ...values }: SignUpProfile & { id?: string; passwordHash?: string },
+): Promise<string> {
+  const userId = await createUser(transaction, values);
+  if (inviteCode) {
+    await acceptInvite(transaction, userId, inviteCode);
+  }
+  return userId;
 }
 
 export async function signUp(
@@ -19,19 +29,38 @@ export async function signUp(
   { password, ...profile }: SignUpInput,
   clientAddress: string,
 ): Promise<AuthResult> {
-  await context.rateLimiter.consume(SIGN_UP_LIMIT, clientAddress);
-  const passwordHash = await hash(password);
+  await consumeAddressLimit(context, 'signUp', clientAddress);
+  const passwordHash = await hashPassword(password);
   return runInTransaction(context, async transaction =>
-    buildAuthResult(transaction, await createUser(transaction, { ...profile, passwordHash })),
+    startSession(transaction, await registerUser(transaction, { ...profile, passwordHash })),
   );
 }
 
-export async function signIn(context: AppContext, input: SignInInput): Promise<AuthResult> {
-  await context.rateLimiter.consume(SIGN_IN_LIMIT, input.email);
-  const user = await findUserByEmail(context.db, input.email);
-  if (!user?.passwordHash || !(await verify(user.passwordHash, input.password))) {
-    throw new ApiError('invalid_credentials', 'email and password do not match an account');
-  }
-  await context.rateLimiter.refund(SIGN_IN_LIMIT, input.email);
-  return buildAuthResult(context, user.id);
+function createCredentialsError(): ApiError {
+  return new ApiError('invalid_credentials', 'email and password do not match an account');
+}
+
+export async function signIn(
+  context: AppContext,
+  { email, password }: SignInInput,
+  clientAddress: string,
+): Promise<AuthResult> {
+  const { id, passwordHash } = await limitGuesses(
+    context,
+    { secret: 'password', email, clientAddress },
+    async () => {
+      const account = await findAccount(context.db, { email });
+      if (!(await verifyPassword(account?.passwordHash, password)) || !account) {
+        throw createCredentialsError();
+      }
+      return account;
+    },
+  );
+  return runInTransaction(context, async transaction => {
+    // A reset may have replaced the password while it was being verified.
+    if ((await lockAccount(transaction.db, { id }))?.passwordHash !== passwordHash) {
+      throw createCredentialsError();
+    }
+    return startSession(transaction, id);
+  });
 }

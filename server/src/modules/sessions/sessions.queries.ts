@@ -72,6 +72,30 @@ export async function deleteSession(db: Database, sessionId: string): Promise<vo
   await db.deleteFrom('sessionTokens').where('sessionId', '=', sessionId).execute();
 }
 
+/** Returns the ids of the deleted sessions. */
+export async function deleteUserSessions(
+  db: Database,
+  userId: string,
+  keptSessionId: string | null,
+): Promise<string[]> {
+  const rows = await db
+    .deleteFrom('sessionTokens')
+    .where('userId', '=', userId)
+    .where('sessionId', 'is distinct from', keptSessionId)
+    .returning('sessionId')
+    .execute();
+  return rows.map(row => row.sessionId);
+}
+
+export async function hasSession(db: Database, sessionId: string): Promise<boolean> {
+  const row = await db
+    .selectFrom('sessionTokens')
+    .select('id')
+    .where('sessionId', '=', sessionId)
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
 export async function deleteExpiredTokens(db: Database, now: string): Promise<void> {
   await db.deleteFrom('sessionTokens').where('refreshExpiresAt', '<=', now).execute();
 }

@@ -8,8 +8,10 @@ import { generateToken, hashToken } from '../../text/secrets.ts';
 import {
   deleteSession,
   deleteSupersededTokens,
+  deleteUserSessions,
   findCaller,
   findTokensByRefreshToken,
+  hasSession,
   insertTokens,
   lockUserSessions,
   type Caller,
@@ -64,6 +66,25 @@ export function endSession(context: UserContext): Promise<void> {
     await deleteSession(db, sessionId);
     realtime.disconnect(getSessionRooms([sessionId]));
   });
+}
+
+/** Ends every session of `userId` except `keptSessionId`. */
+export function endUserSessions(
+  context: AppContext,
+  userId: string,
+  keptSessionId: string | null = null,
+): Promise<void> {
+  return runInTransaction(context, async ({ db, realtime }) => {
+    await lockUserSessions(db, userId);
+    realtime.disconnect(getSessionRooms(await deleteUserSessions(db, userId, keptSessionId)));
+  });
+}
+
+/** Throws 401 if the caller's session has ended since the request was authenticated. */
+export async function requireActiveSession({ db, sessionId }: UserContext): Promise<void> {
+  if (!(await hasSession(db, sessionId))) {
+    throw new ApiError('unauthenticated', `sessionId ${sessionId} has ended`);
+  }
 }
 
 async function requireCaller({ db, clock }: AppContext, accessToken: string): Promise<Caller> {

@@ -1,15 +1,25 @@
-import type { Insertable } from 'kysely';
+import type { Insertable, Selectable, Updateable } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import type { Users } from '../../db/generated/schema.ts';
 import type { User } from './users.schemas.ts';
 
+export type Account = Pick<Selectable<Users>, 'id' | 'email' | 'passwordHash'>;
+type AccountKey = { id: string } | { email: string };
+
 export function findProfile(
   db: Database,
   userId: string,
-): Promise<Omit<User, 'memberships'> | undefined> {
+): Promise<Omit<User, 'memberships' | 'hasPendingInvite'> | undefined> {
   return db
     .selectFrom('users')
     .select(['id', 'email', 'displayName', 'phone', 'createdAt'])
+    .select(eb => [
+      eb('passwordHash', 'is not', null).$castTo<boolean>().as('hasPassword'),
+      eb
+        .exists(eb.selectFrom('passkeys').select('passkeys.id').where('userId', '=', userId))
+        .$castTo<boolean>()
+        .as('hasPasskey'),
+    ])
     .where('id', '=', userId)
     .executeTakeFirst();
 }
@@ -30,15 +40,31 @@ export async function findActiveMemberships(
   return rows.map(({ role, ...company }) => ({ companyId: company.id, role, company }));
 }
 
-export function findUserByEmail(
-  db: Database,
-  email: string,
-): Promise<{ id: string; passwordHash: string | null } | undefined> {
+function selectAccount(db: Database, key: AccountKey) {
   return db
     .selectFrom('users')
-    .select(['id', 'passwordHash'])
-    .where('email', '=', email)
-    .executeTakeFirst();
+    .select(['id', 'email', 'passwordHash'])
+    .where(eb => eb.and(key));
+}
+
+export function findAccount(db: Database, key: AccountKey): Promise<Account | undefined> {
+  return selectAccount(db, key).executeTakeFirst();
+}
+
+export function lockAccount(db: Database, key: AccountKey): Promise<Account | undefined> {
+  return selectAccount(db, key).forNoKeyUpdate().executeTakeFirst();
+}
+
+export async function updateUser(
+  db: Database,
+  userId: string,
+  changes: Updateable<Users>,
+): Promise<void> {
+  await db.updateTable('users').set(changes).where('id', '=', userId).execute();
+}
+
+export async function deleteUser(db: Database, userId: string): Promise<void> {
+  await db.deleteFrom('users').where('id', '=', userId).execute();
 }
 
 /** Returns undefined if the e-mail address is taken. */

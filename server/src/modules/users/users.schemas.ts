@@ -1,5 +1,10 @@
 import { z } from '@hono/zod-openapi';
-import { createTextSchema, IdSchema, TimestampSchema } from '../../http/schemas.ts';
+import {
+  createOptionalTextSchema,
+  createTextSchema,
+  IdSchema,
+  TimestampSchema,
+} from '../../http/schemas.ts';
 import { CompanySchema } from '../company/company.schemas.ts';
 import { RoleSchema } from '../members/members.schemas.ts';
 
@@ -12,6 +17,9 @@ export const UserSchema = z
     displayName: z.string(),
     phone: z.string().nullable(),
     createdAt: TimestampSchema,
+    hasPassword: z.boolean(),
+    hasPasskey: z.boolean(),
+    hasPendingInvite: z.boolean().describe("Whether an invitation to the user's address is open."),
     memberships: z.array(
       z
         .object({ companyId: IdSchema, role: RoleSchema, company: CompanySchema })
@@ -20,3 +28,8 @@ export const UserSchema = z
   })
   .openapi('User');
 export type User = z.infer<typeof UserSchema>;
+
+export const UpdateProfileInputSchema = z
+  .object({ displayName: DisplayNameSchema.optional(), phone: createOptionalTextSchema(40) })
+  .openapi('UpdateProfileInput');
+export type UpdateProfileInput = z.infer<typeof UpdateProfileInputSchema>;

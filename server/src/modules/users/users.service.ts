@@ -1,24 +1,81 @@
 import { getTimestamp } from '../../clock.ts';
-import type { AppContext } from '../../context.ts';
-import { createFieldError, requireFound } from '../../http/apiError.ts';
-import { findActiveMemberships, findProfile, insertUser } from './users.queries.ts';
-import type { User } from './users.schemas.ts';
+import type { AppContext, UserContext } from '../../context.ts';
+import { isConstraintViolation } from '../../db/databaseErrors.ts';
+import { runInTransaction } from '../../db/transaction.ts';
+import { createFieldError, requireFound, type ApiError } from '../../http/apiError.ts';
+import { getCompanyRooms } from '../../realtime/realtime.ts';
+import { hasPendingInvite } from '../invites/invites.service.ts';
+import { requireActiveSession } from '../sessions/sessions.service.ts';
+import {
+  findAccount,
+  findActiveMemberships,
+  findProfile,
+  insertUser,
+  lockAccount,
+  updateUser,
+  type Account,
+} from './users.queries.ts';
+import type { UpdateProfileInput, User } from './users.schemas.ts';
 
-export { findUserByEmail } from './users.queries.ts';
+export { findAccount, lockAccount, updateUser } from './users.queries.ts';
 
-export async function getUser({ db }: AppContext, userId: string): Promise<User> {
-  const profile = requireFound(await findProfile(db, userId), `userId ${userId}`);
-  return { ...profile, memberships: await findActiveMemberships(db, userId) };
+function createEmailTakenError(): ApiError {
+  return createFieldError('email_taken', 'email', 'email belongs to another account');
+}
+
+export async function getUser(context: AppContext, userId: string): Promise<User> {
+  const profile = requireFound(await findProfile(context.db, userId), `userId ${userId}`);
+  return {
+    ...profile,
+    hasPendingInvite: await hasPendingInvite(context, profile.email),
+    memberships: await findActiveMemberships(context.db, userId),
+  };
+}
+
+export async function requireUnusedEmail({ db }: AppContext, email: string): Promise<void> {
+  if (await findAccount(db, { email })) {
+    throw createEmailTakenError();
+  }
 }
 
 /** Returns the new user's id. */
 export async function createUser(
   { db, clock }: AppContext,
-  values: { email: string; displayName: string; passwordHash: string | null },
+  values: { id?: string; email: string; displayName: string; passwordHash?: string },
 ): Promise<string> {
   const user = await insertUser(db, { ...values, createdAt: getTimestamp(clock) });
   if (!user) {
-    throw createFieldError('email_taken', 'email', 'email belongs to another account');
+    throw createEmailTakenError();
   }
   return user.id;
+}
+
+/**
+ * Runs `change` in a transaction that holds the caller's account, so that changes of credentials
+ * apply one at a time, and none applies after a password reset has ended the caller's session.
+ */
+export function changeAccount<Result>(
+  context: UserContext,
+  change: (transaction: UserContext, account: Account) => Promise<Result>,
+): Promise<Result> {
+  return runInTransaction(context, async transaction => {
+    const account = await lockAccount(transaction.db, { id: context.userId });
+    await requireActiveSession(transaction);
+    return change(transaction, requireFound(account, `userId ${context.userId}`));
+  });
+}
+
+export async function updateProfile(
+  context: UserContext,
+  changes: UpdateProfileInput & { email?: string },
+): Promise<User> {
+  if (Object.keys(changes).length > 0) {
+    await updateUser(context.db, context.userId, changes).catch((error: unknown) => {
+      throw isConstraintViolation(error, 'users_email_unique') ? createEmailTakenError() : error;
+    });
+  }
+  const user = await getUser(context, context.userId);
+  const rooms = user.memberships.flatMap(({ companyId }) => getCompanyRooms(companyId));
+  context.realtime.emit(rooms, { name: 'refetch', payload: { tag: 'Members' } });
+  return user;
 }
