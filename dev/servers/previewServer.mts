@@ -47,6 +47,7 @@ export async function startPreviewServer(
     .get(BUNDLE_PATH, serveBundle)
     .use(express.static('dev/preview/public'))
     .use('/fonts', express.static('src/assets/fonts'), express.static(path.dirname(ICON_FONT_PATH)))
+    .use('/pdfjs', express.static('server/node_modules/unpdf/dist'))
     .use(apiProxy)
     .listen(port, '127.0.0.1')
     .on('upgrade', apiProxy.upgrade);

@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
 import { createApp } from './app.ts';
+import { HOUR_MS } from './clock.ts';
 import type { AppContext } from './context.ts';
 import { createDatabase, createPool } from './db/database.ts';
 import { createRateLimiter } from './http/rateLimiter.ts';
@@ -12,6 +13,9 @@ import {
   createSocketServer,
 } from './realtime/socketServer.ts';
 import { createFileStorage } from './storage/fileStorage.ts';
+
+/** Node's default of 5 minutes would cut a 25 MB upload on a slow connection. */
+const REQUEST_TIMEOUT_MS = HOUR_MS;
 
 export interface RunningServer {
   context: AppContext;
@@ -35,7 +39,10 @@ export async function startServer(
   };
 
   const handleRequest = getRequestListener(createApp(context).fetch);
-  const httpServer = createServer((request, response) => void handleRequest(request, response));
+  const httpServer = createServer(
+    { requestTimeout: REQUEST_TIMEOUT_MS },
+    (request, response) => void handleRequest(request, response),
+  );
   authenticateSockets(socketServer, context);
   socketServer.attach(httpServer);
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
