@@ -2,13 +2,6 @@ import type { ComponentType, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { LocalFile } from './files';
 
-/** A greyscale image with one byte per pixel, row by row. */
-export interface CameraFrame {
-  width: number;
-  height: number;
-  luminances: Uint8ClampedArray;
-}
-
 export interface CameraHandle {
   capturePhoto(): Promise<LocalFile>;
   /** Returns the text of the barcode that is in view, or null. */

@@ -1,6 +1,8 @@
 import type { MemberContext } from '../../context.ts';
 import type { FileUsage } from '../../db/generated/schema.ts';
 import type { FileDownload } from '../../http/fileResponse.ts';
+import { findReadableDocumentFile } from '../archive/archive.service.ts';
+import { findReadableSubmissionPhoto } from '../forms/formSubmissions.service.ts';
 import { findFile } from './files.queries.ts';
 import { getFileKey, requireFile } from './files.service.ts';
 import { renderThumbnail } from './images.ts';
@@ -11,11 +13,14 @@ type FindReadableFile = (
 ) => Promise<{ fileName: string } | undefined>;
 
 /** The module that claimed a file decides who may read it, and under which name. */
-const FINDERS_BY_USAGE: Partial<Record<FileUsage, FindReadableFile>> = {};
+const FINDERS_BY_USAGE: Record<FileUsage, FindReadableFile> = {
+  document: findReadableDocumentFile,
+  submission: findReadableSubmissionPhoto,
+};
 
 async function getReadableFile(context: MemberContext, fileRef: string) {
   const { usage, mimeType } = requireFile(await findFile(context, fileRef), fileRef);
-  const record = usage ? await FINDERS_BY_USAGE[usage]?.(context, fileRef) : undefined;
+  const record = usage ? await FINDERS_BY_USAGE[usage](context, fileRef) : undefined;
   const { fileName } = requireFile(record, fileRef);
   return { fileName, mimeType, key: getFileKey(context.companyId, fileRef) };
 }
