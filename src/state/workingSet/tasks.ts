@@ -5,7 +5,7 @@ import type { ListTasksApiArg, Task } from '../api/generated/endpoints';
 import { createCachedItemsSelector } from '../api/createCachedItemsSelector';
 import type { QueuedWrite } from '../offlineQueue/queuedWrite';
 import { selectWritesByRecordId } from '../offlineQueue/queueSlice';
-import type { RootState } from '../store';
+import type { AppThunk, RootState } from '../store';
 import { createRecordSet } from './createRecordSet';
 import { createWriteMerger, type WithSyncStatus } from './mergeQueuedWrites';
 
@@ -92,6 +92,15 @@ export const selectCachedClosedTasks = createSelector(
   [createCachedItemsSelector('listTasksPages')],
   tasks => tasks.filter(task => !isOpenTask(task)),
 );
+
+/** Receives a closed task from the cached pages, so that it opens and takes writes offline. */
+export function receiveCachedTask(taskId: string): AppThunk<void> {
+  return (dispatch, getState) => {
+    dispatch(
+      taskSet.receive(selectCachedClosedTasks(getState()).filter(({ id }) => id === taskId)),
+    );
+  };
+}
 
 export function selectTask(state: RootState, taskId: string): LocalTask | undefined {
   return mergeOne(state.tasks.entities[taskId], selectWritesByRecordId(state)[taskId]);

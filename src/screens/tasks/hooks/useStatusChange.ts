@@ -1,7 +1,8 @@
 import { presentFailure } from '../../../components/feedback/toasts';
 import { useQueuedWrite } from '../../../components/feedback/useQueuedWrite';
 import type { TaskStatus } from '../../../state/api/generated/endpoints';
-import type { LocalTask } from '../../../state/workingSet/tasks';
+import { useAppDispatch } from '../../../state/hooks';
+import { receiveCachedTask, type LocalTask } from '../../../state/workingSet/tasks';
 import { buildUpdateTaskWrite } from '../taskWrites';
 
 /**
@@ -11,9 +12,11 @@ import { buildUpdateTaskWrite } from '../taskWrites';
 export function useStatusChange(
   task: LocalTask,
 ): (status: TaskStatus, onAccepted?: () => void) => void {
+  const dispatch = useAppDispatch();
   const submitWrite = useQueuedWrite();
 
   async function changeStatus(status: TaskStatus, onAccepted?: () => void) {
+    dispatch(receiveCachedTask(task.id));
     try {
       const { failure } = await submitWrite(buildUpdateTaskWrite(task, { status }));
       if (!failure) {

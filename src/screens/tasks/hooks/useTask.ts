@@ -2,9 +2,9 @@ import { useCallback, useEffect, useState } from 'react';
 import { convertToFailure, type Failure } from '../../../state/api/failure';
 import { generatedApi } from '../../../state/api/generated/endpoints';
 import type { LoadState } from '../../../state/api/loadState';
-import { useAppSelector, useIsOnline, useWorkspace } from '../../../state/hooks';
+import { useAppDispatch, useAppSelector, useIsOnline } from '../../../state/hooks';
 import {
-  selectCachedClosedTasks,
+  receiveCachedTask,
   selectTask,
   taskSet,
   type LocalTask,
@@ -12,7 +12,7 @@ import {
 
 /** Returns a task of the working set. A task outside the set is fetched and received into it. */
 export function useTask(taskId: string): { task?: LocalTask; state: LoadState } {
-  const { store } = useWorkspace();
+  const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
   const [fetchTask] = generatedApi.useLazyGetTaskQuery();
   const [failure, setFailure] = useState<Failure>();
@@ -27,22 +27,21 @@ export function useTask(taskId: string): { task?: LocalTask; state: LoadState } 
 
   const refresh = useCallback(async () => {
     try {
-      store.dispatch(taskSet.receive([await fetchTask({ id: taskId }).unwrap()]));
+      dispatch(taskSet.receive([await fetchTask({ id: taskId }).unwrap()]));
       setFailure(undefined);
     } catch (error) {
       const fetchFailure = convertToFailure(error);
       setFailure(fetchFailure);
       return fetchFailure;
     }
-  }, [store, fetchTask, taskId]);
+  }, [dispatch, fetchTask, taskId]);
 
   useEffect(() => {
     if (isOutsideSet) {
-      const cachedTasks = selectCachedClosedTasks(store.getState());
-      store.dispatch(taskSet.receive(cachedTasks.filter(({ id }) => id === taskId)));
+      dispatch(receiveCachedTask(taskId));
       void refresh();
     }
-  }, [isOutsideSet, isOnline, store, taskId, refresh]);
+  }, [isOutsideSet, isOnline, dispatch, taskId, refresh]);
 
   const task = currentTask ?? (failure?.status === 404 ? undefined : lastTask);
   return { task, state: { isLoaded: task !== undefined, failure, refresh } };
