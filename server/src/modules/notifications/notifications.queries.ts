@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { CompanyScope, MemberContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.ts';
-import type { Role } from '../members/roles.ts';
+import { FINANCE_ROLES, type Role } from '../members/roles.ts';
 import type { Notification } from './notifications.schemas.ts';
 
 export interface NewNotification extends Pick<
@@ -37,11 +37,17 @@ export async function insertNotifications(
   return rows.map(row => row.userId);
 }
 
-function selectOwnNotifications({ db, companyId, userId }: MemberContext) {
+/** Leaves out the notifications of a document that was deleted, or that the caller may not see. */
+function selectOwnNotifications({ db, companyId, userId, role }: MemberContext) {
+  const isVisible = sql<boolean>`(type <> 'document_expiring' or exists (
+    select from archive_documents
+    where archive_documents.id = record_id and (not restricted or ${FINANCE_ROLES.includes(role)})
+  ))`;
   return db
     .selectFrom('notifications')
     .where('companyId', '=', companyId)
-    .where('userId', '=', userId);
+    .where('userId', '=', userId)
+    .where(isVisible);
 }
 
 export async function findNotificationPage(

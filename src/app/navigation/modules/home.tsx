@@ -1,3 +1,12 @@
-import type { ModuleScreens } from '../navigators';
+import { HomeScreen } from '../../../screens/home/HomeScreen';
+import { NotificationsScreen } from '../../../screens/notifications/NotificationsScreen';
+import { Stack, Tab, type ModuleScreens } from '../navigators';
 
-export const homeScreens: ModuleScreens = {};
+export const homeScreens: ModuleScreens = {
+  tab: <Tab.Screen name="Home" component={HomeScreen} />,
+  member: (
+    <>
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
+    </>
+  ),
+};
