@@ -138,6 +138,15 @@ export function revokeInvite(context: MemberContext, inviteId: string): Promise<
   });
 }
 
+/** Makes the checks of `acceptInvite` for an address that has no account yet. */
+export async function requireUsableInvite(
+  context: AppContext,
+  email: string,
+  code: string,
+): Promise<void> {
+  requireAcceptableInvite(await lockInviteByCode(context, hashCode(code)), email);
+}
+
 /** Joins `userId` to the inviting company. The caller limits the rate of attempts. */
 export function acceptInvite(
   context: AppContext,
