@@ -2,19 +2,23 @@ import type { ReactElement } from 'react';
 import { LoadPlaceholder } from '../../components/feedback/LoadPlaceholder';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
+import { useCurrentMember } from '../../state/session/sessionContext';
 import { AttentionSection } from './components/AttentionSection';
 import { FirstSteps } from './components/FirstSteps';
 import { HomeHeader } from './components/HomeHeader';
 import { ShortcutRow } from './components/ShortcutRow';
+import { SummaryTiles } from './components/SummaryTiles';
 import { WorkingSetTiles } from './components/WorkingSetTiles';
 import { useHomeState } from './hooks/useHomeState';
 
 export function HomeScreen(): ReactElement {
+  const { canSeeFinance } = useCurrentMember();
   const state = useHomeState();
   return (
     <ScreenLayout header={<HomeHeader />}>
       <ScreenScrollView onRefresh={state.refresh}>
         <WorkingSetTiles />
+        {canSeeFinance && <SummaryTiles />}
         {state.isLoaded && <FirstSteps />}
         <ShortcutRow />
         {state.isLoaded ? <AttentionSection /> : <LoadPlaceholder state={state} />}

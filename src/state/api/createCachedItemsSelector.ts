@@ -5,7 +5,7 @@ import type { Page } from './definePagedQuery';
 import type { pagedApi } from './generated/pagedEndpoints';
 
 type Endpoints = typeof pagedApi.endpoints;
-type PagedEndpointName = Extract<keyof Endpoints, `${string}Pages`>;
+type PagedEndpointName = Extract<keyof Endpoints, `list${string}Pages`>;
 type PageItem<Name extends PagedEndpointName> =
   Endpoints[Name]['Types']['ResultType']['items'][number];
 

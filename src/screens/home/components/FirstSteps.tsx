@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 import { MenuRow, type MenuRowProps } from '../../../components/lists/MenuRow';
 import { RowGroup } from '../../../components/lists/RowGroup';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
-import { useListTasksQuery } from '../../../state/api/generated/endpoints';
+import {
+  useListCurrentAccountsQuery,
+  useListTasksQuery,
+} from '../../../state/api/generated/endpoints';
 import { useAppSelector } from '../../../state/hooks';
 import { useCurrentMember } from '../../../state/session/sessionContext';
 import { selectStockItems } from '../../../state/workingSet/stockItems';
@@ -15,7 +18,7 @@ const NEW_COMPANY_DAY_COUNT = 30;
 /** What a new company has yet to set up. A step leaves the list once it is done. */
 export function FirstSteps(): ReactElement | null {
   const { navigate } = useNavigation();
-  const { company, today, isAdmin } = useCurrentMember();
+  const { company, today, isAdmin, canSeeFinance } = useCurrentMember();
   const isNewCompany = company.createdAt >= addDays(today, -NEW_COMPANY_DAY_COUNT);
   const hasItems = useAppSelector(state => selectStockItems(state).length > 0);
   const hasLocalTasks = useAppSelector(state => selectTasks(state).length > 0);
@@ -23,6 +26,10 @@ export function FirstSteps(): ReactElement | null {
   const taskPage = useListTasksQuery(
     { limit: 1 },
     { skip: !isNewCompany || hasLocalTasks },
+  ).currentData;
+  const accountPage = useListCurrentAccountsQuery(
+    { limit: 1 },
+    { skip: !isNewCompany || !canSeeFinance },
   ).currentData;
 
   const steps: (MenuRowProps | false)[] = [
@@ -39,6 +46,12 @@ export function FirstSteps(): ReactElement | null {
       icon: 'checkbox-outline',
       tone: 'info',
       onPress: () => navigate('TaskForm'),
+    },
+    accountPage?.items.length === 0 && {
+      title: 'Add a customer or supplier',
+      detail: 'See who owes what',
+      icon: 'wallet-outline',
+      onPress: () => navigate('AccountEditor'),
     },
     isAdmin &&
       isOnlyMember && {

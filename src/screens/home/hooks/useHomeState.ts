@@ -13,7 +13,7 @@ export function useHomeState(): LoadState {
     isLoaded: states.every(state => state.isLoaded),
     failure: states.find(state => state.failure)?.failure,
     async refresh() {
-      dispatch(generatedApi.util.invalidateTags(['Notifications']));
+      dispatch(generatedApi.util.invalidateTags(['Home', 'Notifications']));
       const failures = await Promise.all(states.map(state => state.refresh()));
       return failures.find(Boolean);
     },

@@ -1,0 +1,98 @@
+import { screen } from '@testing-library/react-native';
+import { createTestItem } from '../../../dev/testing/factories/stock';
+import { createTestTask, finishTestTask } from '../../../dev/testing/factories/tasks';
+import {
+  applyChange,
+  createSignedInDevice,
+  fillField,
+  press,
+  renderApp,
+  startApp,
+} from '../../../dev/testing/renderApp';
+import { createTestCompany } from '../../../dev/testing/testCompany';
+
+const SUMMARY = {
+  openTaskCount: 0,
+  lowStockCount: 0,
+  pendingLeaveCount: 0,
+  nextPendingLeaveStart: null,
+  netBalanceMinor: 0,
+};
+
+it.each([
+  ['staff', ['My open tasks', 'Low stock']],
+  ['finance', ['My open tasks', 'Low stock', 'Net balance']],
+  ['admin', ['My open tasks', 'Low stock', 'Leave to approve', 'Net balance']],
+])('shows the tiles of role %s', async (role, expectedLabels) => {
+  await renderApp(createTestCompany()[role]);
+
+  const labels = screen.getAllByText(/^(My open tasks|Low stock|Leave to approve|Net balance)$/);
+  expect(labels.map(label => label.props.children)).toEqual(expectedLabels);
+});
+
+it('counts a task that is queued offline', async () => {
+  const device = await renderApp(createTestCompany().staff);
+  await applyChange(() => device.setOnline(false));
+
+  await press('New task');
+  await fillField('Title', 'Order tape');
+  await press('Save task');
+
+  expect(screen.getByRole('button', { name: 'My open tasks, 1, none overdue' })).toBeOnTheScreen();
+});
+
+it('opens the low items from their tile', async () => {
+  const { staff } = createTestCompany();
+  createTestItem(staff, { initialQuantity: '4', minQuantity: '5' });
+  await renderApp(staff);
+
+  await press('Low stock, 1, of 1 item');
+
+  expect(screen.getByRole('radio', { name: 'Low stock · 1' })).toBeChecked();
+});
+
+it('refetches the net balance on a Finance event', async () => {
+  const { backend, finance } = createTestCompany();
+  backend.handlers.getHomeSummary = () => SUMMARY;
+  await renderApp(finance);
+  backend.handlers.getHomeSummary = () => ({ ...SUMMARY, netBalanceMinor: -1999 });
+
+  await applyChange(() =>
+    backend.subscriptions.forEach(({ listener }) =>
+      listener.onEvent('refetch', { tag: 'Finance' }),
+    ),
+  );
+
+  expect(screen.getByRole('button', { name: 'Net balance, €19.99, you owe' })).toBeOnTheScreen();
+});
+
+it('shows no zero for a figure that failed to load', async () => {
+  const device = await createSignedInDevice(createTestCompany().admin);
+  device.faults.status = 500;
+
+  await startApp(device);
+
+  expect(screen.getAllByRole('button', { name: /, –, not loaded$/ })).toHaveLength(4);
+});
+
+it.each([
+  ['staff', 0],
+  ['admin', 1],
+])("lists a colleague's overdue task for role %s %i times", async (role, expectedCount) => {
+  const company = createTestCompany();
+  createTestTask(company.finance, { dueDate: '2027-01-08' });
+
+  await renderApp(company[role]);
+
+  expect(screen.queryAllByText('Count aisle B')).toHaveLength(expectedCount);
+});
+
+it('lists only the first steps that a new company has not taken', async () => {
+  const { admin } = createTestCompany();
+  finishTestTask(admin, createTestTask(admin));
+
+  await renderApp(admin);
+
+  expect(screen.getByText('Add your first item')).toBeOnTheScreen();
+  expect(screen.queryByText('Create your first task')).toBeNull();
+});
