@@ -1,0 +1,5 @@
+<!-- Matches src/app/LaunchView.tsx. -->
+<layer-list xmlns:android="http://schemas.android.com/apk/res/android">
+    <item android:drawable="@color/launch_background" />
+    <item android:drawable="@drawable/logo" android:gravity="center" />
+</layer-list>
