@@ -64,6 +64,9 @@ export default defineConfig(
   defineLayer('components', restrictImports(UPPER_LAYERS.slice(0, 2))),
   defineLayer('state', restrictImports(UPPER_LAYERS.slice(0, 3))),
   defineLayer('{services,theme,types,utils}', restrictImports(UPPER_LAYERS)),
-  defineLayer('services/native', restrictImports(UPPER_LAYERS, { allowsNative: true })),
+  defineLayer(
+    'services/native',
+    restrictImports(['app', 'screens', 'state'], { allowsNative: true }),
+  ),
   { files: TEST_FILES, rules: { 'jest/expect-expect': 'error' } },
 );
