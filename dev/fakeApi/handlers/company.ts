@@ -1,19 +1,56 @@
-import { requireFound } from '../../../server/src/http/apiError.ts';
-import { getTimestamp, slicePage } from '../fakeRecords';
-import type { FakeDatabase, FakeHandlers } from '../fakeTypes';
+import remove from 'lodash/remove';
+import { createFieldError, requireFound } from '../../../server/src/http/apiError.ts';
+import type { Page } from '../../../src/state/api/definePagedQuery';
+import type { CompanyOptions } from '../../../src/state/api/generated/endpoints';
+import { getTimestamp } from '../fakeRecords';
+import type { FakeCaller, FakeDatabase, FakeHandlers } from '../fakeTypes';
+import { requireReauthentication } from './account';
+import { createInviteHandlers } from './invites';
+import { createMemberHandlers } from './members';
 
-export function createCompanyHandlers({
-  companies,
-  memberships,
-  users,
-}: FakeDatabase): FakeHandlers {
+/** A sample of the server's lists. */
+const COMPANY_OPTIONS: CompanyOptions = {
+  currencies: [
+    { code: 'EUR', name: 'Euro', exponent: 2 },
+    { code: 'JPY', name: 'Yen', exponent: 0 },
+    { code: 'KWD', name: 'Kuwaiti Dinar', exponent: 3 },
+    { code: 'USD', name: 'US Dollar', exponent: 2 },
+  ],
+  timeZones: [
+    { id: 'Europe/Berlin', city: 'Berlin', name: 'Central European Time' },
+    { id: 'Asia/Tokyo', city: 'Tokyo', name: 'Japan Standard Time' },
+  ],
+};
+
+function getCurrencyExponent(currency: string): number {
+  const format = new Intl.NumberFormat('en', { style: 'currency', currency });
+  return format.resolvedOptions().maximumFractionDigits ?? 2;
+}
+
+export function createCompanyHandlers(
+  database: FakeDatabase,
+  handlers: FakeHandlers,
+): FakeHandlers {
+  const { companies, memberships } = database;
   const getCompany = (id: string) => requireFound(companies.get(id), `companyId ${id}`);
 
+  function hasFinanceEntries(caller: FakeCaller): boolean {
+    const getItems = (page: unknown) => (page as Page<{ id: string }>).items;
+    return [false, true]
+      .flatMap(archived =>
+        getItems(
+          handlers.listCurrentAccounts?.({ archived, limit: Number.MAX_SAFE_INTEGER }, caller),
+        ),
+      )
+      .some(({ id }) => getItems(handlers.listStatementEntries?.({ id }, caller)).length > 0);
+  }
+
   return {
+    ...createMemberHandlers(database, handlers),
+    ...createInviteHandlers(database),
     createCompany({ createCompanyInput: input }, { userId, applyOnce }) {
       applyOnce(input.id, () => {
-        const format = new Intl.NumberFormat('en', { style: 'currency', currency: input.currency });
-        const currencyExponent = format.resolvedOptions().maximumFractionDigits ?? 2;
+        const currencyExponent = getCurrencyExponent(input.currency);
         companies.set(input.id, {
           defaultLeaveDays: 14,
           ...input,
@@ -25,20 +62,27 @@ export function createCompanyHandlers({
       return getCompany(input.id);
     },
     getCompany: (_, { companyId }) => getCompany(companyId),
-    listMembers(query, caller) {
-      const members = memberships
-        .filter(membership => membership.companyId === caller.companyId)
-        .map(({ userId, role, status }) => {
-          const { displayName, email } = requireFound(users.get(userId), `userId ${userId}`);
-          return {
-            userId,
-            role,
-            status,
-            displayName,
-            email: caller.role === 'admin' ? email : null,
-          };
-        });
-      return slicePage(members, query);
+    getCompanyOptions: () => COMPANY_OPTIONS,
+    updateCompany({ updateCompanyInput: input }, caller) {
+      const company = getCompany(caller.companyId);
+      const { currency = company.currency } = input;
+      if (currency !== company.currency && hasFinanceEntries(caller)) {
+        throw createFieldError(
+          'currency_locked',
+          'currency',
+          `entries exist in currency ${company.currency}`,
+        );
+      }
+      Object.assign(company, input, { currencyExponent: getCurrencyExponent(currency) });
+      caller.emit('refetch', { tag: 'Company' });
+      return company;
+    },
+    deleteCompany({ reauthentication }, { userId, companyId, emit }) {
+      requireReauthentication(database, userId, reauthentication);
+      companies.delete(companyId);
+      remove(memberships, { companyId });
+      emit('refetch', { tag: 'Company' });
+      return null;
     },
   };
 }

@@ -29,3 +29,8 @@ export const ROLE_LABELS: Record<Role, RoleLabel> = {
     tone: 'primary',
   },
 };
+
+export const ROLE_OPTIONS = (['staff', 'finance', 'admin'] as const).map(role => ({
+  value: role,
+  label: ROLE_LABELS[role].label,
+}));

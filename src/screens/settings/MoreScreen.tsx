@@ -6,6 +6,7 @@ import { MenuRow } from '../../components/lists/MenuRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { useCurrentMember } from '../../state/session/sessionContext';
 import type { TabScreenProps } from '../../types/navigation';
+import { MembersRow } from './components/MembersRow';
 import { ProfileCard } from './components/ProfileCard';
 import { SyncRow } from './components/SyncRow';
 
@@ -30,13 +31,7 @@ export function MoreScreen({ navigation }: TabScreenProps<'More'>): ReactElement
             tone="info"
             onPress={() => navigation.navigate('Archive')}
           />
-          <MenuRow
-            title="Members"
-            detail={isAdmin ? 'Roles and invitations' : 'Who’s on the team'}
-            icon="people-outline"
-            tone="secondary"
-            onPress={() => navigation.navigate('Members')}
-          />
+          <MembersRow />
         </RowGroup>
         <RowGroup>
           <SyncRow />

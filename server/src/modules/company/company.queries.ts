@@ -9,3 +9,22 @@ export function findCompany({ db, companyId }: CompanyScope): Promise<Company | 
 export function insertCompany(db: Database, company: Company): Promise<Company> {
   return db.insertInto('companies').values(company).returningAll().executeTakeFirstOrThrow();
 }
+
+/** Also waits for every transaction that is adding records to the company, and blocks new ones. */
+export function lockCompany({ db, companyId }: CompanyScope): Promise<Company> {
+  return db
+    .selectFrom('companies')
+    .selectAll()
+    .where('id', '=', companyId)
+    .forUpdate()
+    .executeTakeFirstOrThrow();
+}
+
+export async function updateCompanyRow(db: Database, { id, ...values }: Company): Promise<void> {
+  await db.updateTable('companies').set(values).where('id', '=', id).execute();
+}
+
+/** Every company table cascades from this row. */
+export async function deleteCompanyRow({ db, companyId }: CompanyScope): Promise<void> {
+  await db.deleteFrom('companies').where('id', '=', companyId).execute();
+}

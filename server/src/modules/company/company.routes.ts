@@ -5,12 +5,14 @@ import {
   defineRoute,
 } from '../../http/route.ts';
 import { createRouter } from '../../http/router.ts';
+import { ReauthenticationSchema } from '../auth/auth.schemas.ts';
 import {
   CompanyOptionsSchema,
   CompanySchema,
   CreateCompanyInputSchema,
+  UpdateCompanyInputSchema,
 } from './company.schemas.ts';
-import { createCompany } from './company.service.ts';
+import { createCompany, deleteCompany, updateCompany } from './company.service.ts';
 import { CURRENCIES } from './currencies.ts';
 import { listTimeZones } from './timeZones.ts';
 
@@ -53,4 +55,32 @@ companyRoutes.openapi(
     responses: { 200: defineJsonResponse(CompanyOptionsSchema) },
   }),
   c => c.json({ currencies: CURRENCIES, timeZones: listTimeZones() }, 200),
+);
+
+companyRoutes.openapi(
+  defineRoute({
+    method: 'patch',
+    path: '/company',
+    operationId: 'updateCompany',
+    tags: ['Company', 'Leave'],
+    access: 'admin',
+    request: { body: defineJsonBody(UpdateCompanyInputSchema) },
+    responses: { 200: defineJsonResponse(CompanySchema) },
+  }),
+  async c => c.json(await updateCompany(c.var.member, c.req.valid('json')), 200),
+);
+
+companyRoutes.openapi(
+  defineRoute({
+    method: 'delete',
+    path: '/company',
+    operationId: 'deleteCompany',
+    access: 'admin',
+    request: { body: defineJsonBody(ReauthenticationSchema) },
+    responses: { 204: { description: 'Deleted' } },
+  }),
+  async c => {
+    await deleteCompany(c.var.member, c.req.valid('json'));
+    return c.body(null, 204);
+  },
 );

@@ -1,10 +1,23 @@
 import { getTimestamp } from '../../clock.ts';
-import type { UserContext } from '../../context.ts';
+import type { MemberContext, UserContext } from '../../context.ts';
 import { runIdempotentWrite, type WriteResult } from '../../db/idempotency.ts';
 import { createFieldError, requireFound } from '../../http/apiError.ts';
-import { admitMember } from '../members/members.service.ts';
-import { findCompany, insertCompany } from './company.queries.ts';
-import type { Company, CreateCompanyInput } from './company.schemas.ts';
+import { enqueueJob } from '../../jobs/job.ts';
+import { getCompanyRooms } from '../../realtime/realtime.ts';
+import { removeFilesJob } from '../../storage/storage.jobs.ts';
+import type { Reauthentication } from '../auth/auth.schemas.ts';
+import { requireReauthentication } from '../auth/reauthentication.service.ts';
+import { hasFinanceEntries } from '../finance/finance.service.ts';
+import { applyLeaveSettingsChange } from '../leave/leave.service.ts';
+import { admitMember, runAsAdmin } from '../members/members.service.ts';
+import {
+  deleteCompanyRow,
+  findCompany,
+  insertCompany,
+  lockCompany,
+  updateCompanyRow,
+} from './company.queries.ts';
+import type { Company, CreateCompanyInput, UpdateCompanyInput } from './company.schemas.ts';
 import { CURRENCIES } from './currencies.ts';
 
 function getCurrencyExponent(code: string): number {
@@ -34,5 +47,41 @@ export function createCompany(
       await admitMember(transaction, context.userId, 'admin');
       return company;
     },
+  });
+}
+
+export function updateCompany(context: MemberContext, input: UpdateCompanyInput): Promise<Company> {
+  return runAsAdmin(context, async transaction => {
+    const storedCompany = await lockCompany(transaction);
+    const company = { ...storedCompany, ...input };
+    if (company.currency !== storedCompany.currency) {
+      company.currencyExponent = getCurrencyExponent(company.currency);
+      if (await hasFinanceEntries(transaction)) {
+        throw createFieldError(
+          'currency_locked',
+          'currency',
+          `entries exist in currency ${storedCompany.currency}`,
+        );
+      }
+    }
+    await updateCompanyRow(transaction.db, company);
+    await applyLeaveSettingsChange(transaction, storedCompany, company);
+    transaction.realtime.emit(getCompanyRooms(company.id), {
+      name: 'refetch',
+      payload: { tag: 'Company' },
+    });
+    return company;
+  });
+}
+
+export async function deleteCompany(
+  context: MemberContext,
+  input: Reauthentication,
+): Promise<void> {
+  await requireReauthentication(context, input);
+  await runAsAdmin(context, async transaction => {
+    await deleteCompanyRow(transaction);
+    await enqueueJob(transaction, removeFilesJob, { keys: [context.companyId] });
+    transaction.realtime.disconnect(getCompanyRooms(context.companyId));
   });
 }

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { describe, expect, it } from 'vitest';
 import { addTestMember, createTestCompany } from '../../../test/factories/company.ts';
 import { createTestInvite, getInviteStatus } from '../../../test/factories/invites.ts';
+import { createLeaveTeam, createTestLeave } from '../../../test/factories/leave.ts';
 import { createTestTask } from '../../../test/factories/tasks.ts';
 import { connectSocket } from '../../../test/sockets.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
@@ -114,6 +115,15 @@ describe('removal', () => {
     await admin.delete(memberPath);
 
     expect((await admin.delete(memberPath)).status).toBe(204);
+  });
+
+  it("cancels the member's pending leave", async () => {
+    const { admin, staff } = await createLeaveTeam(server);
+    const request = await createTestLeave(staff);
+
+    await admin.delete(`/members/${staff.userId}`);
+
+    expect((await admin.get(`/leave/requests/${request.id}`)).body.status).toBe('cancelled');
   });
 
   it('reassigns only the open tasks', async () => {

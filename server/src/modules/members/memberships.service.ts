@@ -3,6 +3,7 @@ import { runInTransaction } from '../../db/transaction.ts';
 import { ApiError, requireFound } from '../../http/apiError.ts';
 import { getMemberRooms } from '../../realtime/realtime.ts';
 import { revokeInvitesSentBy } from '../invites/invites.service.ts';
+import { cancelPendingLeave } from '../leave/leave.service.ts';
 import { reassignOpenTasks } from '../tasks/tasks.service.ts';
 import { findMember } from './members.queries.ts';
 import { requireNoSoleAdminRole } from './members.rules.ts';
@@ -51,6 +52,7 @@ async function assignRole(transaction: MemberContext, userId: string, role: Role
 
 async function endMembership(transaction: MemberContext, userId: string): Promise<void> {
   await changeAccess(transaction, userId, { status: 'removed' });
+  await cancelPendingLeave(transaction, userId);
 }
 
 export function changeMemberRole(

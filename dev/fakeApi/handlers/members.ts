@@ -1,0 +1,81 @@
+import { createFieldError, requireFound } from '../../../server/src/http/apiError.ts';
+import { requireNoSoleAdminRole } from '../../../server/src/modules/members/members.rules.ts';
+import { ADMIN_ROLES, requireRole } from '../../../server/src/modules/members/roles.ts';
+import type { Page } from '../../../src/state/api/definePagedQuery';
+import type { Member, Task } from '../../../src/state/api/generated/endpoints';
+import { slicePage } from '../fakeRecords';
+import type { FakeCaller, FakeDatabase, FakeHandlers } from '../fakeTypes';
+
+export function listFakeMembers(
+  { memberships, users }: FakeDatabase,
+  caller: FakeCaller,
+): Member[] {
+  return memberships
+    .filter(membership => membership.companyId === caller.companyId)
+    .map(({ userId, role, status }) => {
+      const { displayName, email } = requireFound(users.get(userId), `userId ${userId}`);
+      return { userId, role, status, displayName, email: caller.role === 'admin' ? email : null };
+    });
+}
+
+export function createMemberHandlers(database: FakeDatabase, handlers: FakeHandlers): FakeHandlers {
+  function findMember(userId: string, caller: FakeCaller) {
+    return listFakeMembers(database, caller).find(member => member.userId === userId);
+  }
+
+  function changeAccess(
+    userId: string,
+    changes: Partial<Pick<Member, 'role' | 'status'>>,
+    caller: FakeCaller,
+  ): Member {
+    const member = requireFound(findMember(userId, caller), `userId ${userId}`);
+    const rows = database.memberships.filter(
+      row => row.companyId === caller.companyId && row.status === 'active',
+    );
+    const keepsAdmin = rows.some(row => (row.userId === userId ? changes : row).role === 'admin');
+    requireNoSoleAdminRole(keepsAdmin ? [] : [caller.companyId]);
+    rows.filter(row => row.userId === userId).forEach(row => Object.assign(row, changes));
+    caller.emit('refetch', { tag: 'Members' });
+    // The fake has no socket to close; this event also makes the member's app check its access.
+    caller.emit('refetch', { tag: 'Company' });
+    return { ...member, ...changes };
+  }
+
+  function reassignOpenTasks(fromUserId: string, assigneeId: string, caller: FakeCaller) {
+    if (findMember(assigneeId, caller)?.status !== 'active') {
+      throw createFieldError(
+        'member_not_active',
+        'reassignTasksTo',
+        `userId ${assigneeId} is not an active member`,
+      );
+    }
+    const { items } = handlers.listTasks?.(
+      { status: 'open', limit: Number.MAX_SAFE_INTEGER },
+      caller,
+    ) as Page<Task>;
+    for (const { id } of items.filter(task => task.assigneeId === fromUserId)) {
+      handlers.updateTask?.({ id, updateTaskInput: { assigneeId } }, caller);
+    }
+  }
+
+  return {
+    listMembers: (query, caller) => slicePage(listFakeMembers(database, caller), query),
+    updateMember: ({ userId, updateMemberInput }, caller) =>
+      changeAccess(userId, updateMemberInput, caller),
+    transferAdmin({ userId }, caller) {
+      const newAdmin = changeAccess(userId, { role: 'admin' }, caller);
+      changeAccess(caller.userId, { role: 'staff' }, caller);
+      return newAdmin;
+    },
+    removeMember({ userId, reassignTasksTo }, caller) {
+      if (userId !== caller.userId) {
+        requireRole(caller, ADMIN_ROLES);
+      }
+      if (reassignTasksTo) {
+        reassignOpenTasks(userId, reassignTasksTo, caller);
+      }
+      changeAccess(userId, { status: 'removed' }, caller);
+      return null;
+    },
+  };
+}

@@ -1,0 +1,138 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+import {
+  addTestMember,
+  createTestCompany,
+  createTestUser,
+} from '../../../test/factories/company.ts';
+import { createTestAccount } from '../../../test/factories/finance.ts';
+import { createLeaveTeam, fetchBalance } from '../../../test/factories/leave.ts';
+import { connectSocket } from '../../../test/sockets.ts';
+import { setUpTestServer } from '../../../test/testServer.ts';
+
+const server = setUpTestServer();
+
+function buildCompanyInput(values = {}) {
+  return {
+    id: randomUUID(),
+    name: 'Test Ltd',
+    currency: 'EUR',
+    timeZone: 'Europe/Berlin',
+    leaveYearStartMonth: 4,
+    ...values,
+  };
+}
+
+describe('creating a company', () => {
+  it('makes the creator its admin, with 14 default leave days', async () => {
+    const user = await createTestUser(server);
+
+    await user.post('/companies', buildCompanyInput());
+
+    expect((await user.get('/me')).body.memberships).toMatchObject([
+      { role: 'admin', company: { name: 'Test Ltd', defaultLeaveDays: 14 } },
+    ]);
+  });
+
+  it('creates one company for a replayed request', async () => {
+    const user = await createTestUser(server);
+    const input = buildCompanyInput();
+    await user.post('/companies', input);
+
+    expect((await user.post('/companies', input)).status).toBe(200);
+    expect((await user.get('/me')).body.memberships).toHaveLength(1);
+  });
+
+  it("returns 409 for the id of another user's company", async () => {
+    const { companyId } = await createTestCompany(server);
+    const user = await createTestUser(server);
+
+    expect((await user.post('/companies', buildCompanyInput({ id: companyId }))).status).toBe(409);
+  });
+
+  it.each([
+    ['JPY', 0],
+    ['HUF', 2],
+    ['KWD', 3],
+  ])('stores the ISO exponent of %s', async (currency, expectedExponent) => {
+    const admin = await createTestCompany(server, { currency });
+
+    expect((await admin.get('/company')).body.currencyExponent).toBe(expectedExponent);
+  });
+
+  it.each([
+    ['name', ' '],
+    ['currency', 'ABC'],
+    ['currency', 'XAU'],
+    ['timeZone', 'Mars/Olympus'],
+    ['timeZone', '+01:00'],
+    ['leaveYearStartMonth', 13],
+  ])('returns 422 for the %s %j', async (field, value) => {
+    const user = await createTestUser(server);
+
+    const response = await user.post('/companies', buildCompanyInput({ [field]: value }));
+
+    expect(response.status).toBe(422);
+    expect(Object.keys(response.body.fieldErrors)).toEqual([field]);
+  });
+});
+
+it('lists currencies and time zones by their current names', async () => {
+  const user = await createTestUser(server);
+
+  const { currencies, timeZones } = (await user.get('/companies/options')).body;
+
+  expect(currencies).toContainEqual({ code: 'EUR', name: 'Euro', exponent: 2 });
+  expect(timeZones).toContainEqual(
+    expect.objectContaining({ city: 'Kolkata', name: 'India Standard Time' }),
+  );
+});
+
+describe('updating a company', () => {
+  it('changes only the named fields', async () => {
+    const admin = await createTestCompany(server, { defaultLeaveDays: 20 });
+    const { body: company } = await admin.get('/company');
+
+    await admin.patch('/company', { name: 'Renamed Ltd' });
+
+    expect((await admin.get('/company')).body).toEqual({ ...company, name: 'Renamed Ltd' });
+  });
+
+  it('changes the exponent with the currency while no entry exists', async () => {
+    const admin = await createTestCompany(server);
+    await createTestAccount(admin);
+
+    expect((await admin.patch('/company', { currency: 'JPY' })).body.currencyExponent).toBe(0);
+  });
+
+  it.each([
+    ['USD', 409],
+    ['EUR', 200],
+  ])(
+    'answers the currency %s with %i once an entry exists in EUR',
+    async (currency, expectedStatus) => {
+      const admin = await createTestCompany(server);
+      await createTestAccount(admin, { openingBalanceMinor: 10_000 });
+
+      expect((await admin.patch('/company', { currency })).status).toBe(expectedStatus);
+    },
+  );
+
+  it('applies defaultLeaveDays from the current leave year on', async () => {
+    const { admin, staff } = await createLeaveTeam(server);
+
+    await admin.patch('/company', { defaultLeaveDays: 20 });
+
+    expect((await fetchBalance(staff, 2026)).entitledDays).toBe(14);
+    expect((await fetchBalance(staff, 2027)).entitledDays).toBe(20);
+  });
+
+  it('tells the members to refetch', async () => {
+    const admin = await createTestCompany(server);
+    const { getEvents } = await connectSocket(server, await addTestMember(server, admin, 'staff'));
+
+    await admin.patch('/company', { name: 'Renamed Ltd' });
+
+    expect(await getEvents()).toEqual([{ name: 'refetch', payload: { tag: 'Company' } }]);
+  });
+});
