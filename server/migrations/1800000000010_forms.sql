@@ -43,6 +43,7 @@ CREATE TABLE form_submission_photos (
   company_id uuid NOT NULL,
   submission_id uuid NOT NULL,
   file_name text NOT NULL,
+  FOREIGN KEY (company_id, file_ref) REFERENCES files (company_id, id) ON DELETE CASCADE,
   FOREIGN KEY (company_id, submission_id) REFERENCES form_submissions (company_id, id) ON DELETE CASCADE
 );
 CREATE INDEX ON form_submission_photos (submission_id);

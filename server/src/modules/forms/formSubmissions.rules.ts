@@ -1,10 +1,15 @@
 import dayjs from 'dayjs';
-import { ApiError } from '../../http/apiError.ts';
+import { ApiError, createFieldError } from '../../http/apiError.ts';
 import type { Role } from '../members/roles.ts';
 import type { FormAnswer, FormField, FormTemplate, FormValues } from './forms.schemas.ts';
 
 const DATE_PATTERN = /^(19|20|21)\d\d-\d\d-\d\d$/;
 const FILE_REF_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
+const PHOTO_EXTENSIONS: Record<string, string> = {
+  'image/jpeg': 'jpg',
+  'image/png': 'png',
+  'image/heic': 'heic',
+};
 
 interface AnswerRule {
   isValid(answer: FormAnswer, field: FormField): boolean;
@@ -61,6 +66,29 @@ export function validateValues(fields: FormField[], values: FormValues): FormVal
     throw new ApiError('invalid_value', message, { fieldErrors: Object.fromEntries(errors) });
   }
   return Object.fromEntries(answers);
+}
+
+/** Lists the photos of `values`, which `validateValues` returned. */
+export function listPhotoAnswers(
+  fields: FormField[],
+  values: FormValues,
+): { field: FormField; fileRef: string }[] {
+  return fields
+    .filter(({ key, type }) => type === 'photo' && Object.hasOwn(values, key))
+    .map(field => ({ field, fileRef: String(values[field.key]) }));
+}
+
+/** Returns the file extension of the upload that answers `field`, or throws if it is no image. */
+export function requirePhotoExtension({ key }: FormField, mimeType: string): string {
+  const extension = PHOTO_EXTENSIONS[mimeType];
+  if (!extension) {
+    throw createFieldError(
+      'invalid_value',
+      `values.${key}`,
+      `mimeType ${mimeType} is not an image`,
+    );
+  }
+  return extension;
 }
 
 /** Any other member reads only their own submissions. */

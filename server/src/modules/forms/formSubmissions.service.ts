@@ -4,6 +4,7 @@ import { runIdempotentWrite, type WriteResult } from '../../db/idempotency.ts';
 import { requireFound } from '../../http/apiError.ts';
 import type { Page, PageQuery } from '../../http/pagination.ts';
 import { getMemberRooms, getRoleRooms } from '../../realtime/realtime.ts';
+import { claimFile } from '../files/files.service.ts';
 import { ROLES } from '../members/roles.ts';
 import type {
   CreateFormSubmissionInput,
@@ -20,7 +21,12 @@ import {
   type SubmissionAccess,
   type SubmissionPhoto,
 } from './formSubmissions.queries.ts';
-import { canReadAllSubmissions, validateValues } from './formSubmissions.rules.ts';
+import {
+  canReadAllSubmissions,
+  listPhotoAnswers,
+  requirePhotoExtension,
+  validateValues,
+} from './formSubmissions.rules.ts';
 import { getVersion } from './formTemplates.queries.ts';
 import { requirePublished, type TemplateState } from './formTemplates.rules.ts';
 import { getVisibleState } from './formTemplates.service.ts';
@@ -47,11 +53,9 @@ async function claimPhotos(
   values: FormValues,
 ): Promise<SubmissionPhoto[]> {
   const photos = [];
-  for (const { key, label } of fields.filter(
-    field => field.type === 'photo' && Object.hasOwn(values, field.key),
-  )) {
-    const fileRef = String(values[key]);
-    photos.push({ fileRef, fileName: `${label}.jpg` });
+  for (const { field, fileRef } of listPhotoAnswers(fields, values)) {
+    const { mimeType } = await claimFile(transaction, fileRef, 'submission');
+    photos.push({ fileRef, fileName: `${field.label}.${requirePhotoExtension(field, mimeType)}` });
   }
   return photos;
 }

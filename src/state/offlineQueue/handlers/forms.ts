@@ -1,5 +1,68 @@
+import { formSubmissionApi } from '../../api/formSubmissionApi';
+import type {
+  CreateFormSubmissionInput,
+  FormValues,
+  FormVersion,
+} from '../../api/generated/endpoints';
+import { prependToPages } from '../../api/prependToPages';
+import { getPayloadFilePaths, sendWithFiles, type FilesPayload } from '../../files/sendWithFiles';
+import type { StoredFile } from '../../files/useFileIntake';
 import type { WriteHandlers } from '../queuedWrite';
 
-export interface FormWritePayloads {}
+export interface SubmissionPayload extends FilesPayload {
+  templateId: string;
+  /** The version that was filled in. The working set may since have moved on to another. */
+  version: FormVersion;
+  at: string;
+  /** Every answer except the photos. */
+  values: FormValues;
+  files: (StoredFile & { fieldKey: string })[];
+}
 
-export const formWriteHandlers: WriteHandlers<FormWritePayloads> = {};
+export interface FormWritePayloads {
+  createFormSubmission: SubmissionPayload;
+}
+
+const { endpoints, util } = formSubmissionApi;
+
+function buildInput(
+  id: string,
+  { version, at, values, files }: SubmissionPayload,
+  fileRefs: string[],
+): CreateFormSubmissionInput {
+  const photoEntries = files.map(({ fieldKey }, index) => [fieldKey, fileRefs[index]]);
+  return {
+    id,
+    at,
+    templateVersion: version.version,
+    values: Object.fromEntries([...Object.entries(values), ...photoEntries]),
+  };
+}
+
+export const formWriteHandlers: WriteHandlers<FormWritePayloads> = {
+  createFormSubmission: {
+    getFilePaths: getPayloadFilePaths,
+    async send(payload, context) {
+      const { store, recordId } = context;
+      const submission = await sendWithFiles(payload, context, fileRefs => {
+        const args = {
+          id: payload.templateId,
+          createFormSubmissionInput: buildInput(recordId, payload, fileRefs),
+        };
+        return store
+          .dispatch(endpoints.createFormSubmission.initiate(args, { track: false }))
+          .unwrap();
+      });
+      store.dispatch(
+        util.upsertQueryEntries([
+          { endpointName: 'getFormSubmission', arg: { id: recordId }, value: submission },
+        ]),
+      );
+      store.dispatch(
+        util.updateQueryData('listFormSubmissionsPages', { id: payload.templateId }, data =>
+          prependToPages(data, submission),
+        ),
+      );
+    },
+  },
+};

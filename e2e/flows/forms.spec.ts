@@ -1,0 +1,123 @@
+import { buildJpegBytes } from '../../server/test/factories/files.ts';
+import { addTestMember, createRecord, createTestCompany } from '../support/backend';
+import { expect, test } from '../support/fixtures';
+import {
+  choosePhoto,
+  openBuilder,
+  openTemplate,
+  publishTemplate,
+  startFieldDrag,
+} from '../support/forms';
+
+const VEHICLE = { key: 'vehicle', label: 'Vehicle', type: 'choice', options: ['Van 1', 'Van 2'] };
+const ODOMETER = { key: 'odometer', label: 'Odometer', type: 'number', required: true };
+const DAMAGE = { key: 'damage', label: 'Damage', type: 'photo' };
+
+async function setUpTemplate(fields) {
+  const admin = await createTestCompany();
+  const path = await publishTemplate(admin, { fields });
+  return {
+    admin,
+    path,
+    listSubmissions: async () => (await admin.get(`${path}/submissions`)).body.items,
+  };
+}
+
+test('acceptance 7: after version 2 is published, an old submission renders with version 1', async ({
+  openApp,
+}) => {
+  const { admin, path } = await setUpTemplate([VEHICLE]);
+  await createRecord(admin, `${path}/submissions`, {
+    templateVersion: 1,
+    values: { vehicle: 'Van 2' },
+  });
+  const app = await openApp(admin);
+  await openTemplate(app);
+  await openBuilder(app);
+
+  await app.press('Add number field');
+  await app.fillField('Label', 'Odometer');
+  await app.press('Required', 'switch');
+  await app.press('Add field');
+  await app.press('Publish version 2');
+
+  await expect(app.getText('Version 2 · 2 fields')).toBeVisible();
+  expect((await admin.get(path)).body.fields[1]).toMatchObject({
+    label: 'Odometer',
+    required: true,
+  });
+  await app.press(/Van 2/);
+  await expect(app.getText('Submission · version 1')).toBeVisible();
+  await expect(app.getText('Vehicle')).toBeVisible();
+  await expect(app.getText('Odometer')).toBeHidden();
+});
+
+test('acceptance 8: an empty required number blocks the submit and is marked', async ({
+  openApp,
+}) => {
+  const notes = Array.from({ length: 12 }, (_, index) => ({
+    key: `note${index}`,
+    label: `Note ${index}`,
+    type: 'text',
+  }));
+  const { admin, listSubmissions } = await setUpTemplate([...notes, ODOMETER]);
+  const app = await openApp(admin);
+  await openTemplate(app);
+  await app.press('Fill in form');
+
+  await app.press('Submit');
+
+  await expect(app.getText('Enter a number')).toBeInViewport();
+  expect(await listSubmissions()).toEqual([]);
+});
+
+test('sends a submission with a photo that was made offline, across a restart', async ({
+  openApp,
+}) => {
+  const { admin, listSubmissions } = await setUpTemplate([
+    VEHICLE,
+    ODOMETER,
+    { key: 'date', label: 'Date', type: 'date' },
+    { key: 'lights', label: 'Lights work', type: 'checkbox' },
+    DAMAGE,
+  ]);
+  const app = await openApp(await addTestMember(admin, 'staff'));
+  await app.openTab('Forms');
+  await app.waitForText('Van check');
+  await app.setOnline(false);
+
+  await app.press(/Van check/);
+  await app.press('Fill in form');
+  await app.selectOption('Vehicle', 'Van 2');
+  await app.fillField('Odometer', '-12,5');
+  await app.pickDate(/^Date/, '2027-01-11');
+  await app.press('Lights work', 'checkbox');
+  await choosePhoto(app, 'Damage', await buildJpegBytes());
+  await app.press('Submit');
+  await app.waitForText('pending sync');
+  await app.restart();
+  await app.setOnline(true);
+
+  await expect
+    .poll(listSubmissions)
+    .toMatchObject([
+      { values: { vehicle: 'Van 2', odometer: -12.5, date: '2027-01-11', lights: true } },
+    ]);
+  const [{ values }] = await listSubmissions();
+  const photo = await admin.get(`/archive/files/${values.damage}`);
+  expect(photo.headers.get('Content-Type')).toBe('image/jpeg');
+});
+
+test('reorders fields by dragging', async ({ openApp }) => {
+  const { admin, path } = await setUpTemplate([VEHICLE, ODOMETER, DAMAGE]);
+  const app = await openApp(admin);
+  await openTemplate(app);
+  await openBuilder(app);
+
+  await startFieldDrag(app, 'Vehicle', 140);
+  await app.page.mouse.up();
+  await app.press('Save draft');
+
+  await app.waitForText('Version 2 is still a draft.');
+  expect((await admin.get(path)).body.fields).toMatchObject([ODOMETER, DAMAGE, VEHICLE]);
+});

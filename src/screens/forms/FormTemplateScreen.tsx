@@ -1,0 +1,96 @@
+import { useState, type ReactElement } from 'react';
+import { MissingRecordScreen } from '../../components/layout/MissingRecordScreen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { CardList } from '../../components/lists/CardList';
+import { Button } from '../../components/ui/Button';
+import type { FormTemplate } from '../../state/api/generated/endpoints';
+import { useAppSelector } from '../../state/hooks';
+import { useCurrentMember } from '../../state/session/sessionContext';
+import { selectHasFormDraft } from '../../state/slices/draftsSlice';
+import { formTemplateSet, selectFormTemplate } from '../../state/workingSet/formTemplates';
+import { useRecordSetState } from '../../state/workingSet/useRecordSetState';
+import type { ScreenProps } from '../../types/navigation';
+import { SubmissionRow } from './components/SubmissionRow';
+import { TemplateMenu } from './components/TemplateMenu';
+import { TemplateStatusNotice } from './components/TemplateStatusNotice';
+import { VisibilityCard } from './components/VisibilityCard';
+import { describeVersion } from './formLabels';
+import { useSubmissionList } from './hooks/useSubmissionList';
+
+function TemplateDetail({
+  template,
+  navigation,
+}: ScreenProps<'FormTemplate'> & { template: FormTemplate }): ReactElement {
+  const { isAdmin } = useCurrentMember();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const hasAnswers = useAppSelector(state => selectHasFormDraft(state, template.id));
+  const { state, sections } = useSubmissionList(template);
+  const hasNotice = template.status !== 'published';
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader
+          title={template.name}
+          subtitle={describeVersion(template)}
+          actions={[
+            isAdmin && {
+              icon: 'ellipsis-horizontal',
+              label: 'Manage form',
+              onPress: () => setIsMenuOpen(true),
+            },
+          ]}
+        />
+      }
+      footer={
+        (template.published || hasAnswers) && (
+          <Button
+            label={hasAnswers ? 'Continue filling in' : 'Fill in form'}
+            icon="create-outline"
+            onPress={() => navigation.navigate('FormFill', { templateId: template.id })}
+          />
+        )
+      }
+    >
+      <CardList
+        state={state}
+        sections={sections}
+        getKey={submission => submission.id}
+        renderRow={submission => <SubmissionRow submission={submission} template={template} />}
+        header={
+          (hasNotice || isAdmin) && (
+            <>
+              {hasNotice && <TemplateStatusNotice template={template} />}
+              {isAdmin && <VisibilityCard template={template} />}
+            </>
+          )
+        }
+        empty={{
+          icon: 'file-tray-outline',
+          title: 'No submissions yet',
+          message: isAdmin
+            ? 'What your team fills in shows up here.'
+            : 'What you fill in shows up here.',
+        }}
+      />
+      {isAdmin && (
+        <TemplateMenu
+          template={template}
+          isOpen={isMenuOpen}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+    </ScreenLayout>
+  );
+}
+
+export function FormTemplateScreen(props: ScreenProps<'FormTemplate'>): ReactElement {
+  const { templateId } = props.route.params;
+  const template = useAppSelector(state => selectFormTemplate(state, templateId));
+  const state = useRecordSetState(formTemplateSet);
+  return template ? (
+    <TemplateDetail {...props} template={template} />
+  ) : (
+    <MissingRecordScreen title="Form" state={state} />
+  );
+}

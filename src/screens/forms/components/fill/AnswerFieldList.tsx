@@ -1,0 +1,52 @@
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { ScreenScrollView } from '../../../../components/layout/ScreenScrollView';
+import { Card } from '../../../../components/ui/Card';
+import type { FormField } from '../../../../state/api/generated/endpoints';
+import type { FillFormValues } from '../../answerInputs';
+import { AnswerField } from './AnswerField';
+
+interface AnswerFieldListProps {
+  form: UseFormReturn<FillFormValues>;
+  fields: FormField[];
+  /** Shown above the fields. */
+  children: ReactNode;
+}
+
+/** The fields of a form. A blocked submit scrolls to the first one that is marked. */
+export function AnswerFieldList({ form, fields, children }: AnswerFieldListProps): ReactElement {
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const fieldViews = useRef<(View | null)[]>([]);
+  const {
+    control,
+    getFieldState,
+    formState: { submitCount },
+  } = form;
+
+  useEffect(() => {
+    const errors = fields.map((_field, index) => getFieldState(`inputs.${index}`).error);
+    const index = errors.findIndex(Boolean);
+    if (index !== -1) {
+      Keyboard.dismiss();
+      AccessibilityInfo.announceForAccessibility(
+        `${fields[index]?.label}: ${errors[index]?.message}`,
+      );
+      fieldViews.current[index]?.measure((_x, y) => scrollViewRef.current?.scrollTo({ y }));
+    }
+  }, [submitCount, fields, getFieldState]);
+
+  return (
+    <ScreenScrollView ref={scrollViewRef}>
+      <Card>
+        {children}
+        {fields.map((field, index) => (
+          <View key={field.key} ref={view => void (fieldViews.current[index] = view)}>
+            <AnswerField control={control} field={field} index={index} />
+          </View>
+        ))}
+      </Card>
+    </ScreenScrollView>
+  );
+}
