@@ -10,6 +10,7 @@ export const WRITE_ICONS: Partial<Record<WriteKind, IconName>> = {
   createTask: 'checkbox-outline',
   updateTask: 'checkbox-outline',
   createTaskComment: 'chatbubble-outline',
+  createFormSubmission: 'clipboard-outline',
 };
 
 function buildPushAction<Name extends keyof RootRoutes>(
@@ -34,6 +35,8 @@ export function buildEditAction(write: QueuedWrite): NavigationAction {
       });
     case 'createTaskComment':
       return buildPushAction('Task', { taskId: recordId, rejectedWriteId });
+    case 'createFormSubmission':
+      return buildPushAction('FormFill', { templateId: write.payload.templateId, rejectedWriteId });
     default:
       return buildPushAction('TaskForm', { taskId: recordId, rejectedWriteId });
   }
