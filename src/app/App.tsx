@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from '../components/feedback/ToastHost';
 import { ServicesContext, type Services } from '../services/services';
+import { CrashBoundary } from './diagnostics/CrashBoundary';
 import { RootNavigator } from './navigation/RootNavigator';
 import { AppearanceProvider } from './providers/AppearanceProvider';
 import { DeviceStoreProvider } from './providers/DeviceStoreProvider';
@@ -19,9 +20,11 @@ export function App({ services }: { services: Services }): ReactElement {
             <StatusBar barStyle="light-content" />
             <DeviceStoreProvider>
               <AppearanceProvider>
-                <WorkspaceProvider>
-                  <RootNavigator />
-                </WorkspaceProvider>
+                <CrashBoundary services={services}>
+                  <WorkspaceProvider>
+                    <RootNavigator />
+                  </WorkspaceProvider>
+                </CrashBoundary>
                 <ToastHost />
               </AppearanceProvider>
             </DeviceStoreProvider>

@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
 import { ConnectionNotice } from '../../components/feedback/ConnectionNotice';
-import { TextField } from '../../components/forms/TextField';
-import { requireText } from '../../components/forms/validators';
 import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
-import { LIMITS } from '../../state/api/generated/limits';
 import { useDeviceSelector } from '../../state/hooks';
 import type { ScreenProps } from '../../types/navigation';
 import { StepHeader } from './components/AuthHeaders';
@@ -13,6 +10,7 @@ import { CodeField } from './components/CodeField';
 import { CredentialButtons } from './components/CredentialButtons';
 import { EmailField } from './components/EmailField';
 import { LinkPrompt } from './components/LinkPrompt';
+import { NameField } from './components/NameField';
 import { PasswordField } from './components/PasswordField';
 import { useSignUpForm } from './hooks/useSignUpForm';
 
@@ -53,17 +51,7 @@ export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>): Reac
           onSubmitEditing={() => setFocus('displayName')}
         />
       )}
-      <TextField
-        control={control}
-        name="displayName"
-        label="Name"
-        rules={{ validate: requireText('Enter your name') }}
-        maxLength={LIMITS.SignUpInput.displayName.maxLength}
-        autoComplete="name"
-        autoCapitalize="words"
-        enterKeyHint="next"
-        onSubmitEditing={() => setFocus('email')}
-      />
+      <NameField control={control} name="displayName" onSubmitEditing={() => setFocus('email')} />
       <EmailField
         control={control}
         name="email"

@@ -10,10 +10,12 @@ import {
   SignUpInputSchema,
 } from './auth.schemas.ts';
 import { signIn, signUp } from './auth.service.ts';
+import { credentialRoutes } from './credentials.routes.ts';
 import { passkeyAuthRoutes } from './passkeyAuth.routes.ts';
 
 export const authRoutes = createRouter();
 
+authRoutes.route('/', credentialRoutes);
 authRoutes.route('/', passkeyAuthRoutes);
 
 authRoutes.openapi(
