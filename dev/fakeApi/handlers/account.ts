@@ -1,5 +1,6 @@
 import { v4 as generateUuid } from 'uuid';
 import { ApiError, createFieldError, requireFound } from '../../../server/src/http/apiError.ts';
+import { requireNoSoleAdminRole } from '../../../server/src/modules/members/members.rules.ts';
 import type {
   AuthResult,
   Reauthentication,
@@ -18,22 +19,27 @@ export function requireReauthentication(
   }
 }
 
-export function createAccountHandlers(database: FakeDatabase): FakeHandlers {
+export function createAccountHandlers(
+  database: FakeDatabase,
+  handlers: FakeHandlers,
+): FakeHandlers {
+  const { users, companies, memberships } = database;
+  const getStoredUser = (userId: string) => requireFound(users.get(userId), `userId ${userId}`);
+
   function getUser(userId: string): User {
-    const { password, ...profile } = requireFound(database.users.get(userId), `userId ${userId}`);
-    const memberships = database.memberships
-      .filter(membership => membership.userId === userId && membership.status === 'active')
-      .map(({ companyId, role }) => ({
-        companyId,
-        role,
-        company: requireFound(database.companies.get(companyId), `companyId ${companyId}`),
-      }));
+    const { password, ...profile } = getStoredUser(userId);
     return {
       ...profile,
       hasPassword: !!password,
       hasPasskey: false,
       hasPendingInvite: false,
-      memberships,
+      memberships: memberships
+        .filter(membership => membership.userId === userId && membership.status === 'active')
+        .map(({ companyId, role }) => ({
+          companyId,
+          role,
+          company: requireFound(companies.get(companyId), `companyId ${companyId}`),
+        })),
     };
   }
 
@@ -42,22 +48,43 @@ export function createAccountHandlers(database: FakeDatabase): FakeHandlers {
   }
 
   function findUserByEmail(email: string) {
-    return [...database.users.values()].find(user => user.email === email.toLowerCase());
+    return [...users.values()].find(user => user.email === email.toLowerCase());
+  }
+
+  function findSoleAdminCompanyIds(userId: string) {
+    const admins = memberships.filter(
+      ({ role, status }) => role === 'admin' && status === 'active',
+    );
+    return admins
+      .filter(admin => admin.userId === userId)
+      .map(({ companyId }) => companyId)
+      .filter(companyId => admins.filter(admin => admin.companyId === companyId).length === 1);
   }
 
   return {
-    signUp({ signUpInput }) {
-      if (findUserByEmail(signUpInput.email)) {
+    signUp({ signUpInput: { inviteCode, ...values } }, caller) {
+      if (findUserByEmail(values.email)) {
         throw createFieldError('email_taken', 'email', 'email belongs to another account');
       }
       const id = generateUuid();
-      database.users.set(id, {
-        ...signUpInput,
+      users.set(id, {
+        ...values,
         id,
-        email: signUpInput.email.toLowerCase(),
+        email: values.email.toLowerCase(),
         phone: null,
         createdAt: getTimestamp(),
       });
+      try {
+        if (inviteCode) {
+          handlers.acceptInvite?.(
+            { acceptInviteInput: { code: inviteCode } },
+            { ...caller, userId: id },
+          );
+        }
+      } catch (error) {
+        users.delete(id);
+        throw error;
+      }
       return buildAuthResult(id);
     },
     signIn({ signInInput }) {
@@ -69,5 +96,20 @@ export function createAccountHandlers(database: FakeDatabase): FakeHandlers {
     },
     signOut: () => null,
     getCurrentUser: (_, { userId }) => getUser(userId),
+    updateProfile({ updateProfileInput }, { userId }) {
+      const user = { ...getStoredUser(userId), ...updateProfileInput };
+      users.set(userId, { ...user, phone: user.phone || null });
+      return getUser(userId);
+    },
+    changePassword({ changePasswordInput: { newPassword, reauthentication } }, { userId }) {
+      requireReauthentication(database, userId, reauthentication);
+      getStoredUser(userId).password = newPassword;
+    },
+    deleteAccount({ reauthentication }, { userId }) {
+      requireReauthentication(database, userId, reauthentication);
+      requireNoSoleAdminRole(findSoleAdminCompanyIds(userId));
+      memberships.splice(0, Infinity, ...memberships.filter(row => row.userId !== userId));
+      users.delete(userId);
+    },
   };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { AppContext } from '../../context.ts';
 import { runInTransaction } from '../../db/transaction.ts';
+import { requireUsableInvite } from '../invites/invites.service.ts';
 import {
   createAssertionOptions,
   createPasskeyError,
@@ -23,6 +24,9 @@ export async function createSignUpOptions(
 ): Promise<PasskeyOptions> {
   await consumeAddressLimit(context, 'passkeyChallenge', clientAddress);
   await requireUnusedEmail(context, profile.email);
+  if (profile.inviteCode) {
+    await requireUsableInvite(context, profile.email, profile.inviteCode);
+  }
   return createRegistrationOptions(context, 'sign_up', { ...profile, id: randomUUID() });
 }
 

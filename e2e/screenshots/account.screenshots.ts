@@ -1,0 +1,97 @@
+import { TEST_PASSWORD } from '../../dev/testLogins';
+import { addVirtualAuthenticator, openSettingsRow } from '../support/account';
+import { createRecord, createTestCompany, runQuery, signInSeededUser } from '../support/backend';
+import { test } from '../support/fixtures';
+import { capture } from './capture';
+
+const LONG_EMAIL = 'maximiliane.featherstonehaugh@northern-harbor-supply.example';
+
+test('account sign-in', async ({ openApp }) => {
+  const app = await openApp();
+  await app.waitForText('Sign in with a passkey');
+  await capture(app, 'account-sign-in');
+  await app.fillField('E-mail', LONG_EMAIL);
+  await app.press('Use a password');
+  await app.fillField('Password', 'wrong password');
+  await app.press('Sign in');
+  await app.waitForText('Wrong e-mail or password');
+  await capture(app, 'account-sign-in-refused');
+  await app.press('Forgot password?');
+  await capture(app, 'account-password-forgotten');
+  await app.press('Send code');
+  await app.waitForText('Check your e-mail');
+  await capture(app, 'account-password-reset');
+});
+
+test('account sign-in after expiry', async ({ openApp }) => {
+  const admin = await createTestCompany();
+  await runQuery('delete from session_tokens where user_id = $1', [admin.userId]);
+  const app = await openApp(admin);
+  await app.waitForText(/Your sign-in has ended/);
+  await capture(app, 'account-sign-in-expired');
+});
+
+test('account sign-up', async ({ openApp }) => {
+  const app = await openApp();
+  await app.press('Create an account');
+  await capture(app, 'account-sign-up');
+  const invitedApp = await openApp(undefined, { link: '/links/invite/7K3QD-M9XWA', offline: '' });
+  await invitedApp.waitForText('Join your company');
+  await invitedApp.press('Use a password');
+  await invitedApp.press('Create account');
+  await capture(invitedApp, 'account-sign-up-invited-invalid');
+});
+
+test('account profile', async ({ openApp }) => {
+  const app = await openApp(await signInSeededUser('finance'));
+  await openSettingsRow(app, /^Profile/);
+  await capture(app, 'account-profile');
+  await app.press(/^Change e-mail/);
+  await app.fillField('New e-mail', LONG_EMAIL);
+  await capture(app, 'account-email-change');
+  await app.press('Continue');
+  await app.fillField('Password', TEST_PASSWORD);
+  await capture(app, 'account-email-reauthentication');
+  await app.press('Send code');
+  await app.waitForText('Check your e-mail');
+  await capture(app, 'account-email-code');
+});
+
+test('account security', async ({ openApp }) => {
+  const admin = await createTestCompany();
+  const app = await openApp(admin);
+  await addVirtualAuthenticator(app);
+  await openSettingsRow(app, /^Security/);
+  await app.waitForText('No passkeys yet');
+  await capture(app, 'account-security-empty');
+  await app.press('Add a passkey');
+  await app.fillField('Password', TEST_PASSWORD);
+  await app.press('Continue');
+  await app.press('Remove Passkey');
+  await capture(app, 'account-security-remove');
+  await runQuery('update users set password_hash = null where id = $1', [admin.userId]);
+  await app.restart();
+  await openSettingsRow(app, /^Security/);
+  await app.waitForText(/your only way in/);
+  await capture(app, 'account-security-last-credential');
+  await app.press(/^Set a password/);
+  await capture(app, 'account-password-set');
+});
+
+test('account deletion', async ({ openApp }) => {
+  const admin = await createTestCompany({ name: 'Harbor Supply' });
+  await createRecord(admin, '/companies', {
+    name: 'Northern Harbor Chandlery and Marine Engineering Cooperative',
+    currency: 'EUR',
+    leaveYearStartMonth: 1,
+    timeZone: 'UTC',
+  });
+  const app = await openApp(admin);
+  await openSettingsRow(app, /^Delete account/);
+  await capture(app, 'account-delete');
+  await app.press('Delete my account');
+  await app.fillField('Password', TEST_PASSWORD);
+  await app.press('Delete for good');
+  await app.getByRole('button', /^Transfer admin/).waitFor();
+  await capture(app, 'account-delete-sole-admin');
+});
