@@ -1,6 +1,7 @@
 import { sendMailJob } from '../mail/mail.jobs.ts';
 import { archiveJobs } from '../modules/archive/archive.jobs.ts';
 import { authJobs } from '../modules/auth/auth.jobs.ts';
+import { removeOldCrashReportsJob } from '../modules/diagnostics/diagnostics.jobs.ts';
 import { fileJobs } from '../modules/files/files.jobs.ts';
 import { inviteJobs } from '../modules/invites/invites.jobs.ts';
 import { removeOldNotificationsJob } from '../modules/notifications/notifications.jobs.ts';
@@ -17,6 +18,7 @@ export const JOBS: Job[] = [
   notifyDueTasksJob,
   removeExpiredSessionsJob,
   removeFilesJob,
+  removeOldCrashReportsJob,
   removeOldNotificationsJob,
   sendMailJob,
 ];
