@@ -3,7 +3,7 @@ import { getToday } from '../../clock.ts';
 import type { AppContext, CompanyScope } from '../../context.ts';
 import type { Company } from '../company/company.schemas.ts';
 import { getLeaveYear } from './leave.rules.ts';
-import { emitLeaveSettingsChanged, emitMemberLeaveChanged } from './leaveAccess.ts';
+import { emitLeaveSettingsChanged, emitMemberLeaveChanged } from './leaveEvents.ts';
 import { freezePastDefaults } from './leaveBalances.queries.ts';
 import { cancelPendingRequests } from './leaveRequests.queries.ts';
 

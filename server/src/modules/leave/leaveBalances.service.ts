@@ -5,7 +5,8 @@ import { createFieldError, requireFound } from '../../http/apiError.ts';
 import type { Page } from '../../http/pagination.ts';
 import { listMembers } from '../members/members.service.ts';
 import { getLeaveYear } from './leave.rules.ts';
-import { emitMemberLeaveChanged, resolveUserId } from './leaveAccess.ts';
+import { resolveUserId } from './leaveAccess.rules.ts';
+import { emitMemberLeaveChanged } from './leaveEvents.ts';
 import {
   deleteEntitlement,
   findBalances,

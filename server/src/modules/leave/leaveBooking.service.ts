@@ -8,7 +8,7 @@ import {
   requireBookable,
   type BookingState,
 } from './leave.rules.ts';
-import { requireVisible, resolveUserId } from './leaveAccess.ts';
+import { requireVisible, resolveUserId } from './leaveAccess.rules.ts';
 import { findBalances } from './leaveBalances.queries.ts';
 import { lockActiveMember } from './leaveBalances.service.ts';
 import { findWorkingCalendar } from './leaveCalendar.queries.ts';

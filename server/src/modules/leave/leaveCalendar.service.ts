@@ -1,7 +1,7 @@
 import type { CompanyScope, MemberContext } from '../../context.ts';
 import { getMonthRange, getYearRange } from './leave.rules.ts';
 import { findAbsences } from './leaveAbsences.queries.ts';
-import { emitLeaveSettingsChanged } from './leaveAccess.ts';
+import { emitLeaveSettingsChanged } from './leaveEvents.ts';
 import {
   deleteHoliday,
   findWorkingCalendar,

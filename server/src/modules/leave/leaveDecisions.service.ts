@@ -4,7 +4,8 @@ import { runInTransaction } from '../../db/transaction.ts';
 import { ADMIN_ROLES } from '../members/roles.ts';
 import { notifyMembers } from '../notifications/notifications.service.ts';
 import { requireCancellable, requirePending } from './leave.rules.ts';
-import { emitMemberLeaveChanged, requireVisible } from './leaveAccess.ts';
+import { requireVisible } from './leaveAccess.rules.ts';
+import { emitMemberLeaveChanged } from './leaveEvents.ts';
 import { lockRequest, updateRequestStatus, type StatusChange } from './leaveRequests.queries.ts';
 import type { LeaveRequest } from './leaveRequests.schemas.ts';
 

@@ -4,7 +4,7 @@ import type { MemberContext } from '../../context.ts';
 import type { Page, PageQuery } from '../../http/pagination.ts';
 import { isCancellable, listBalanceYears } from './leave.rules.ts';
 import { findOtherAbsences } from './leaveAbsences.queries.ts';
-import { requireVisible, resolveUserId } from './leaveAccess.ts';
+import { requireVisible, resolveUserId } from './leaveAccess.rules.ts';
 import { findBalances } from './leaveBalances.queries.ts';
 import { findRequest, findRequestPage, getPendingLeaveSummary } from './leaveRequests.queries.ts';
 import type {

@@ -1,0 +1,16 @@
+import { fillField, press, renderApp } from './renderApp';
+
+/** Starts the app as `member` and opens Leave, on an admin's `tab` if one is given. */
+export async function openLeave(member, tab?) {
+  const device = await renderApp(member, 'More');
+  await press(/^Leave/);
+  if (tab) {
+    await press(tab, 'tab');
+  }
+  return device;
+}
+
+export async function pickDate(label, date) {
+  await press(new RegExp(`^${label}:`));
+  await fillField('Date picker', date);
+}

@@ -1,0 +1,72 @@
+import { addTestMember, createTestCompany } from '../support/backend';
+import { expect, test } from '../support/fixtures';
+import { fillLeaveRequest, getJuneDate, openLeave } from '../support/leave';
+
+test('acceptance 9: an approved Monday to Friday makes 5 days used and 9 remaining', async ({
+  openApp,
+}) => {
+  const admin = await createTestCompany();
+  const staffApp = await openLeave(openApp, await addTestMember(admin, 'staff'));
+  const adminApp = await openLeave(openApp, admin);
+
+  await fillLeaveRequest(staffApp, getJuneDate(1), getJuneDate(5));
+  await staffApp.press('Send request');
+  await adminApp.openTab('Approvals · 1');
+  await adminApp.press('Approve');
+
+  await expect(staffApp.getByRole('group', 'Used: 5')).toBeVisible();
+  await expect(staffApp.getText('9 days remaining')).toBeVisible();
+});
+
+test('acceptance 10: 3 weekdays are refused with "2 days remaining"', async ({ openApp }) => {
+  const staff = await addTestMember(await createTestCompany({ defaultLeaveDays: 2 }), 'staff');
+  const app = await openLeave(openApp, staff);
+
+  await fillLeaveRequest(app, getJuneDate(1), getJuneDate(3));
+  await app.press('Send request');
+
+  await expect(app.page.getByRole('alert').getByText('2 days remaining')).toBeVisible();
+  expect((await staff.get('/leave/requests')).body.items).toEqual([]);
+});
+
+test('counts a request on the working days and holidays that the admin set', async ({
+  openApp,
+}) => {
+  const app = await openLeave(openApp, await createTestCompany());
+  await app.openTab('Team');
+  await app.press(/^Working days and holidays/);
+  await app.press('Saturday', 'checkbox');
+  await app.press('Sunday', 'checkbox');
+  await app.press('Save working days');
+  await app.press('Add holiday');
+  await app.pickDate(/^Date/, getJuneDate(3));
+  await app.fillField('Name', 'Harbor Day');
+  await app.press('Save holiday');
+  await app.press('Back');
+  await app.openTab('Mine');
+
+  await fillLeaveRequest(app, getJuneDate(1), getJuneDate(7));
+
+  await expect(app.getText('6 working days')).toBeVisible();
+  await expect(app.getText('Not counted: Harbor Day')).toBeVisible();
+});
+
+test("records half a day against a member's own entitlement", async ({ openApp }) => {
+  const admin = await createTestCompany();
+  await addTestMember(admin, 'staff');
+  const app = await openLeave(openApp, admin);
+  await app.openTab('Team');
+  await app.press(/Ben Okafor/);
+  await app.press(/^Entitlement/);
+  await app.fillField('Entitled days', '20');
+  await app.press('Save entitlement');
+
+  await app.press('Record leave');
+  await app.selectOption('Type', 'Annual leave');
+  await app.pickDate(/^First day/, getJuneDate(1));
+  await app.pickDate(/^Last day/, getJuneDate(1));
+  await app.selectOption('Length', 'Morning only');
+  await app.press('Record as approved');
+
+  await expect(app.getText('19.5 days remaining')).toBeVisible();
+});

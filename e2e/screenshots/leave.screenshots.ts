@@ -1,0 +1,118 @@
+import {
+  addTestMember,
+  createRecord,
+  createTestCompany,
+  signInSeededUser,
+} from '../support/backend';
+import { test } from '../support/fixtures';
+import { fillLeaveRequest, getJuneDate, openLeave } from '../support/leave';
+import { capture } from './capture';
+
+test('own leave', async ({ openApp }) => {
+  const app = await openLeave(openApp, await signInSeededUser('staff'));
+  await app.waitForText('My requests');
+  await capture(app, 'leave-staff');
+  await app.press(/Pending$/);
+  await app.press('Cancel request');
+  await capture(app, 'leave-cancel');
+  await app.press('Keep it');
+  await app.press('Back');
+  await fillLeaveRequest(app, getJuneDate(1), getJuneDate(5));
+  await app.waitForText(/working days$/);
+  await capture(app, 'leave-form');
+});
+
+test('leave approvals', async ({ openApp }) => {
+  const app = await openLeave(openApp, await signInSeededUser('admin'));
+  await app.waitForText('My requests');
+  await capture(app, 'leave-mine');
+  await app.openTab(/^Approvals/);
+  await capture(app, 'leave-approvals');
+  await app.press(/^Ben Okafor/);
+  await app.waitForText('Cancel request');
+  await capture(app, 'leave-request');
+  await app.press('Reject');
+  await app.press('Reject request');
+  await capture(app, 'leave-reject');
+});
+
+test('team leave', async ({ openApp }) => {
+  const app = await openLeave(openApp, await signInSeededUser('admin'));
+  await app.openTab('Team');
+  await app.waitForText('Clara Nowak');
+  await capture(app, 'leave-team');
+  await app.press(/^Clara Nowak/);
+  await app.waitForText('Set for this member');
+  await capture(app, 'leave-member');
+  await app.press(/^Entitlement/);
+  await capture(app, 'leave-entitlement');
+  await app.page.keyboard.press('Escape');
+  await app.press('Record leave');
+  await app.waitForText(/working days?$/);
+  await capture(app, 'leave-record');
+});
+
+test('leave calendars', async ({ openApp }) => {
+  const app = await openLeave(openApp, await signInSeededUser('admin'));
+  await app.press('Who’s away');
+  await app.waitForText(/(Annual|Sick) · /);
+  await capture(app, 'leave-calendar');
+  await app.getByRole('checkbox', /away$/).last().click();
+  await capture(app, 'leave-calendar-day');
+  await app.press('Working days and holidays');
+  await app.waitForText('May Day');
+  await capture(app, 'leave-working-calendar');
+  await app.press('Add holiday');
+  await capture(app, 'leave-holiday');
+});
+
+test('empty leave', async ({ openApp }) => {
+  const app = await openLeave(openApp, await createTestCompany({ defaultLeaveDays: 2 }));
+  await app.waitForText('No leave yet');
+  await capture(app, 'leave-empty');
+  await app.openTab('Approvals');
+  await capture(app, 'leave-approvals-empty');
+  await app.openTab('Mine');
+  await fillLeaveRequest(app, getJuneDate(1), getJuneDate(3));
+  await app.press('Send request');
+  await app.waitForText('2 days remaining');
+  await capture(app, 'leave-form-refused');
+});
+
+test('leave with long texts and an overdrawn balance', async ({ openApp }) => {
+  const admin = await createTestCompany({ leaveYearStartMonth: 4, defaultLeaveDays: 366 });
+  const member = await addTestMember(
+    admin,
+    'staff',
+    'Maximiliane Featherstonehaugh-Oyelaran de la Cruz',
+  );
+  const period = { type: 'annual', start: '2024-11-25', end: '2025-09-24', startsAtMidday: true };
+  const note =
+    'Sailing round the Baltic with the family, and hard to reach for most of that time. ';
+  await createRecord(member, '/leave/requests', { ...period, note: note.repeat(3) });
+  await createRecord(admin, `/leave/members/${admin.userId}/requests`, period);
+  await admin.put(`/leave/members/${member.userId}/entitlements/2025`, { entitledDays: 10.5 });
+  const app = await openLeave(openApp, admin);
+  await app.openTab('Approvals · 1');
+  await capture(app, 'leave-approvals-long');
+  await app.press(/^Maximiliane/);
+  await app.press('Reject');
+  await app.fillField(
+    'Reason',
+    'We can’t cover the warehouse for that long. Let’s talk on Monday.',
+  );
+  await app.press('Reject request');
+  await app.waitForText('Rejected by');
+  await capture(app, 'leave-request-rejected');
+});
+
+for (const [name, faults, expectedText] of [
+  ['loading', { delay: '600000' }, 'Annual leave'],
+  ['error', { status: '500' }, 'Couldn’t load this'],
+]) {
+  test(`leave ${name}`, async ({ openApp }) => {
+    const app = await openLeave(openApp, await signInSeededUser('staff'), faults);
+    await app.waitForText(expectedText);
+    await capture(app, `leave-${name}`);
+  });
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { Row } from '../../../components/layout/Stacks';
+import { Button } from '../../../components/ui/Button';
+import type { LeaveRequest } from '../../../state/api/generated/endpoints';
+import type { LeaveDecisions } from '../hooks/useLeaveDecisions';
+
+interface DecisionButtonsProps {
+  request: LeaveRequest;
+  decisions: LeaveDecisions;
+}
+
+export function DecisionButtons({ request, decisions }: DecisionButtonsProps): ReactElement {
+  return (
+    <Row gap="sm">
+      <Button
+        label="Reject"
+        variant="tinted"
+        tone="error"
+        isFlexible
+        onPress={() => decisions.startRejection(request)}
+      />
+      <Button
+        label="Approve"
+        isFlexible
+        isLoading={decisions.approvingId === request.id}
+        onPress={() => decisions.approve(request)}
+      />
+    </Row>
+  );
+}
