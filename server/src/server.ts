@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
+import type pg from 'pg';
 import { createApp } from './app.ts';
 import { HOUR_MS } from './clock.ts';
 import type { AppContext } from './context.ts';
@@ -19,6 +20,7 @@ const REQUEST_TIMEOUT_MS = HOUR_MS;
 
 export interface RunningServer {
   context: AppContext;
+  pool: pg.Pool;
   port: number;
   /** Stops accepting connections, waits for the requests in flight and closes the pool. */
   stop(): Promise<void>;
@@ -49,6 +51,7 @@ export async function startServer(
 
   return {
     context,
+    pool,
     port: (httpServer.address() as AddressInfo).port,
     async stop() {
       await socketServer.close();

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { io } from 'socket.io-client';
-import { onTestFinished } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 import { getMemberRooms } from '../src/realtime/realtime.ts';
 
 export function openSocket(server, member) {
@@ -22,6 +22,12 @@ export async function connectSocket(server, member) {
   await once(socket, 'connect');
 
   async function getEvents() {
+    // The adapter publishes each event on a pooled connection before it delivers it, so the
+    // sentinel could overtake one. Only the adapter's listening connection stays checked out.
+    await vi.waitUntil(
+      () => server.pool.totalCount - server.pool.idleCount + server.pool.waitingCount <= 1,
+      30_000,
+    );
     server.context.realtime.emit(getMemberRooms(member.companyId, [member.userId]), {
       name: 'sentinel',
     });

@@ -28,18 +28,19 @@ export async function startTestServer(config) {
   const logLines = [];
   const logger = createLogger('info', { write: line => logLines.push(line) });
   const mailer = { send: async mail => void sentMails.push(mail) };
-  const { context, port, stop } = await startServer({ config, clock, logger, mailer });
+  const { context, pool, port, stop } = await startServer({ config, clock, logger, mailer });
   const url = `http://127.0.0.1:${port}`;
 
   async function runJobs() {
-    const pool = createPool(config.DATABASE_URL, 3, logger);
-    await runOnce(buildWorkerOptions(context, pool));
-    await pool.end();
+    const workerPool = createPool(config.DATABASE_URL, 3, logger);
+    await runOnce(buildWorkerOptions(context, workerPool));
+    await workerPool.end();
   }
 
   return {
     url,
     context,
+    pool,
     clock,
     sentMails,
     logLines,
