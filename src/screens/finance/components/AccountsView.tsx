@@ -1,0 +1,124 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { NO_MATCHES, type StatusViewProps } from '../../../components/feedback/StatusView';
+import { CardList } from '../../../components/lists/CardList';
+import { AddButton } from '../../../components/ui/AddButton';
+import { FilterChips } from '../../../components/ui/FilterChips';
+import type {
+  FinanceInsights,
+  ListCurrentAccountsApiArg,
+} from '../../../state/api/generated/endpoints';
+import { useDebouncedValue } from '../../../utils/useDebouncedValue';
+import { listOptions } from '../financeLabels';
+import { useAccountList } from '../hooks/useAccountList';
+import { AccountRow } from './AccountRow';
+import { BalanceTiles } from './BalanceTiles';
+
+const FILTER_LABELS = {
+  all: 'All',
+  customers: 'Customers',
+  suppliers: 'Suppliers',
+  overdue: 'Overdue',
+  archived: 'Archived',
+};
+
+export type AccountFilter = keyof typeof FILTER_LABELS;
+
+const FILTER_QUERIES: Record<AccountFilter, ListCurrentAccountsApiArg> = {
+  all: {},
+  customers: { kind: 'customer' },
+  suppliers: { kind: 'supplier' },
+  overdue: { overdue: true },
+  archived: { archived: true },
+};
+
+const EMPTY_STATUSES: Record<AccountFilter, StatusViewProps> = {
+  all: {
+    icon: 'wallet-outline',
+    title: 'No accounts yet',
+    message: 'Keep track of who owes you, and whom you owe.',
+  },
+  customers: {
+    icon: 'people-outline',
+    title: 'No customers yet',
+    message: 'Add an account for each one you sell to.',
+  },
+  suppliers: {
+    icon: 'cart-outline',
+    title: 'No suppliers yet',
+    message: 'Add an account for each one you buy from.',
+  },
+  overdue: {
+    icon: 'checkmark-circle-outline',
+    title: 'No overdue accounts',
+    message: 'Active accounts that are late paying you show up here.',
+  },
+  archived: {
+    icon: 'archive-outline',
+    tone: 'neutral',
+    title: 'No archived accounts',
+    message: 'Accounts you no longer use keep their statements here.',
+  },
+};
+
+interface AccountsViewProps {
+  insights?: FinanceInsights;
+  /** Undefined while the search field is closed. */
+  search?: string;
+  filter: AccountFilter;
+  onFilterChange(filter: AccountFilter): void;
+  onRefresh(): void;
+}
+
+export function AccountsView({
+  insights,
+  search,
+  filter,
+  onFilterChange,
+  onRefresh,
+}: AccountsViewProps): ReactElement {
+  const navigation = useNavigation();
+  const sentSearch = useDebouncedValue(search?.trim() || undefined);
+  const { items, ...state } = useAccountList({ ...FILTER_QUERIES[filter], search: sentSearch });
+  const hasNoAccounts = state.isLoaded && items.length === 0 && filter === 'all' && !sentSearch;
+  const addAction = {
+    label: 'Add account',
+    icon: 'add',
+    onPress: () => navigation.navigate('AccountEditor'),
+  } as const;
+
+  function refresh() {
+    onRefresh();
+    return state.refresh();
+  }
+
+  return (
+    <>
+      <CardList
+        state={{ ...state, refresh }}
+        items={items}
+        getKey={account => account.id}
+        renderRow={account => <AccountRow account={account} />}
+        scrollResetKey={`${filter} ${sentSearch}`}
+        empty={
+          sentSearch
+            ? NO_MATCHES
+            : { ...EMPTY_STATUSES[filter], action: hasNoAccounts ? addAction : undefined }
+        }
+        header={
+          (!hasNoAccounts || insights?.hasEntries) && (
+            <>
+              {insights && search === undefined && <BalanceTiles insights={insights} />}
+              <FilterChips
+                options={listOptions(FILTER_LABELS)}
+                value={filter}
+                onChange={onFilterChange}
+              />
+            </>
+          )
+        }
+      />
+      {!hasNoAccounts && <AddButton {...addAction} />}
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Row } from '../../../components/layout/Stacks';
+import { RowGroup } from '../../../components/lists/RowGroup';
+import { Text } from '../../../components/ui/Text';
+import type { FinanceEntryDetail } from '../../../state/api/generated/endpoints';
+import { useCurrentMember } from '../../../state/session/sessionContext';
+import { useMemberNames } from '../../../state/workingSet/members';
+import { spacing } from '../../../theme';
+import { formatFullDate, formatFullTimestamp } from '../../../utils/dates';
+import { describeOpeningSign, METHOD_LABELS } from '../financeLabels';
+
+function DetailRow({ label, value }: { label: string; value: string }): ReactElement {
+  return (
+    <Row accessible align="flex-start" gap="lg" style={styles.row}>
+      <Text variant="label" weight="regular" color="textTertiary">
+        {label}
+      </Text>
+      <Text variant="label" align="right" selectable style={styles.value}>
+        {value}
+      </Text>
+    </Row>
+  );
+}
+
+export function EntryDetails({ entry }: { entry: FinanceEntryDetail }): ReactElement {
+  const { timeZone } = useCurrentMember().company;
+  const getMemberName = useMemberNames();
+  const { dueDate, method, description, voidedBy, voidedAt, voidReason } = entry;
+  return (
+    <>
+      {voidedBy !== null && voidedAt !== null && (
+        <RowGroup>
+          <DetailRow label="Voided by" value={getMemberName(voidedBy)} />
+          <DetailRow label="Voided on" value={formatFullTimestamp(voidedAt, timeZone)} />
+          {voidReason !== null && <DetailRow label="Reason" value={voidReason} />}
+        </RowGroup>
+      )}
+      <RowGroup>
+        {entry.type === 'opening' && (
+          <DetailRow label="Who owes" value={describeOpeningSign(entry.amountMinor)} />
+        )}
+        <DetailRow label="Date" value={formatFullDate(entry.date)} />
+        {dueDate !== null && <DetailRow label="Due date" value={formatFullDate(dueDate)} />}
+        {method !== null && <DetailRow label="Method" value={METHOD_LABELS[method]} />}
+        {description !== null && <DetailRow label="Description" value={description} />}
+        <DetailRow label="Recorded by" value={getMemberName(entry.userId)} />
+        <DetailRow label="Recorded on" value={formatFullTimestamp(entry.createdAt, timeZone)} />
+      </RowGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.lg, paddingVertical: 14 },
+  value: { flex: 1 },
+});

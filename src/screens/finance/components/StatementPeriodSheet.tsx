@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { DateField } from '../../../components/forms/DateField';
+import { Sheet } from '../../../components/modals/Sheet';
+import { useSheet } from '../../../components/modals/useSheet';
+import { Button } from '../../../components/ui/Button';
+import { Chip } from '../../../components/ui/Chip';
+import { useCurrentMember } from '../../../state/session/sessionContext';
+import { formatShortDate } from '../../../utils/dates';
+import { listPresetPeriods, type StatementPeriod } from '../statementPeriods';
+import { ChipRow } from './ChipRow';
+
+interface StatementPeriodSheetProps {
+  period: StatementPeriod;
+  onChange(period: StatementPeriod): void;
+  onClose(): void;
+}
+
+export function StatementPeriodSheet({
+  period,
+  onChange,
+  onClose,
+}: StatementPeriodSheetProps): ReactElement {
+  const { today } = useCurrentMember();
+  const sheet = useSheet(onClose);
+  const { control, handleSubmit } = useForm({
+    defaultValues: { from: period.from ?? `${today.slice(0, 7)}-01`, to: period.to ?? today },
+  });
+
+  function selectPeriod(selectedPeriod: StatementPeriod) {
+    onChange(selectedPeriod);
+    sheet.close();
+  }
+
+  const selectDates = handleSubmit(({ from, to }) =>
+    selectPeriod({
+      label: `${formatShortDate(from, today)} – ${formatShortDate(to, today)}`,
+      from,
+      to,
+    }),
+  );
+
+  return (
+    <Sheet
+      controller={sheet}
+      title="Statement period"
+      footer={<Button label="Show these dates" onPress={selectDates} />}
+    >
+      <ChipRow role="radiogroup" aria-label="Presets">
+        {listPresetPeriods(today).map(preset => (
+          <Chip
+            key={preset.label}
+            label={preset.label}
+            isSelected={preset.label === period.label}
+            onPress={() => selectPeriod(preset)}
+          />
+        ))}
+      </ChipRow>
+      <DateField control={control} name="from" label="From" rules={{ deps: 'to' }} />
+      <DateField
+        control={control}
+        name="to"
+        label="To"
+        rules={{ validate: (to, { from }) => to >= from || 'The end can’t be before the start' }}
+      />
+    </Sheet>
+  );
+}
