@@ -17,7 +17,8 @@ CREATE TABLE archive_documents (
   search_text text COLLATE "C" NOT NULL,
   uploaded_by uuid NOT NULL,
   at timestamptz(3) NOT NULL,
-  UNIQUE (company_id, id)
+  UNIQUE (company_id, id),
+  FOREIGN KEY (company_id, file_ref) REFERENCES files (company_id, id) ON DELETE CASCADE
 );
 CREATE INDEX ON archive_documents (company_id, at, id);
 CREATE INDEX ON archive_documents (company_id, folder_key, at, id) INCLUDE (folder, restricted);
@@ -47,6 +48,7 @@ CREATE TABLE attachments (
   PRIMARY KEY (record_id, record_type, document_id),
   FOREIGN KEY (company_id, document_id) REFERENCES archive_documents (company_id, id) ON DELETE CASCADE,
   FOREIGN KEY (company_id, task_id) REFERENCES tasks (company_id, id) ON DELETE CASCADE,
+  FOREIGN KEY (company_id, entry_id) REFERENCES finance_entries (company_id, id) ON DELETE CASCADE,
   FOREIGN KEY (company_id, item_id) REFERENCES stock_items (company_id, id) ON DELETE CASCADE
 );
 CREATE INDEX ON attachments (document_id, sequence);

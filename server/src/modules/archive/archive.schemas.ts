@@ -28,6 +28,14 @@ export const DocumentSchema = z
   .openapi('ArchiveDocument');
 export type ArchiveDocument = z.infer<typeof DocumentSchema>;
 
+export const DocumentDetailSchema = z
+  .object({
+    ...DocumentSchema.shape,
+    shareUrl: z.string().describe('Opens the document in the app, for members only.'),
+  })
+  .openapi('ArchiveDocumentDetail');
+export type DocumentDetail = z.infer<typeof DocumentDetailSchema>;
+
 export const DocumentPageSchema = createPageSchema(DocumentSchema, 'ArchiveDocumentPage');
 
 const FolderNameSchema = createTextSchema(60);

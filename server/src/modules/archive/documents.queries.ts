@@ -136,14 +136,3 @@ export function updateDocumentRow(
     .returning(DOCUMENT_COLUMNS)
     .executeTakeFirstOrThrow();
 }
-
-export async function deleteDocumentRow(
-  { db, companyId }: CompanyScope,
-  documentId: string,
-): Promise<void> {
-  await db
-    .deleteFrom('archiveDocuments')
-    .where('companyId', '=', companyId)
-    .where('id', '=', documentId)
-    .execute();
-}
