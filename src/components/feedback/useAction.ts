@@ -1,9 +1,10 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useReducer, useRef } from 'react';
 import { dismissToast, presentFailure } from './toasts';
 
 export interface Action<Args extends unknown[]> {
   run(...args: Args): void;
-  isRunning: boolean;
+  /** Current whenever it is read, also from a callback that runs before the next render. */
+  readonly isRunning: boolean;
 }
 
 /**
@@ -14,7 +15,7 @@ export function useAction<Args extends unknown[]>(
   failureTitle: string,
   perform: (...args: Args) => Promise<unknown>,
 ): Action<Args> {
-  const [isRunning, setIsRunning] = useState(false);
+  const [, requestRender] = useReducer((renderCount: number) => renderCount + 1, 0);
   const current = useRef({ perform, isRunning: false, hasFailed: false }).current;
 
   // Retry runs the latest `perform`, and is withdrawn when its screen closes.
@@ -38,7 +39,7 @@ export function useAction<Args extends unknown[]>(
       dismissToast();
     }
     Object.assign(current, { isRunning: true, hasFailed: false });
-    setIsRunning(true);
+    requestRender();
     try {
       await current.perform(...args);
     } catch (error) {
@@ -46,9 +47,14 @@ export function useAction<Args extends unknown[]>(
       presentFailure(failureTitle, error, () => run(...args));
     } finally {
       current.isRunning = false;
-      setIsRunning(false);
+      requestRender();
     }
   }
 
-  return { run, isRunning };
+  return {
+    run,
+    get isRunning() {
+      return current.isRunning;
+    },
+  };
 }

@@ -27,7 +27,7 @@ export function FormScreen({
       footer={<Button label={submitLabel} isLoading={submit.isRunning} onPress={submit.run} />}
     >
       <ScreenScrollView>{children}</ScreenScrollView>
-      <UnsavedChangesGuard hasChanges={hasChanges && !submit.isRunning} />
+      <UnsavedChangesGuard hasChanges={hasChanges} submit={submit} />
     </ScreenLayout>
   );
 }

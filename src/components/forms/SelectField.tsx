@@ -45,7 +45,7 @@ export function SelectField<Values extends FieldValues, Name extends FieldPath<V
           fixAndroidTouchableBug
           pickerProps={{ 'aria-label': labelProps.label }}
           touchableWrapperProps={{
-            role: 'combobox',
+            accessibilityRole: 'combobox',
             'aria-label': labelProps.label,
             'aria-valuetext': selectedLabel,
             style: styles.overlay,

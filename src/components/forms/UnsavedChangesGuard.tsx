@@ -2,21 +2,33 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useState, type ReactElement } from 'react';
 import { DiscardDialog } from '../modals/DiscardDialog';
 
+interface UnsavedChangesGuardProps {
+  hasChanges: boolean;
+  /** The action that saves the changes. While it runs, the screen may be left. */
+  submit?: { isRunning: boolean };
+}
+
 /** Asks before the screen is left with changes, by a button, Android's back or a swipe. */
-export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }): ReactElement | null {
+export function UnsavedChangesGuard({
+  hasChanges,
+  submit,
+}: UnsavedChangesGuardProps): ReactElement | null {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
 
-  function discardChanges(action: NavigationAction) {
+  function leaveScreen(action: NavigationAction) {
     setBlockedAction(null);
     navigation.dispatch(action);
   }
 
+  usePreventRemove(hasChanges, ({ data }) =>
+    submit?.isRunning ? leaveScreen(data.action) : setBlockedAction(data.action),
+  );
+
   return (
     blockedAction && (
       <DiscardDialog
-        onDiscard={() => discardChanges(blockedAction)}
+        onDiscard={() => leaveScreen(blockedAction)}
         onCancel={() => setBlockedAction(null)}
       />
     )

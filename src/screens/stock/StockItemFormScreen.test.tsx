@@ -61,3 +61,15 @@ it('offers staff no archiving', async () => {
 
   expect(screen.queryByRole('button', { name: 'Archive item' })).toBeNull();
 });
+
+it('adds an item while offline', async () => {
+  const device = await renderApp(createTestCompany().staff, 'Stock');
+  await applyChange(() => device.setOnline(false));
+  await press('Add item');
+  await fillField('Name', 'Duct tape');
+  await fillField('SKU', 'PK-2');
+
+  await press('Save item');
+
+  expect(screen.getByRole('button', { name: /Duct tape/ })).toHaveTextContent(/pending sync/);
+});
