@@ -10,6 +10,7 @@ import {
 } from '../../state/workingSet/stockItems';
 import { useRecordSetState } from '../../state/workingSet/useRecordSetState';
 import type { ScreenProps } from '../../types/navigation';
+import { AttachmentsSection } from '../archive/components/AttachmentsSection';
 import { ArchivedItemNotice } from './components/ArchivedItemNotice';
 import { MovementButtons } from './components/MovementButtons';
 import { MovementRow } from './components/MovementRow';
@@ -32,11 +33,14 @@ function StockItemDetail({
         getKey={movement => movement.id}
         renderRow={movement => <MovementRow movement={movement} />}
         header={
-          item.archived ? (
-            <ArchivedItemNotice item={item} />
-          ) : (
-            <MovementButtons onSelect={type => navigation.setParams({ movementType: type })} />
-          )
+          <>
+            {item.archived ? (
+              <ArchivedItemNotice item={item} />
+            ) : (
+              <MovementButtons onSelect={type => navigation.setParams({ movementType: type })} />
+            )}
+            <AttachmentsSection recordType="item" recordId={item.id} />
+          </>
         }
         empty={{
           icon: 'swap-vertical',

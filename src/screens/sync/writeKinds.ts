@@ -3,7 +3,8 @@ import type { IconName } from '../../components/ui/Icon';
 import type { QueuedWrite, WriteKind } from '../../state/offlineQueue/queuedWrite';
 import type { RootRoutes } from '../../types/navigation';
 
-export const WRITE_ICONS: Partial<Record<WriteKind, IconName>> = {
+export const WRITE_ICONS: Record<WriteKind, IconName> = {
+  createDocument: 'document-text-outline',
   createStockItem: 'cube-outline',
   updateStockItem: 'cube-outline',
   createStockMovement: 'swap-vertical',
@@ -37,7 +38,10 @@ export function buildEditAction(write: QueuedWrite): NavigationAction {
       return buildPushAction('Task', { taskId: recordId, rejectedWriteId });
     case 'createFormSubmission':
       return buildPushAction('FormFill', { templateId: write.payload.templateId, rejectedWriteId });
-    default:
+    case 'createDocument':
+      return buildPushAction('EditUpload', { rejectedWriteId });
+    case 'createTask':
+    case 'updateTask':
       return buildPushAction('TaskForm', { taskId: recordId, rejectedWriteId });
   }
 }

@@ -18,7 +18,7 @@ export function WriteSummaryRow({
       detail={joinDetails(write.summary.detail, formatShortTimestamp(write.createdAt, timeZone))}
       leading={
         <IconDisc
-          icon={WRITE_ICONS[write.kind] ?? 'sync'}
+          icon={WRITE_ICONS[write.kind]}
           tone={write.status === 'pending' ? 'neutral' : 'error'}
         />
       }
