@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { LoadPlaceholder } from '../../components/feedback/LoadPlaceholder';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
+import { SkeletonRows } from '../../components/lists/SkeletonRows';
 import { useCurrentMember } from '../../state/session/sessionContext';
 import { AttentionSection } from './components/AttentionSection';
 import { FirstSteps } from './components/FirstSteps';
 import { HomeHeader } from './components/HomeHeader';
+import { LoadFailureNotice } from './components/LoadFailureNotice';
 import { ShortcutRow } from './components/ShortcutRow';
 import { SummaryTiles } from './components/SummaryTiles';
 import { WorkingSetTiles } from './components/WorkingSetTiles';
@@ -17,11 +18,12 @@ export function HomeScreen(): ReactElement {
   return (
     <ScreenLayout header={<HomeHeader />}>
       <ScreenScrollView onRefresh={state.refresh}>
+        <LoadFailureNotice state={state} />
         <WorkingSetTiles />
         {canSeeFinance && <SummaryTiles />}
         {state.isLoaded && <FirstSteps />}
         <ShortcutRow />
-        {state.isLoaded ? <AttentionSection /> : <LoadPlaceholder state={state} />}
+        {state.isLoaded ? <AttentionSection /> : !state.failure && <SkeletonRows />}
       </ScreenScrollView>
     </ScreenLayout>
   );

@@ -8,6 +8,7 @@ import { SectionTitle } from '../../components/ui/SectionTitle';
 import { Text } from '../../components/ui/Text';
 import type { LocalTask } from '../../state/workingSet/tasks';
 import type { ScreenProps } from '../../types/navigation';
+import { AttachmentsSection } from '../archive/components/AttachmentsSection';
 import { CommentComposer } from './components/CommentComposer';
 import { CommentRow } from './components/CommentRow';
 import { StatusButtons } from './components/StatusButtons';
@@ -50,6 +51,7 @@ function TaskDetail({
           <>
             <TaskSummary task={task} />
             <StatusButtons task={task} />
+            <AttachmentsSection recordType="task" recordId={task.id} />
             <SectionTitle
               title="Comments"
               note={comments.length > 1 ? 'Newest first' : undefined}

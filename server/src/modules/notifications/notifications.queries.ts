@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { CompanyScope, MemberContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.ts';
-import { FINANCE_ROLES, type Role } from '../members/roles.ts';
+import { ADMIN_ROLES, FINANCE_ROLES, type Role } from '../members/roles.ts';
 import type { Notification } from './notifications.schemas.ts';
 
 export interface NewNotification extends Pick<
@@ -37,9 +37,10 @@ export async function insertNotifications(
   return rows.map(row => row.userId);
 }
 
-/** Leaves out the notifications of a document that was deleted, or that the caller may not see. */
+/** Leaves out the notifications whose record the caller can no longer see. */
 function selectOwnNotifications({ db, companyId, userId, role }: MemberContext) {
-  const isVisible = sql<boolean>`(type <> 'document_expiring' or exists (
+  const isLeaveVisible = sql<boolean>`(type <> 'leave_requested' or ${ADMIN_ROLES.includes(role)})`;
+  const isDocumentVisible = sql<boolean>`(type <> 'document_expiring' or exists (
     select from archive_documents
     where archive_documents.id = record_id and (not restricted or ${FINANCE_ROLES.includes(role)})
   ))`;
@@ -47,7 +48,8 @@ function selectOwnNotifications({ db, companyId, userId, role }: MemberContext) 
     .selectFrom('notifications')
     .where('companyId', '=', companyId)
     .where('userId', '=', userId)
-    .where(isVisible);
+    .where(isLeaveVisible)
+    .where(isDocumentVisible);
 }
 
 export async function findNotificationPage(

@@ -1,9 +1,12 @@
 import { expect, it } from 'vitest';
+import { createTestDocument } from '../../../test/factories/archive.ts';
 import { addTestMember, createTestCompany } from '../../../test/factories/company.ts';
+import { createLeaveTeam, createTestLeave } from '../../../test/factories/leave.ts';
 import { createTestItem, postMovement } from '../../../test/factories/stock.ts';
 import { createTestTask, postComment } from '../../../test/factories/tasks.ts';
 import { fetchAllPages } from '../../../test/pagination.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
+import { notifyExpiringDocumentsJob } from '../archive/archive.jobs.ts';
 import { notifyDueTasksJob } from '../tasks/tasks.jobs.ts';
 
 const server = setUpTestServer();
@@ -85,4 +88,46 @@ it('keeps a notification unread that arrived after the ones marked as read', asy
   await staff.post('/notifications/read', { throughSequence: seenNotification.sequence });
 
   expect((await staff.get('/notifications/unread-count')).body).toEqual({ unreadCount: 1 });
+});
+
+async function expectWithdrawal(member, applyChange) {
+  expect(await listNotifications(member)).toHaveLength(1);
+
+  await applyChange();
+
+  expect(await listNotifications(member)).toEqual([]);
+  expect((await member.get('/notifications/unread-count')).body).toEqual({ unreadCount: 0 });
+}
+
+async function notifyOfRestrictedDocument() {
+  server.clock.setTime('2027-01-11T08:00:00Z');
+  const admin = await createTestCompany(server);
+  const accountant = await addTestMember(server, admin, 'finance');
+  const document = await createTestDocument(admin, { restricted: true, expiryDate: '2027-01-20' });
+  await notifyExpiringDocumentsJob.run(server.context);
+  return { admin, accountant, document };
+}
+
+it("withdraws a restricted document's notification from a member who becomes staff", async () => {
+  const { admin, accountant } = await notifyOfRestrictedDocument();
+
+  await expectWithdrawal(accountant, () =>
+    admin.patch(`/members/${accountant.userId}`, { role: 'staff' }),
+  );
+});
+
+it("withdraws a deleted document's notification", async () => {
+  const { admin, accountant, document } = await notifyOfRestrictedDocument();
+
+  await expectWithdrawal(accountant, () => admin.delete(`/archive/files/${document.fileRef}`));
+});
+
+it("withdraws a colleague's leave request from a demoted admin", async () => {
+  const { admin, staff } = await createLeaveTeam(server);
+  const otherAdmin = await addTestMember(server, admin, 'admin');
+  await createTestLeave(staff);
+
+  await expectWithdrawal(otherAdmin, () =>
+    admin.patch(`/members/${otherAdmin.userId}`, { role: 'finance' }),
+  );
 });

@@ -1,5 +1,6 @@
 import { HomeScreen } from '../../../screens/home/HomeScreen';
 import { NotificationsScreen } from '../../../screens/notifications/NotificationsScreen';
+import { SearchScreen } from '../../../screens/search/SearchScreen';
 import { Stack, Tab, type ModuleScreens } from '../navigators';
 
 export const homeScreens: ModuleScreens = {
@@ -7,6 +8,7 @@ export const homeScreens: ModuleScreens = {
   member: (
     <>
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
+      <Stack.Screen name="Search" component={SearchScreen} />
     </>
   ),
 };

@@ -25,6 +25,7 @@ export function HomeHeader(): ReactElement {
       title={`${getGreeting(new Date().getHours())}, ${getFirstName(user.displayName)}`}
       subtitle={joinDetails(company.name, formatWeekdayDate(today))}
       actions={[
+        { icon: 'search-outline', label: 'Search', onPress: () => navigation.navigate('Search') },
         {
           icon: 'notifications-outline',
           label:

@@ -18,7 +18,7 @@ function describeNextLeave(start: string | null | undefined, today: string): str
 
 function describeDirection(balanceMinor: number): string {
   if (balanceMinor === 0) {
-    return 'all square';
+    return 'balanced';
   }
   return balanceMinor > 0 ? 'owed to you' : 'you owe';
 }

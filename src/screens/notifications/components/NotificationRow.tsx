@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import uniq from 'lodash/uniq';
 import type { ReactElement } from 'react';
 import { ListRow } from '../../../components/lists/ListRow';
 import { Icon } from '../../../components/ui/Icon';
@@ -9,12 +8,12 @@ import type { Notification } from '../../../state/api/generated/endpoints';
 import { useCurrentMember } from '../../../state/session/sessionContext';
 import { useMemberNames } from '../../../state/workingSet/members';
 import { formatShortDate, formatShortTimestamp, getDateInTimeZone } from '../../../utils/dates';
+import { formatPeriod } from '../../leave/leaveLabels';
 import { NOTIFICATION_KINDS } from '../notificationKinds';
 
 function formatDateInterval(interval: string, today: string): string {
-  return uniq(interval.split('/'))
-    .map(date => formatShortDate(date, today))
-    .join(' – ');
+  const [start = '', end = start] = interval.split('/');
+  return formatPeriod({ start, end }, today);
 }
 
 export function NotificationRow({ notification }: { notification: Notification }): ReactElement {

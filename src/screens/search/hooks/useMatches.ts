@@ -25,7 +25,7 @@ import {
   selectTasks,
   type LocalTask,
 } from '../../../state/workingSet/tasks';
-import { filterBySearch } from '../../../utils/search';
+import { createSearchTextGetter, filterBySearch } from '../../../utils/search';
 
 export const MAX_GROUP_SIZE = LIMITS.SearchResults.tasks.maxItems;
 

@@ -43,6 +43,7 @@ export function CommentComposer({
           aria-label="Comment"
           placeholder="Write a comment"
           multiline
+          numberOfLines={text === '' ? 1 : undefined}
           maxLength={LIMITS.CreateTaskCommentInput.text.maxLength}
           readOnly={send.isRunning}
           value={text}
@@ -59,7 +60,7 @@ export function CommentComposer({
         isDisabled={trimmedText === '' || send.isRunning}
         onPress={send.run}
       />
-      <UnsavedChangesGuard hasChanges={trimmedText !== initialText && !send.isRunning} />
+      <UnsavedChangesGuard hasChanges={trimmedText !== initialText} submit={send} />
     </Row>
   );
 }
