@@ -7,6 +7,7 @@ import { seedFinance } from './finance.mts';
 import { seedForms } from './forms.mts';
 import { seedInvites } from './invites.mts';
 import { seedLeave } from './leave.mts';
+import { seedNotifications } from './notifications.mts';
 import type { SeedTeam } from './seedContext.mts';
 import { seedStock } from './stock.mts';
 import { seedTasks } from './tasks.mts';
@@ -53,4 +54,5 @@ export async function seedCompanyOnce(apiUrl: string, databaseUrl: string): Prom
   );
   // Documents are attached to the records above.
   await seedArchive(team);
+  await seedNotifications(team);
 }

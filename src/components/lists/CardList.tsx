@@ -28,6 +28,8 @@ interface CardListProps<Item> {
   header?: ReactNode;
   /** The list returns to its top when this changes, as it does with a search or filter. */
   scrollResetKey?: string;
+  /** Scrolls the first row into view each time this count increases. */
+  revealCount?: number;
 }
 
 /** A virtualised list whose rows form cards. It covers loading, failure, refresh and paging. */
@@ -40,6 +42,7 @@ export function CardList<Item>({
   empty,
   header,
   scrollResetKey,
+  revealCount,
 }: CardListProps<Item>): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -53,6 +56,12 @@ export function CardList<Item>({
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
+
+  useEffect(() => {
+    if (revealCount) {
+      void listRef.current?.scrollToIndex({ index: 0, viewPosition: 0.5, animated: true });
+    }
+  }, [revealCount]);
 
   function renderEntry({ item: entry }: { item: ListEntry<Item> }) {
     if (entry.type === 'title') {
