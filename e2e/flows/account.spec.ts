@@ -17,18 +17,13 @@ async function fillSignUpForm(app) {
   return email;
 }
 
-async function signOut(app) {
-  await app.press(/^Sign out/);
-  await app.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
-}
-
 test('signs up with a password, signs out and signs in again', async ({ openApp }) => {
   const app = await openApp();
   const email = await fillSignUpForm(app);
   await app.press('Use a password');
   await app.fillField('Password', TEST_PASSWORD);
   await app.press('Create account');
-  await signOut(app);
+  await app.press(/^Sign out/);
 
   await app.fillField('E-mail', email);
   await app.press('Use a password');
@@ -43,7 +38,7 @@ test('signs up with a passkey alone, signs out and signs in with it', async ({ o
   await addVirtualAuthenticator(app);
   await fillSignUpForm(app);
   await app.press('Sign up with a passkey');
-  await signOut(app);
+  await app.press(/^Sign out/);
 
   await app.press('Sign in with a passkey');
 

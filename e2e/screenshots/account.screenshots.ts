@@ -95,3 +95,22 @@ test('account deletion', async ({ openApp }) => {
   await app.getByRole('button', /^Transfer admin/).waitFor();
   await capture(app, 'account-delete-sole-admin');
 });
+
+test('account crash', async ({ openApp }) => {
+  const app = await openApp(await createTestCompany());
+  // React logs the rendering error that the unreadable date causes.
+  await app.page.evaluate('console.error = () => {}');
+  await app.page.route('**/me/passkeys', route =>
+    route.fulfill({
+      headers: { 'X-Request-Id': 'crash' },
+      json: { items: [{ id: 'passkey', createdAt: 'unreadable' }] },
+    }),
+  );
+  const report = app.page.waitForResponse(
+    response => response.url().endsWith('/diagnostics') && response.ok(),
+    { timeout: 0 },
+  );
+  await openSettingsRow(app, /^Security/);
+  await report;
+  await capture(app, 'account-crash');
+});

@@ -23,6 +23,7 @@ export function AuthLayout({ header, footer, children }: AuthLayoutProps): React
   const [headerHeight, setHeaderHeight] = useState(ESTIMATED_HEADER_HEIGHT);
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <View style={styles.keyboardBackdrop} />
       <BrandBackground
         style={[styles.background, { height: insets.top + headerHeight + radii.sheet }]}
       />
@@ -43,7 +44,16 @@ export function AuthLayout({ header, footer, children }: AuthLayoutProps): React
 }
 
 const useStyles = createStyles(colors => ({
-  screen: { flex: 1, backgroundColor: colors.surface },
+  screen: { flex: 1, backgroundColor: colors.headerMiddle },
+  // Continues the panel behind a translucent keyboard.
+  keyboardBackdrop: {
+    position: 'absolute',
+    top: '50%',
+    bottom: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.surface,
+  },
   background: { position: 'absolute', top: 0, left: 0, right: 0 },
   content: { flexGrow: 1 },
   panel: {

@@ -20,7 +20,7 @@ function formatLocalDate(timestamp: string): string {
 function PasskeyRow({ passkey, onRemove }: { passkey: Passkey; onRemove?(): void }): ReactElement {
   const { providerName, createdAt, lastUsedAt } = passkey;
   const title = providerName ?? 'Passkey';
-  const usage = lastUsedAt ? `Last used ${formatLocalDate(lastUsedAt)}` : 'Not used since';
+  const usage = lastUsedAt ? `Last used ${formatLocalDate(lastUsedAt)}` : 'Not used yet';
   return (
     <ListRow
       title={title}

@@ -48,7 +48,7 @@ export function SoleAdminCompanies({ companyIds }: { companyIds: string[] }): Re
             <RowGroup>
               <MenuRow
                 title="Switch to this company"
-                detail="Then open Members or Settings under More"
+                detail="Then transfer admin or delete it"
                 icon="business-outline"
                 tone="info"
                 onPress={() => dispatch(companySelected(company.id))}
