@@ -48,7 +48,7 @@ function IosDateDialog(props: DateDialogProps): ReactElement {
     <Sheet
       controller={sheet}
       title="Choose a date"
-      footer={<Button label="Done" onPress={() => sheet.close(() => props.onSelect(date))} />}
+      footer={<Button label="Done" onPress={() => props.onSelect(date)} />}
     >
       <DateTimePicker
         {...buildPickerProps({ ...props, value: date, onSelect: setDate })}
