@@ -6,14 +6,7 @@ import path from 'node:path';
 
 const OUTPUT_DIRECTORY = 'build/codegen';
 const MANIFEST_PATH = 'src/main/AndroidManifest.xml';
-/** The biometric permissions come with the keychain, and Android grants them without asking. */
-const EXPECTED_PERMISSIONS = [
-  'ACCESS_NETWORK_STATE',
-  'CAMERA',
-  'INTERNET',
-  'USE_BIOMETRIC',
-  'USE_FINGERPRINT',
-];
+const EXPECTED_PERMISSIONS = ['ACCESS_NETWORK_STATE', 'CAMERA', 'INTERNET'];
 
 interface NativeDependency {
   name: string;

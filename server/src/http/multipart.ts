@@ -101,7 +101,8 @@ export async function readMultipart<Result>(
     });
   } catch (error) {
     request.unpipe(parser);
-    part?.content.destroy();
+    // Without the error, a consumer would wait forever for a part that had already arrived whole.
+    part?.content.destroy(error as Error);
     await Promise.allSettled([part?.result]);
     throw error;
   }
