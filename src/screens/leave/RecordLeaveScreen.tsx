@@ -4,8 +4,6 @@ import { presentSuccess } from '../../components/feedback/toasts';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { SearchSelectField } from '../../components/forms/SearchSelectField';
 import { Avatar } from '../../components/ui/Avatar';
-import { Card } from '../../components/ui/Card';
-import { Notice } from '../../components/ui/Notice';
 import { useRecordLeaveMutation } from '../../state/api/generated/endpoints';
 import { useAppSelector } from '../../state/hooks';
 import { useCurrentMember } from '../../state/session/sessionContext';
@@ -31,15 +29,13 @@ export function RecordLeaveScreen({ navigation, route }: ScreenProps<'RecordLeav
   return (
     <FormScreen
       title="Record leave"
+      subtitle="Can’t be cancelled once started"
       submitLabel="Record as approved"
       submit={submit}
       hasChanges={form.formState.isDirty}
     >
       <ConnectionNotice subject="Recording leave" />
-      {form.watch('start') <= today && (
-        <Notice message="Check the dates: leave that starts today or earlier can’t be cancelled." />
-      )}
-      <Card>
+      <LeaveFields form={form} preview={preview}>
         <SearchSelectField
           control={form.control}
           name="userId"
@@ -48,8 +44,7 @@ export function RecordLeaveScreen({ navigation, route }: ScreenProps<'RecordLeav
           options={members.map(member => ({ value: member.userId, label: member.displayName }))}
           renderLeading={option => <Avatar name={option.label} size={36} />}
         />
-      </Card>
-      <LeaveFields form={form} preview={preview} />
+      </LeaveFields>
     </FormScreen>
   );
 }

@@ -58,10 +58,12 @@ export async function findBalances(
 }
 
 /** Serialises the writes that check a member's balance or dates, and the member's removal. */
-export function lockMembership(
+export async function lockMembership(
   { db, companyId }: CompanyScope,
   userId: string,
 ): Promise<Pick<Member, 'status'> | undefined> {
+  // A removal locks the company before the membership; the opposite order could deadlock.
+  await db.selectFrom('companies').select('id').where('id', '=', companyId).forKeyShare().execute();
   return db
     .selectFrom('memberships')
     .select('status')

@@ -5,7 +5,7 @@ import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import type { Holiday, LeaveAbsence } from '../../../state/api/generated/endpoints';
 import { useCurrentMember } from '../../../state/session/sessionContext';
-import { createStyles, radii } from '../../../theme';
+import { createStyles, MIN_TARGET_SIZE, radii } from '../../../theme';
 import { formatNumber } from '../../../utils/numbers';
 import { joinDetails } from '../../../utils/text';
 import { formatLongDate } from '../calendarDates';
@@ -44,21 +44,19 @@ export function CalendarDay({
   const unselectedColor = holiday ? 'secondary' : weekdayColor;
 
   return (
-    <Touchable
-      role="checkbox"
-      aria-checked={isSelected}
-      aria-label={joinDetails(
-        formatLongDate(date),
-        isToday && 'today',
-        holiday?.name,
-        absentCount > 0 && `${absentCount} away`,
-      )}
-      onPress={onPress}
-      style={styles.cell}
-    >
-      <View
+    <View style={styles.column}>
+      <Touchable
+        role="checkbox"
+        aria-checked={isSelected}
+        aria-label={joinDetails(
+          formatLongDate(date),
+          isToday && 'today',
+          holiday?.name,
+          absentCount > 0 && `${absentCount} away`,
+        )}
+        onPress={onPress}
         style={[
-          styles.disc,
+          styles.cell,
           holiday && styles.holiday,
           isToday && styles.today,
           isSelected && styles.selected,
@@ -67,45 +65,45 @@ export function CalendarDay({
         <Text
           variant="label"
           weight={isWorkingWeekday ? 'semibold' : 'regular'}
-          color={isSelected ? 'onPrimary' : unselectedColor}
+          color={isSelected ? 'text' : unselectedColor}
           maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
         >
           {formatNumber(date.slice(8))}
         </Text>
-      </View>
-      <View style={styles.markers}>
-        {absentCount > MAX_MARKER_COUNT ? (
-          <>
-            <AbsenceMarker
-              isApproved={memberAbsences.some(({ status }) => status === 'approved')}
-            />
-            <Text variant="caption" color="textSecondary" allowFontScaling={false}>
-              {formatNumber(absentCount)}
-            </Text>
-          </>
-        ) : (
-          memberAbsences.map(({ id, status }) => (
-            <AbsenceMarker key={id} isApproved={status === 'approved'} />
-          ))
-        )}
-      </View>
-    </Touchable>
+        <View style={styles.markers}>
+          {absentCount > MAX_MARKER_COUNT ? (
+            <>
+              <AbsenceMarker
+                isApproved={memberAbsences.some(({ status }) => status === 'approved')}
+              />
+              <Text variant="caption" color="textSecondary" allowFontScaling={false}>
+                {formatNumber(absentCount)}
+              </Text>
+            </>
+          ) : (
+            memberAbsences.map(({ id, status }) => (
+              <AbsenceMarker key={id} isApproved={status === 'approved'} />
+            ))
+          )}
+        </View>
+      </Touchable>
+    </View>
   );
 }
 
 const useStyles = createStyles(colors => ({
-  cell: { flex: 1, alignItems: 'center' },
-  disc: {
-    width: 32,
-    height: 32,
+  column: { flex: 1 },
+  cell: {
     alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: radii.pill,
+    minHeight: MIN_TARGET_SIZE,
+    paddingTop: 6,
+    borderWidth: 2,
+    borderRadius: radii.input,
+    borderColor: colors.surface,
   },
   holiday: { backgroundColor: colors.secondaryTint },
-  today: { borderWidth: 2, borderColor: colors.primary },
-  selected: { backgroundColor: colors.primary },
+  today: { borderColor: colors.textTertiary },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
   markers: { flexDirection: 'row', alignItems: 'center', gap: 2, height: 14 },
   marker: {
     width: 8,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { DateField } from '../../../components/forms/DateField';
 import { SelectField } from '../../../components/forms/SelectField';
 import { SwitchField } from '../../../components/forms/SwitchField';
@@ -24,7 +24,12 @@ const DAY_PART_OPTIONS = [
 /** The server's refusals show beside the last day; a change to the period clears them. */
 const PERIOD_RULES = { deps: 'end' } as const;
 
-export function LeaveFields({ form, preview }: Pick<LeaveForm, 'form' | 'preview'>): ReactElement {
+interface LeaveFieldsProps extends Pick<LeaveForm, 'form' | 'preview'> {
+  /** Fields to show before the type. */
+  children?: ReactNode;
+}
+
+export function LeaveFields({ form, preview, children }: LeaveFieldsProps): ReactElement {
   const { control } = form;
   const [type, start, end] = form.watch(['type', 'start', 'end']);
   const periodProps = { control, rules: PERIOD_RULES };
@@ -39,6 +44,7 @@ export function LeaveFields({ form, preview }: Pick<LeaveForm, 'form' | 'preview
   return (
     <>
       <Card>
+        {children}
         <SelectField {...periodProps} name="type" label="Type" options={TYPE_OPTIONS} />
         <DateField
           control={control}

@@ -1,5 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 import { CardList } from '../../../components/lists/CardList';
+import { ListRow } from '../../../components/lists/ListRow';
+import { RowGroup } from '../../../components/lists/RowGroup';
+import { IconDisc } from '../../../components/ui/IconDisc';
 import { useGetLeaveBalanceQuery, type LeaveBalance } from '../../../state/api/generated/endpoints';
 import { useListLeaveRequestsPagesInfiniteQuery } from '../../../state/api/generated/pagedEndpoints';
 import { getQueryState, usePagedList } from '../../../state/api/loadState';
@@ -48,13 +51,19 @@ export function LeaveHistory({
           </>
         )
       }
-      empty={{
-        icon: 'sunny-outline',
-        title: 'No leave yet',
-        message: isOwn
-          ? 'Ask for time off and follow the answer here.'
-          : 'Leave they request or you record shows up here.',
-      }}
+      empty={
+        <RowGroup>
+          <ListRow
+            title="No leave yet"
+            detail={
+              isOwn
+                ? 'Ask for time off and follow the answer here.'
+                : 'Leave they request or you record shows up here.'
+            }
+            leading={<IconDisc icon="sunny-outline" tone="primary" size={52} />}
+          />
+        </RowGroup>
+      }
     />
   );
 }

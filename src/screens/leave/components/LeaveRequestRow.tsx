@@ -21,18 +21,14 @@ export function LeaveRequestRow({ request, showsMember }: LeaveRequestRowProps):
   const { today } = useCurrentMember();
   const memberName = useMemberNames()(request.userId);
   const period = formatPeriod(request, today);
-  const { icon, tone } = LEAVE_TYPES[request.type];
+  const { label, icon, tone } = LEAVE_TYPES[request.type];
+  const detail = request.decisionReason
+    ? joinDetails(label, `“${request.decisionReason}”`)
+    : describeLeave(request);
   return (
     <ListRow
       title={showsMember ? memberName : period}
-      detail={
-        showsMember
-          ? `${period}\n${describeLeave(request)}`
-          : joinDetails(
-              describeLeave(request),
-              request.decisionReason && `“${request.decisionReason}”`,
-            )
-      }
+      detail={showsMember ? `${period}\n${detail}` : detail}
       leading={showsMember ? <Avatar name={memberName} /> : <IconDisc icon={icon} tone={tone} />}
       trailing={<Badge {...STATUS_BADGES[request.status]} />}
       onPress={() => navigation.navigate('LeaveRequest', { requestId: request.id })}
