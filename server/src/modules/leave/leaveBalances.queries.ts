@@ -91,7 +91,7 @@ export async function deleteEntitlement(
 ): Promise<void> {
   await db
     .deleteFrom('leaveEntitlements')
-    .where(({ and }) => and({ companyId, ...key }))
+    .where(builder => builder.and({ companyId, ...key }))
     .execute();
 }
 

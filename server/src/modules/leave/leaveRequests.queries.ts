@@ -28,7 +28,7 @@ export async function findRequestPage(
 ): Promise<Page<LeaveRequest>> {
   const lastKey = decodeCursor(cursor, CursorSchema);
   let select = selectRequests(scope)
-    .where(({ and }) => and({ userId, status }))
+    .where(builder => builder.and({ userId, status }))
     .orderBy('start', direction)
     .orderBy('id', direction)
     .limit(limit + 1);
@@ -112,6 +112,6 @@ export async function cancelPendingRequests(
   await db
     .updateTable('leaveRequests')
     .set({ status: 'cancelled' })
-    .where(({ and }) => and({ companyId, userId, status: 'pending' }))
+    .where(builder => builder.and({ companyId, userId, status: 'pending' }))
     .execute();
 }
