@@ -52,10 +52,7 @@ CREATE TABLE finance_entries (
 );
 CREATE INDEX finance_entries_statement
   ON finance_entries (company_id, account_id, date, sequence) INCLUDE (change_minor);
-CREATE INDEX finance_entries_company_debts
-  ON finance_entries (company_id, effective_due_date) INCLUDE (account_id, change_minor)
-  WHERE change_minor > 0;
-CREATE INDEX finance_entries_account_debts
+CREATE INDEX finance_entries_debts
   ON finance_entries (account_id, effective_due_date) INCLUDE (change_minor)
   WHERE change_minor > 0;
 CREATE UNIQUE INDEX finance_entries_opening_unique
@@ -73,7 +70,8 @@ CREATE TABLE finance_monthly_totals (
   PRIMARY KEY (account_id, month),
   FOREIGN KEY (company_id, account_id) REFERENCES finance_accounts (company_id, id) ON DELETE CASCADE
 );
-CREATE INDEX ON finance_monthly_totals (company_id, month);
+CREATE INDEX finance_monthly_totals_chart
+  ON finance_monthly_totals (company_id, month) INCLUDE (collections_minor, payments_minor);
 
 -- Adds the transition table `entries`, times the trigger's argument, to balances and monthly totals.
 CREATE FUNCTION update_finance_totals() RETURNS trigger LANGUAGE plpgsql AS $$

@@ -47,19 +47,15 @@ export async function findAccountPositions(
   startDates: string[],
 ): Promise<AccountPosition[]> {
   const sums = startDates.map(
-    (date, index) =>
-      sql`sum(change_minor) filter (where effective_due_date >= ${date}) as ${sql.id(`sum${index}`)}`,
+    date => sql`coalesce(sum(change_minor) filter (where effective_due_date >= ${date}), 0)`,
   );
-  const amounts = startDates.map((_, index) => sql`coalesce(${sql.id(`sum${index}`)}, 0)`);
   const { rows } = await sql<AccountPosition>`
-    select balance_minor, json_build_array(${sql.join(amounts)}) as recent_debts_minor
+    select balance_minor, (
+      select json_build_array(${sql.join(sums)}) from finance_entries
+      where balance_minor > 0 and account_id = finance_accounts.id
+        and change_minor > 0 and effective_due_date >= ${startDates.at(-1)}
+    ) as recent_debts_minor
     from finance_accounts
-    left join (
-      select account_id, ${sql.join(sums)}
-      from finance_entries
-      where company_id = ${companyId} and change_minor > 0 and effective_due_date >= ${startDates.at(-1)}
-      group by account_id
-    ) as debts on debts.account_id = finance_accounts.id
     where company_id = ${companyId} and balance_minor <> 0`.execute(db);
   return rows;
 }

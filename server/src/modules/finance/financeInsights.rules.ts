@@ -10,7 +10,7 @@ const BUCKET_LIMIT_DAYS = [0, 30, 60, 90];
 
 export interface AccountPosition {
   balanceMinor: number;
-  /** For each date of `listBucketStartDates`, the sum of the debts due on or after it. */
+  /** For each date of `listBucketStartDates`, the sum of a debtor's debts due on or after it. */
   recentDebtsMinor: number[];
 }
 
