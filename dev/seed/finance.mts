@@ -75,7 +75,9 @@ async function seedAccount(
   if (usualAmount) {
     await recordEntry(-375, usualAmount * (isSupplier ? -100 : 100), { type: 'opening' });
     await recordSettlement(-366, usualAmount * 100);
-    for (let monthsAgo = 11; monthsAgo >= 0; monthsAgo--) {
+    // A late payer's settled history ends before its oldest unpaid invoice.
+    const unpaidMonthCount = Math.floor(-(openInvoices[0]?.[0] ?? 0) / TERM_DAYS);
+    for (let monthsAgo = 11; monthsAgo >= unpaidMonthCount; monthsAgo--) {
       const dayOffset = -Math.round(monthsAgo * 30.4) - generateInteger(1, 4);
       const amountMinor = usualAmount * generateInteger(50, 190 - monthsAgo * 6);
       await recordInvoice(dayOffset - generateInteger(22, TERM_DAYS), amountMinor);

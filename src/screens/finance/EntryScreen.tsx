@@ -8,6 +8,7 @@ import { Button } from '../../components/ui/Button';
 import { useGetFinanceEntryQuery } from '../../state/api/generated/endpoints';
 import { getQueryState } from '../../state/api/loadState';
 import type { ScreenProps } from '../../types/navigation';
+import { AttachmentsSection } from '../archive/components/AttachmentsSection';
 import { AccountRow } from './components/AccountRow';
 import { EntryDetails } from './components/EntryDetails';
 import { HeaderAmount } from './components/HeaderAmount';
@@ -41,6 +42,7 @@ export function EntryScreen({ route }: ScreenProps<'Entry'>): ReactElement {
           <AccountRow account={entry.account} />
         </RowGroup>
         <EntryDetails entry={entry} />
+        <AttachmentsSection recordType="entry" recordId={entry.id} />
         {!entry.voided && (
           <Button
             label="Void entry"

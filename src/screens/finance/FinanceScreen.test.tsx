@@ -69,3 +69,14 @@ it('leads from the ageing to the overdue accounts', async () => {
   expect(screen.getByText('Cedar Workshop')).toBeOnTheScreen();
   expect(screen.queryByText('Baltic Packaging')).toBeNull();
 });
+
+it('searches the cached accounts while offline', async () => {
+  const { device } = await openAccounts();
+  await applyChange(() => device.setOnline(false));
+  await press('Search accounts');
+
+  await fillField('Search name, tax ID or phone', 'baltic');
+
+  expect(screen.getByText('Baltic Packaging')).toBeOnTheScreen();
+  expect(screen.queryByText('Cedar Workshop')).toBeNull();
+});

@@ -36,7 +36,7 @@ const EMPTY_STATUSES: Record<AccountFilter, StatusViewProps> = {
   all: {
     icon: 'wallet-outline',
     title: 'No accounts yet',
-    message: 'Keep track of who owes you, and whom you owe.',
+    message: 'See who owes you, and what you owe.',
   },
   customers: {
     icon: 'people-outline',

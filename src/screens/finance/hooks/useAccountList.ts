@@ -8,7 +8,7 @@ import { usePagedList, type LoadState } from '../../../state/api/loadState';
 import { useIsOnline } from '../../../state/hooks';
 import { createSearchTextGetter, filterBySearch } from '../../../utils/search';
 
-const getAccountSearchText = createSearchTextGetter((account: CurrentAccount) => [
+export const getAccountSearchText = createSearchTextGetter((account: CurrentAccount) => [
   account.name,
   account.taxId,
   account.phone,
