@@ -26,8 +26,9 @@ test('takes a task from its form to Done, with a comment', async ({ openApp }) =
   await app.press('Start');
   await app.fillField('Comment', 'All counted');
   await app.press('Send comment');
-  await app.press('Mark done');
   await expect(app.getField('Comment')).toHaveValue('');
+  await expect(app.getText('All counted')).toBeInViewport();
+  await app.press('Mark done');
   await app.press('Back');
   await app.openTab('By status');
   await app.press('Done', 'radio');

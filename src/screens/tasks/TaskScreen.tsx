@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { MissingRecordScreen } from '../../components/layout/MissingRecordScreen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
@@ -23,12 +23,20 @@ function TaskDetail({
 }: ScreenProps<'Task'> & { task: LocalTask }): ReactElement {
   const { rejectedWriteId } = route.params;
   const { state, comments } = useCommentList(task);
+  const [sentCommentCount, setSentCommentCount] = useState(0);
   const isThreadPartial = !state.isLoaded && state.failure !== undefined && comments.length > 0;
   const editAction = {
     icon: 'create-outline',
     label: 'Edit task',
     onPress: () => navigation.navigate('TaskForm', { taskId: task.id }),
   } as const;
+
+  function handleCommentSaved() {
+    setSentCommentCount(count => count + 1);
+    if (rejectedWriteId) {
+      navigation.setParams({ rejectedWriteId: undefined });
+    }
+  }
 
   return (
     <ScreenLayout
@@ -38,13 +46,14 @@ function TaskDetail({
           key={rejectedWriteId}
           task={task}
           rejectedWriteId={rejectedWriteId}
-          onSaved={() => navigation.setParams({ rejectedWriteId: undefined })}
+          onSaved={handleCommentSaved}
         />
       }
     >
       <CardList
         state={state}
         items={comments}
+        revealCount={sentCommentCount}
         getKey={comment => comment.id}
         renderRow={comment => <CommentRow comment={comment} />}
         header={

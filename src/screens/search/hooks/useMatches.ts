@@ -2,11 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import uniqBy from 'lodash/uniqBy';
 import { useMemo } from 'react';
 import { createCachedItemsSelector } from '../../../state/api/createCachedItemsSelector';
-import type {
-  ArchiveDocument,
-  CurrentAccount,
-  SearchResults,
-} from '../../../state/api/generated/endpoints';
+import type { ArchiveDocument, SearchResults } from '../../../state/api/generated/endpoints';
 import { LIMITS } from '../../../state/api/generated/limits';
 import { useAppSelector } from '../../../state/hooks';
 import {
@@ -26,6 +22,7 @@ import {
   type LocalTask,
 } from '../../../state/workingSet/tasks';
 import { createSearchTextGetter, filterBySearch } from '../../../utils/search';
+import { getAccountSearchText } from '../../finance/hooks/useAccountList';
 
 export const MAX_GROUP_SIZE = LIMITS.SearchResults.tasks.maxItems;
 
@@ -49,11 +46,6 @@ const selectLocalTasks = createSelector(
   (...taskLists) => uniqBy(taskLists.flat(), 'id'),
 );
 
-const getAccountSearchText = createSearchTextGetter((account: CurrentAccount) => [
-  account.name,
-  account.taxId,
-  account.phone,
-]);
 const getDocumentSearchText = createSearchTextGetter((document: ArchiveDocument) => [
   document.title,
   ...document.tags,
