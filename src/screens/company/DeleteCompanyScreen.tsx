@@ -23,7 +23,7 @@ const DELETED_DATA = [
   {
     icon: 'wallet-outline',
     title: 'Accounts and entries',
-    detail: 'First save the records that you must keep by law.',
+    detail: 'Save what you must keep by law first.',
   },
   {
     icon: 'folder-open-outline',
@@ -33,7 +33,7 @@ const DELETED_DATA = [
   {
     icon: 'people-outline',
     title: 'Memberships and invitations',
-    detail: 'Everyone keeps their own Firmhand account.',
+    detail: 'Everyone keeps their own account.',
   },
 ] as const;
 

@@ -66,7 +66,7 @@ export function JoinCompanyScreen({ navigation }: ScreenProps<'JoinCompany'>): R
           control={form.control}
           name="code"
           label="Invitation code"
-          hint="No mail? The admin can share a code from their phone."
+          hint="No mail? Ask the admin to share a code."
           enterKeyHint="go"
           onSubmitEditing={() => submit.run()}
         />

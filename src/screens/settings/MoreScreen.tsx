@@ -26,7 +26,7 @@ export function MoreScreen({ navigation }: TabScreenProps<'More'>): ReactElement
           />
           <MenuRow
             title="Archive"
-            detail="Scans, contracts and other documents"
+            detail="Scans and documents"
             icon="folder-open-outline"
             tone="info"
             onPress={() => navigation.navigate('Archive')}

@@ -3,6 +3,7 @@ import {
   addTestMember,
   createTestCompany,
   createTestUser,
+  TEST_PASSWORD,
 } from '../../../test/factories/company.ts';
 import {
   advanceClock,
@@ -139,4 +140,13 @@ it('reports a pending invitation of an address until it expires', async () => {
   server.clock.advance(7 * DAY_MS);
 
   expect(await hasPendingInvite(server.context, user.email)).toBe(false);
+});
+
+it('erases an accepted invitation with the account of its address', async () => {
+  const { admin, user, invite } = await inviteUser();
+  await postCode(user, invite.code);
+
+  await user.delete('/me', { password: TEST_PASSWORD });
+
+  expect((await admin.get('/invites')).body.items).toEqual([]);
 });

@@ -57,6 +57,7 @@ export function CompanyFields({ control }: { control: Control<CompanyFormValues>
           hint="Can’t be changed after the first finance entry."
           rules={{ required: 'Choose a currency' }}
           options={options.currencies}
+          placeholder={options.isLoaded || options.failure ? 'Choose' : 'Loading…'}
         />
         <SearchSelectField
           control={control}
@@ -77,7 +78,7 @@ export function CompanyFields({ control }: { control: Control<CompanyFormValues>
           name="defaultLeaveDays"
           label="Annual leave"
           hint="For each member, from the current leave year on."
-          suffix="days a year"
+          suffix="working days"
           rules={LEAVE_DAYS_RULES}
           inputMode="numeric"
           selectTextOnFocus

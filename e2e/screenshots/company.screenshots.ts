@@ -1,0 +1,122 @@
+import {
+  addTestMember,
+  createRecord,
+  createTestCompany,
+  getEnvironment,
+  runQuery,
+  signInSeededUser,
+  signInUser,
+  signUpUser,
+} from '../support/backend';
+import { test } from '../support/fixtures';
+import { capture } from './capture';
+
+const LONG_COMPANY_NAME =
+  'Northumberland Marine Engineering and Harbour Supplies Cooperative Limited';
+const LONG_MEMBER_NAME = 'Maximiliane Featherstonehaugh-Cholmondeley von Hohenzollern';
+
+async function dismissModal(app) {
+  await app.page.keyboard.press('Escape');
+  await app.page.locator('[aria-modal]').waitFor({ state: 'detached' });
+}
+
+test('company setup', async ({ openApp }) => {
+  const user = await signUpUser();
+  await createRecord(await createTestCompany(), '/invites', { email: user.email, role: 'staff' });
+  const app = await openApp(user);
+  await app.waitForText('You’ve been invited');
+  await capture(app, 'company-join');
+  await app.press('Skip for now');
+  await capture(app, 'company-create');
+  await app.press('Create company');
+  await capture(app, 'company-create-invalid');
+  await app.press(/^Time zone/);
+  await app.fillField('Search', 'central euro');
+  await capture(app, 'company-time-zones');
+});
+
+test('company settings', async ({ openApp }) => {
+  const app = await openApp(await signInSeededUser('admin'));
+  await app.openTab('More');
+  await capture(app, 'company-more');
+  await app.press(/^Settings/);
+  await capture(app, 'company-settings');
+  await app.press(/^Theme/);
+  await capture(app, 'company-theme');
+  await dismissModal(app);
+  await app.press(/^Company details/);
+  await app.waitForText('EUR · Euro');
+  await capture(app, 'company-edit');
+  await app.press('Close');
+  await app.press('Leave company');
+  await capture(app, 'company-sole-admin');
+  await app.press('Delete the company');
+  await app.waitForText('What is deleted');
+  await capture(app, 'company-delete');
+});
+
+test('company members', async ({ openApp }) => {
+  const app = await openApp(await signInSeededUser('admin'));
+  await app.openTab('More');
+  await app.press(/^Members/);
+  await app.waitForText('4 people');
+  await capture(app, 'members-list');
+  for (const [action, expectedText, name] of [
+    ['Change role', 'Save role', 'members-role'],
+    [/^Transfer admin/, 'Cancel', 'members-transfer'],
+    ['Remove from company', 'Remove member', 'members-remove'],
+  ]) {
+    await app.press(/^Ben Okafor/);
+    await app.press(action);
+    await app.waitForText(expectedText);
+    await capture(app, name);
+    await dismissModal(app);
+  }
+  await app.press('Invite member');
+  await capture(app, 'members-invite');
+});
+
+test('company invitations', async ({ openApp }) => {
+  const admin = await createTestCompany();
+  const app = await openApp(admin);
+  await app.openTab('More');
+  await app.press(/^Members/);
+  await app.press(/^Invitations/);
+  await app.waitForText('Bring your team in');
+  await capture(app, 'invites-empty');
+  const createInvite = email => createRecord(admin, '/invites', { email, role: 'staff' });
+  await runQuery('update invites set expires_at = now() where id = $1', [
+    (await createInvite('lena@harbor.example')).id,
+  ]);
+  await admin.post(`/invites/${(await createInvite('tom@harbor.example')).id}/revoke`);
+  await createInvite('maximiliane.featherstonehaugh@northumberland-marine.example');
+  await createInvite('ines@harbor.example');
+  await app.waitForText('ines@harbor.example');
+  await capture(app, 'invites-list');
+  await app.press(/^ines@/);
+  await capture(app, 'invites-actions');
+  await app.press(/^Share a code/);
+  await app.waitForText('Invitation code');
+  await capture(app, 'invites-code');
+  await app.page.goto(`${getEnvironment().apiUrl}/links/invite/7K3QD-M9XWA`);
+  await capture(app, 'invites-link-page');
+});
+
+test('company with long names', async ({ openApp }) => {
+  const admin = await createTestCompany({ name: LONG_COMPANY_NAME });
+  const member = await addTestMember(admin, 'finance', LONG_MEMBER_NAME);
+  await createRecord(member, '/companies', {
+    name: 'Berg Tools',
+    currency: 'SEK',
+    timeZone: 'UTC',
+    leaveYearStartMonth: 4,
+  });
+  const app = await openApp(await signInUser(member));
+  await app.openTab('More');
+  await capture(app, 'company-more-long');
+  await app.press(/^Settings/);
+  await app.getByRole('button', 'Delete account').scrollIntoViewIfNeeded();
+  await capture(app, 'company-settings-long');
+  await app.press('Leave company');
+  await capture(app, 'company-leave-long');
+});
