@@ -3,11 +3,13 @@ import { archiveRoutes } from './modules/archive/archive.routes.ts';
 import { authRoutes } from './modules/auth/auth.routes.ts';
 import { companyRoutes } from './modules/company/company.routes.ts';
 import { diagnosticsRoutes } from './modules/diagnostics/diagnostics.routes.ts';
+import { exportRoutes } from './modules/exports/exports.routes.ts';
 import { fileRoutes } from './modules/files/files.routes.ts';
 import { financeRoutes } from './modules/finance/finance.routes.ts';
 import { formRoutes } from './modules/forms/forms.routes.ts';
 import { healthRoutes } from './modules/health/health.routes.ts';
 import { homeRoutes } from './modules/home/home.routes.ts';
+import { importRoutes } from './modules/imports/imports.routes.ts';
 import { inviteRoutes } from './modules/invites/invites.routes.ts';
 import { leaveRoutes } from './modules/leave/leave.routes.ts';
 import { linkRoutes } from './modules/links/links.routes.ts';
@@ -24,11 +26,13 @@ const MODULE_ROUTERS = [
   authRoutes,
   companyRoutes,
   diagnosticsRoutes,
+  exportRoutes,
   fileRoutes,
   financeRoutes,
   formRoutes,
   healthRoutes,
   homeRoutes,
+  importRoutes,
   inviteRoutes,
   leaveRoutes,
   linkRoutes,

@@ -7,6 +7,7 @@ import type { CompanyRoutes } from './routes/company';
 import type { FinanceRoutes } from './routes/finance';
 import type { FormRoutes } from './routes/forms';
 import type { HomeRoutes } from './routes/home';
+import type { ImportRoutes } from './routes/imports';
 import type { LeaveRoutes } from './routes/leave';
 import type { StockRoutes } from './routes/stock';
 import type { TaskRoutes } from './routes/tasks';
@@ -30,6 +31,7 @@ export type RootRoutes = {
   FinanceRoutes &
   FormRoutes &
   HomeRoutes &
+  ImportRoutes &
   LeaveRoutes &
   StockRoutes &
   TaskRoutes;

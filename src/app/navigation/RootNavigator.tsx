@@ -11,6 +11,7 @@ import { companyScreens } from './modules/company';
 import { financeScreens } from './modules/finance';
 import { formScreens } from './modules/forms';
 import { homeScreens } from './modules/home';
+import { importScreens } from './modules/imports';
 import { leaveScreens } from './modules/leave';
 import { stockScreens } from './modules/stock';
 import { taskScreens } from './modules/tasks';
@@ -23,6 +24,7 @@ const MODULES = [
   financeScreens,
   formScreens,
   homeScreens,
+  importScreens,
   leaveScreens,
   stockScreens,
   taskScreens,

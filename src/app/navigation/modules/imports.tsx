@@ -1,0 +1,3 @@
+import type { ModuleScreens } from '../navigators';
+
+export const importScreens: ModuleScreens = {};
