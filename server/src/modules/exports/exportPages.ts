@@ -1,0 +1,30 @@
+import type { MemberContext } from '../../context.ts';
+import type { Page, PageQuery } from '../../http/pagination.ts';
+import { listMembers } from '../members/members.service.ts';
+
+const PAGE_SIZE = 1000;
+
+/** Reads a list one page at a time, as the consumer asks for it, and converts each record. */
+export async function* mapPages<Item, Result>(
+  findPage: (query: PageQuery) => Promise<Page<Item>>,
+  convert: (item: Item) => Result,
+): AsyncGenerator<Result[]> {
+  let cursor: string | undefined;
+  do {
+    const page = await findPage({ limit: PAGE_SIZE, cursor });
+    yield page.items.map(convert);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+}
+
+/** Returns a function that names present and former members. */
+export async function loadMemberNames(context: MemberContext): Promise<(userId: string) => string> {
+  const namesByUserId = new Map<string, string>();
+  for await (const members of mapPages(
+    query => listMembers(context, query),
+    member => member,
+  )) {
+    members.forEach(({ userId, displayName }) => namesByUserId.set(userId, displayName));
+  }
+  return userId => namesByUserId.get(userId) ?? 'Former member';
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { ConnectionNotice } from '../../components/feedback/ConnectionNotice';
+import { FieldError } from '../../components/forms/FieldFrame';
+import { Sheet } from '../../components/modals/Sheet';
+import { useSheet } from '../../components/modals/useSheet';
+import { Button } from '../../components/ui/Button';
+import { ExportProgress } from './components/ExportProgress';
+import { FormatField } from './components/FormatField';
+import { PeriodFields } from './components/PeriodFields';
+import type { ExportDefinition } from './exportDefinitions';
+import { EXPORT_FORMATS } from './exportFormats';
+import { useExportForm } from './hooks/useExportForm';
+
+interface ExportSheetProps {
+  definition: ExportDefinition;
+  onClose(): void;
+}
+
+/** Asks for the format and the period, downloads the file and opens the system's share sheet. */
+export function ExportSheet({ definition, onClose }: ExportSheetProps): ReactElement {
+  const sheet = useSheet(onClose);
+  const { form, submit, progress } = useExportForm(definition, () => sheet.close());
+  const limitMessage = form.formState.errors.root?.message;
+  return (
+    <Sheet
+      controller={sheet}
+      title={definition.title}
+      subtitle={definition.description}
+      footer={
+        <>
+          <ConnectionNotice subject="Exporting" />
+          {limitMessage !== undefined && <FieldError message={limitMessage} />}
+          {submit.isRunning && <ExportProgress progress={progress} />}
+          <Button
+            label={`Share ${EXPORT_FORMATS[form.watch('format')].label} file`}
+            icon="share-outline"
+            isLoading={submit.isRunning}
+            onPress={submit.run}
+          />
+        </>
+      }
+    >
+      {definition.formats.length > 1 && (
+        <FormatField control={form.control} formats={definition.formats} />
+      )}
+      {definition.initialPeriod && <PeriodFields control={form.control} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,68 @@
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import type { Action } from '../../../components/feedback/useAction';
+import { useSubmit } from '../../../components/forms/useSubmit';
+import { hasFailureCode } from '../../../services/failure';
+import { useSession } from '../../../state/session/sessionContext';
+import { listPresetPeriods } from '../../finance/statementPeriods';
+import type { ExportDefinition } from '../exportDefinitions';
+import type { ExportFormat } from '../exportFormats';
+import { useFileExport } from './useFileExport';
+
+export const CUSTOM_PERIOD_LABEL = 'Custom';
+const WORKBOOK_LIMIT_MESSAGE = 'That is too much for one Excel file. CSV has no limit.';
+
+export interface ExportValues {
+  format: ExportFormat;
+  periodLabel: string;
+  /** The dates of a custom period. */
+  from: string;
+  to: string;
+}
+
+interface ExportForm {
+  form: UseFormReturn<ExportValues>;
+  submit: Action<[]>;
+  progress: number;
+}
+
+export function useExportForm(
+  { url, params, fileName, formats, initialPeriod, pdfLimitMessage }: ExportDefinition,
+  onShared: () => void,
+): ExportForm {
+  const { today } = useSession();
+  const { progress, exportFile } = useFileExport();
+  const findPreset = (label?: string) =>
+    listPresetPeriods(today).find(preset => preset.label === label);
+  const form = useForm<ExportValues>({
+    defaultValues: {
+      format: formats[0],
+      periodLabel: findPreset(initialPeriod?.label)?.label ?? CUSTOM_PERIOD_LABEL,
+      from: initialPeriod?.from ?? `${today.slice(0, 7)}-01`,
+      to: initialPeriod?.to ?? today,
+    },
+  });
+
+  async function save({ format, periodLabel, ...customPeriod }: ExportValues) {
+    const period = initialPeriod && (findPreset(periodLabel) ?? customPeriod);
+    const dates = period?.from ? `${period.from} to ${period.to}` : today;
+    try {
+      await exportFile({
+        url,
+        params: { ...params, from: period?.from, to: period?.to },
+        fileName: `${fileName} ${dates}`,
+        format,
+      });
+      onShared();
+    } catch (error) {
+      if (!hasFailureCode(error, 'export_too_large')) {
+        throw error;
+      }
+      form.setError('root', {
+        message: format === 'pdf' ? pdfLimitMessage : WORKBOOK_LIMIT_MESSAGE,
+      });
+    }
+  }
+
+  const submit = useSubmit(form, { failureTitle: 'Couldn’t share the file.', save });
+  return { form, submit, progress };
+}
