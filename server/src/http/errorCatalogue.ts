@@ -66,7 +66,8 @@ export const ERROR_STATUSES = {
   file_too_large: 413,
   unsupported_file_type: 415,
 
-  // Imports
+  // Imports and exports
+  export_too_large: 422,
   import_too_large: 413,
   import_has_errors: 422,
   import_unreadable: 422,

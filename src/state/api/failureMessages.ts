@@ -67,6 +67,7 @@ const MESSAGES: Record<FailureCode, string | ((failure: Failure) => string)> = {
   file_too_large: 'Files can be at most 25 MB.',
   unsupported_file_type: 'Only PDF, JPEG, PNG and HEIC files are accepted.',
 
+  export_too_large: 'That is too much for one file.',
   import_too_large: 'A file can have at most 20,000 rows and 10 MB.',
   import_has_errors: 'Some rows need fixing first.',
   import_unreadable: 'This isn’t a CSV or XLSX file that can be read.',
