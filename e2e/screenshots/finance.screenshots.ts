@@ -125,3 +125,14 @@ test('finance error', async ({ openApp }) => {
   await app.waitForText('Couldn’t load this');
   await capture(app, 'finance-error');
 });
+
+test('finance quick action', async ({ openApp }) => {
+  const app = await openApp(await signInSeededUser('finance'));
+  await app.press('Collection');
+  await app.press(/^Account:/);
+  await app.waitForText('Baltic Packaging');
+  await capture(app, 'finance-account-picker');
+  await app.press(/Alder Builders/);
+  await app.press(/^Full balance/);
+  await capture(app, 'finance-collection-with-account');
+});
