@@ -7,9 +7,7 @@ import { createFieldError } from '../../../server/src/http/apiError.ts';
 const NEW_EMAIL = 'ben@okafor.example';
 
 async function requestEmailChange(member) {
-  const device = await openSettingsRow(member, /Profile/);
-  // A form lifts its unsaved-changes guard in the render that precedes any real response.
-  device.faults.delayMs = 1;
+  await openSettingsRow(member, /Profile/);
   await press(/Change e-mail/);
   await fillField('New e-mail', NEW_EMAIL);
   await press('Continue');
