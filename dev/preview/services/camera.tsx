@@ -26,6 +26,9 @@ function CameraView({ ref, style, onReady, onError }: CameraViewProps): ReactEle
   useImperativeHandle(ref, () => ({
     capturePhoto: () => encodeJpeg(drawFrame(), 'Photo.jpg'),
     async readBarcode() {
+      if (!videoRef.current?.videoWidth) {
+        return null;
+      }
       const frame = drawFrame();
       const { width, height } = frame.canvas;
       return decodeBarcode({
