@@ -21,7 +21,9 @@ CREATE TABLE archive_documents (
   FOREIGN KEY (company_id, file_ref) REFERENCES files (company_id, id) ON DELETE CASCADE
 );
 CREATE INDEX ON archive_documents (company_id, at, id);
-CREATE INDEX ON archive_documents (company_id, folder_key, at, id) INCLUDE (folder, restricted);
+CREATE INDEX ON archive_documents (company_id, folder_key, at, id);
+-- Its few distinct keys keep this index small, and folders are counted from it alone.
+CREATE INDEX ON archive_documents (company_id, folder_key, restricted, folder);
 CREATE INDEX ON archive_documents (expiry_date) WHERE expiry_date IS NOT NULL;
 
 -- The distinct words of a PDF. They have their own table to keep the rows that lists scan narrow.

@@ -126,7 +126,9 @@ archiveRoutes.openapi(
     operationId: 'listTags',
     tags: ['Archive'],
     access: 'member',
-    responses: { 200: defineJsonResponse(TagListSchema, 'The most used tags') },
+    responses: {
+      200: defineJsonResponse(TagListSchema, 'The tags that the newest documents use most'),
+    },
   }),
   async c => c.json({ items: await findFrequentTags(c.var.member) }, 200),
 );

@@ -7,6 +7,7 @@ import type { DocumentGroup } from './archive.schemas.ts';
 import { selectVisibleDocuments } from './documents.queries.ts';
 
 const MAX_SUGGESTED_TAG_COUNT = 300;
+const TAG_SAMPLE_DOCUMENT_COUNT = 3000;
 const FolderCursorSchema = createStringSchema(60);
 const DOCUMENT_COUNT = sql<number>`count(*)`.as('documentCount');
 
@@ -40,9 +41,14 @@ export async function findFolderSpelling(
   return otherDocument?.folder ?? folder;
 }
 
-/** Lists the most used tags, each in its most used spelling. */
+/** Lists the tags that the newest documents use most, each in its most used spelling. */
 export async function findFrequentTags(context: MemberContext): Promise<DocumentGroup[]> {
-  const spellings = await selectVisibleDocuments(context)
+  const newestDocuments = selectVisibleDocuments(context)
+    .select('tags')
+    .orderBy('at', 'desc')
+    .limit(TAG_SAMPLE_DOCUMENT_COUNT);
+  const spellings = await context.db
+    .selectFrom(newestDocuments.as('documents'))
     .select([sql<string>`unnest(tags)`.as('name'), DOCUMENT_COUNT])
     .groupBy('name')
     .orderBy('documentCount', 'desc')
