@@ -17,6 +17,12 @@ import { getTimestamp, listRecords, searchRecords, slicePage } from '../fakeReco
 import type { FakeCaller, FakeDatabase, FakeHandlers } from '../fakeTypes';
 import { claimFakeFile } from './files';
 
+const RECORD_OPERATIONS = {
+  task: 'getTask',
+  entry: 'getFinanceEntry',
+  item: 'getStockItem',
+} as const;
+
 function countNames(names: string[]): DocumentGroup[] {
   return Object.entries(groupBy(names, buildNameKey))
     .sort(([leftKey], [rightKey]) => compareText(leftKey, rightKey))
@@ -30,8 +36,11 @@ function buildAttachmentKey(
   return [recordType, recordId, documentId].join('/');
 }
 
-/** The fake reads no PDF text, does not look up attached records, and lists no usages. */
-export function createArchiveHandlers(database: FakeDatabase): FakeHandlers {
+/** The fake reads no PDF text and lists no usages. */
+export function createArchiveHandlers(
+  database: FakeDatabase,
+  handlers: FakeHandlers,
+): FakeHandlers {
   const documents = new Map<string, ArchiveDocument>();
   const attachmentKeys = new Set<string>();
 
@@ -48,6 +57,11 @@ export function createArchiveHandlers(database: FakeDatabase): FakeHandlers {
       listVisible(caller).find(document => document.id === id),
       `documentId ${id}`,
     );
+  }
+
+  function requireTargetAccess({ recordType, recordId }: AttachmentTarget, caller: FakeCaller) {
+    requireRestrictionAccess(caller, recordType === 'entry');
+    handlers[RECORD_OPERATIONS[recordType]]?.({ id: recordId }, caller);
   }
 
   function saveDocument(document: ArchiveDocument, caller: FakeCaller): void {
@@ -71,12 +85,13 @@ export function createArchiveHandlers(database: FakeDatabase): FakeHandlers {
       caller.applyOnce(input.id, () => {
         const restricted = input.restricted === true || attachTo?.recordType === 'entry';
         requireRestrictionAccess(caller, restricted);
+        if (attachTo) {
+          requireTargetAccess(attachTo, caller);
+          attachmentKeys.add(buildAttachmentKey(attachTo, input.id));
+        }
         const file = claimFakeFile(database, caller, input.fileRef);
         const origin = { companyId: caller.companyId, uploadedBy: caller.userId };
         const defaults = { tags: [], expiryDate: null, at: getTimestamp() };
-        if (attachTo) {
-          attachmentKeys.add(buildAttachmentKey(attachTo, input.id));
-        }
         saveDocument(
           { ...defaults, ...input, ...file, ...origin, restricted, uploadStatus: 'done' },
           caller,
@@ -108,16 +123,18 @@ export function createArchiveHandlers(database: FakeDatabase): FakeHandlers {
       items: countNames(listVisible(caller).flatMap(({ tags }) => tags)),
     }),
     listAttachments(args, caller) {
-      requireRestrictionAccess(caller, args.recordType === 'entry');
+      requireTargetAccess(args, caller);
       return slicePage(
         listVisible(caller).filter(({ id }) => attachmentKeys.has(buildAttachmentKey(args, id))),
         args,
       );
     },
     attachDocument({ documentId: id, ...target }, caller) {
+      requireTargetAccess(target, caller);
       attachmentKeys.add(buildAttachmentKey(target, getDocument({ id }, caller).id));
     },
     detachDocument({ documentId: id, ...target }, caller) {
+      requireTargetAccess(target, caller);
       attachmentKeys.delete(buildAttachmentKey(target, getDocument({ id }, caller).id));
     },
     listDocumentUsages: () => ({ items: [], nextCursor: null }),

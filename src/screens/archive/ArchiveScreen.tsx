@@ -19,7 +19,7 @@ import { useQueuedUploads } from './hooks/useQueuedUploads';
 const EMPTY_ARCHIVE = {
   icon: 'folder-open-outline',
   title: 'Keep every paper in one place',
-  message: 'Scan or upload invoices, contracts and receipts.',
+  message: 'Scan invoices, contracts and receipts.',
 } as const;
 
 const EMPTY_FOLDER = {

@@ -1,9 +1,8 @@
 import type { LocalFile } from '../../services/files';
-import type { AttachmentTarget } from '../../state/api/generated/endpoints';
 
 export interface DocumentDestination {
   folder?: string;
-  attachTo?: AttachmentTarget;
+  attachTo?: { recordType: 'task' | 'entry' | 'item'; recordId: string };
 }
 
 /** One prepared file, or the pages of a scan. */

@@ -9,7 +9,7 @@ import { useDebouncedValue } from '../../../utils/useDebouncedValue';
 import { buildNameKey } from '../nameSuggestions';
 
 const selectCachedDocuments = createCachedItemsSelector('listDocumentsPages');
-const getSearchText = createSearchTextGetter(({ title, tags }: ArchiveDocument) => [
+export const getDocumentSearchText = createSearchTextGetter(({ title, tags }: ArchiveDocument) => [
   title,
   ...tags,
 ]);
@@ -31,7 +31,7 @@ export function useDocumentSearch(
   const cachedMatches = useMemo(
     () =>
       search && !isOnline
-        ? filterBySearch(cachedDocuments, search, getSearchText).filter(document =>
+        ? filterBySearch(cachedDocuments, search, getDocumentSearchText).filter(document =>
             isInFolder(document, folder),
           )
         : undefined,
