@@ -25,7 +25,7 @@ function TemplateDetail({
   const { isAdmin } = useCurrentMember();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const hasAnswers = useAppSelector(state => selectHasFormDraft(state, template.id));
-  const { state, sections } = useSubmissionList(template);
+  const { state, sections, empty } = useSubmissionList(template);
   const hasNotice = template.status !== 'published';
   return (
     <ScreenLayout
@@ -65,13 +65,7 @@ function TemplateDetail({
             </>
           )
         }
-        empty={{
-          icon: 'file-tray-outline',
-          title: 'No submissions yet',
-          message: isAdmin
-            ? 'What your team fills in shows up here.'
-            : 'What you fill in shows up here.',
-        }}
+        empty={empty}
       />
       {isAdmin && (
         <TemplateMenu
