@@ -22,7 +22,11 @@ export function FormBuilderScreen({ navigation, route }: ScreenProps<'FormBuilde
     useTemplateForm(route.params, navigation.goBack);
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   const title = form.watch('name').trim() || 'New form';
-  const isBusy = save.isRunning || publish.isRunning || discard.isRunning;
+  const anyWrite = {
+    get isRunning() {
+      return save.isRunning || publish.isRunning || discard.isRunning;
+    },
+  };
 
   return (
     <ScreenLayout
@@ -86,7 +90,7 @@ export function FormBuilderScreen({ navigation, route }: ScreenProps<'FormBuilde
           onClose={() => setIsPreviewOpen(false)}
         />
       )}
-      <UnsavedChangesGuard hasChanges={form.formState.isDirty && !isBusy} />
+      <UnsavedChangesGuard hasChanges={form.formState.isDirty} submit={anyWrite} />
     </ScreenLayout>
   );
 }

@@ -64,7 +64,7 @@ function FillForm({
           onCancel={() => setIsConfirming(false)}
         />
       )}
-      <UnsavedChangesGuard hasChanges={!!rejectedWrite && isDirty && !submit.isRunning} />
+      <UnsavedChangesGuard hasChanges={!!rejectedWrite && isDirty} submit={submit} />
     </ScreenLayout>
   );
 }

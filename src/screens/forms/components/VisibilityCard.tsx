@@ -32,7 +32,7 @@ export function VisibilityCard({ template }: { template: FormTemplate }): ReactE
         hint={
           form.watch('isOn')
             ? 'All members see them, earlier ones too.'
-            : 'Members see their own. Admins see all.'
+            : 'Members see only their own.'
         }
       />
     </Card>

@@ -42,7 +42,11 @@ export function AnswerFieldList({ form, fields, children }: AnswerFieldListProps
       <Card>
         {children}
         {fields.map((field, index) => (
-          <View key={field.key} ref={view => void (fieldViews.current[index] = view)}>
+          <View
+            key={field.key}
+            collapsable={false}
+            ref={view => void (fieldViews.current[index] = view)}
+          >
             <AnswerField control={control} field={field} index={index} />
           </View>
         ))}
