@@ -46,7 +46,7 @@ export async function findSubmissionPage(
   let select = selectSubmissions(scope)
     .select(SUBMISSION_COLUMNS)
     .$narrowType<Pick<FormSubmission, 'values'>>()
-    .where(({ and }) => and(filter))
+    .where(builder => builder.and(filter))
     .orderBy('at', 'desc')
     .orderBy('id', 'desc')
     .limit(query.limit + 1);

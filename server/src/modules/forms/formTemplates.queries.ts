@@ -79,7 +79,7 @@ export async function getVersion(
   return db
     .selectFrom('formVersions')
     .select(['version', 'name', 'fields'])
-    .where(({ and }) => and({ companyId, templateId, version }))
+    .where(builder => builder.and({ companyId, templateId, version }))
     .$narrowType<{ fields: FormField[] }>()
     .executeTakeFirstOrThrow();
 }
@@ -93,7 +93,7 @@ export async function saveState(
   if (!lastPublished && !draft) {
     await db
       .deleteFrom('formTemplates')
-      .where(({ and }) => and({ companyId, id: templateId }))
+      .where(builder => builder.and({ companyId, id: templateId }))
       .execute();
     return;
   }
@@ -106,7 +106,7 @@ export async function saveState(
     .execute();
   await db
     .deleteFrom('formVersions')
-    .where(({ and }) => and({ companyId, templateId }))
+    .where(builder => builder.and({ companyId, templateId }))
     .where('version', '>', publishedVersion)
     .execute();
   if (draft) {
