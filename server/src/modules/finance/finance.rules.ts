@@ -2,7 +2,7 @@ import { ApiError, createFieldError } from '../../http/apiError.ts';
 import type { CreateFinanceEntryInput, CurrentAccount, FinanceEntry } from './finance.schemas.ts';
 
 /** The largest amount of one entry, in major units. */
-const MAX_AMOUNT = 1_000_000_000;
+export const MAX_AMOUNT = 1_000_000_000;
 /** A double holds 15 decimal digits exactly, also after division into major units. */
 const MAX_BALANCE_MINOR = 999_999_999_999_999;
 

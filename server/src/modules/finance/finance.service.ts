@@ -57,7 +57,7 @@ function getCompanyToday({ clock, company }: MemberContext): string {
   return getToday(clock, company.timeZone);
 }
 
-function emitFinanceChanged({ realtime, companyId }: MemberContext): void {
+export function emitFinanceChanged({ realtime, companyId }: MemberContext): void {
   realtime.emit(getRoleRooms(companyId, FINANCE_ROLES), {
     name: 'refetch',
     payload: { tag: 'Finance' },
@@ -65,7 +65,7 @@ function emitFinanceChanged({ realtime, companyId }: MemberContext): void {
 }
 
 /** Locks the currency, and throws unless it is the one that the request's amounts are in. */
-async function requireUnchangedCurrency(
+export async function requireUnchangedCurrency(
   transaction: MemberContext,
   expectedCurrency = transaction.company.currency,
 ): Promise<void> {

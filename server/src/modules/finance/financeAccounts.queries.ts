@@ -10,11 +10,11 @@ import {
   type CurrentAccountQuery,
 } from './finance.schemas.ts';
 
-const ACCOUNT_COLUMNS = CurrentAccountSchema.keyof().options;
+export const ACCOUNT_COLUMNS = CurrentAccountSchema.keyof().options;
 
 type AccountValues = Omit<CurrentAccount, 'id' | 'companyId' | 'balanceMinor'>;
 
-function buildAccountSearchText({ name, taxId, phone }: AccountValues): string {
+export function buildAccountSearchText({ name, taxId, phone }: AccountValues): string {
   return buildSearchText(name, taxId, phone, phone?.replace(/\D/g, ''));
 }
 

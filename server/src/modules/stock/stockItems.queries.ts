@@ -8,11 +8,19 @@ import { buildSearchText } from '../../text/searchText.ts';
 import { buildBarcodeKey, buildSkuKey } from './stock.rules.ts';
 import { StockItemSchema, type StockItem, type StockItemQuery } from './stock.schemas.ts';
 
-const ITEM_COLUMNS = StockItemSchema.keyof().options;
+export const ITEM_COLUMNS = StockItemSchema.keyof().options;
 
 type ItemValues = Omit<StockItem, 'id' | 'companyId' | 'quantity' | 'revision'>;
 
-function buildLookupColumns({ name, sku, barcode }: ItemValues) {
+export function buildLookupColumns({
+  name,
+  sku,
+  barcode,
+}: Pick<StockItem, 'name' | 'sku' | 'barcode'>): {
+  skuKey: string;
+  barcodeKey: string | null;
+  searchText: string;
+} {
   return {
     skuKey: buildSkuKey(sku),
     barcodeKey: barcode && buildBarcodeKey(barcode),
@@ -20,7 +28,7 @@ function buildLookupColumns({ name, sku, barcode }: ItemValues) {
   };
 }
 
-function rethrowDuplicateError(error: unknown): never {
+export function rethrowDuplicateError(error: unknown): never {
   if (isConstraintViolation(error, 'stock_items_sku_unique')) {
     throw createFieldError('sku_taken', 'sku', 'sku belongs to another item');
   }
