@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import {
   createStyles,
@@ -13,6 +13,7 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
 interface SearchFieldProps extends TextInputProps {
+  ref?: Ref<TextInput>;
   value: string;
   placeholder: string;
   onChangeText(text: string): void;

@@ -1,15 +1,26 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { StockMovementType } from '../api/generated/endpoints';
 
 export type ThemePreference = 'system' | 'light' | 'dark';
 
+interface SettingsState {
+  themePreference: ThemePreference;
+  scanMovementType: StockMovementType;
+}
+
+const initialState: SettingsState = { themePreference: 'system', scanMovementType: 'receive' };
+
 export const settingsSlice = createSlice({
   name: 'settings',
-  initialState: { themePreference: 'system' as ThemePreference },
+  initialState,
   reducers: {
     themePreferenceChanged(state, { payload }: PayloadAction<ThemePreference>) {
       state.themePreference = payload;
     },
+    scanMovementTypeChanged(state, { payload }: PayloadAction<StockMovementType>) {
+      state.scanMovementType = payload;
+    },
   },
 });
 
-export const { themePreferenceChanged } = settingsSlice.actions;
+export const { themePreferenceChanged, scanMovementTypeChanged } = settingsSlice.actions;
