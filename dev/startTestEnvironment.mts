@@ -13,7 +13,11 @@ import { createStaticBundler, startPreviewServer } from './servers/previewServer
 import { startSmtpServer } from './servers/smtpServer.mts';
 
 const { values: options } = parseArgs({
-  options: { seed: { type: 'boolean' }, release: { type: 'boolean', default: false } },
+  options: {
+    seed: { type: 'boolean' },
+    large: { type: 'boolean' },
+    release: { type: 'boolean', default: false },
+  },
 });
 
 const serveBundle = await createStaticBundler(options.release);
@@ -47,6 +51,10 @@ try {
   await waitUntilHealthy(apiUrl);
   if (options.seed) {
     await seedCompanyOnce(apiUrl, databaseUrl);
+  }
+  if (options.large) {
+    const { generateDataSet } = await import('../server/bench/dataSet.ts');
+    await generateDataSet(databaseUrl, 'large');
   }
   console.log(`ready ${JSON.stringify({ previewUrl, apiUrl, databaseUrl, mailFile })}`);
   await stopSignal;
