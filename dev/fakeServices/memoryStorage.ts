@@ -47,6 +47,10 @@ export function createMemoryFileStorage(): FileStorage &
     writeBytes: async (path, bytes) => void files.set(path, bytes),
     copyFile: async (sourceUri, path) => void files.set(path, await readBytes(sourceUri)),
     getUri: async path => (files.has(path) ? URI_PREFIX + path : null),
+    listNames: async directory =>
+      listPaths()
+        .filter(path => path.startsWith(`${directory}/`))
+        .map(path => path.slice(directory.length + 1)),
     remove: async path =>
       listPaths()
         .filter(candidate => `${candidate}/`.startsWith(`${path}/`))

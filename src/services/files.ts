@@ -10,6 +10,8 @@ export interface FileStorage {
   copyFile(sourceUri: string, path: string): Promise<void>;
   /** Returns null if there is no file at `path`. */
   getUri(path: string): Promise<string | null>;
+  /** Returns the names of the entries in `directory`. A missing directory has none. */
+  listNames(directory: string): Promise<string[]>;
   /** Removes a file or a whole directory. A missing path is not an error. */
   remove(path: string): Promise<void>;
 }

@@ -42,6 +42,13 @@ export const browserFileStorage: FileStorage = {
     objectUrlsByKey.set(key, uri);
     return uri;
   },
+  async listNames(directory) {
+    const prefix = `${getKey(directory)}/`;
+    const requests = await (await caches.open(CACHE_NAME)).keys();
+    return requests
+      .filter(({ url }) => url.startsWith(prefix))
+      .map(({ url }) => decodeURIComponent(url.slice(prefix.length)));
+  },
   async remove(path) {
     const cache = await caches.open(CACHE_NAME);
     const requests = (await cache.keys()).filter(({ url }) =>

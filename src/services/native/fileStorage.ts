@@ -13,5 +13,9 @@ export const nativeFileStorage: FileStorage = {
     const absolutePath = resolveStoragePath(path);
     return (await BlobUtil.fs.exists(absolutePath)) ? convertPathToUri(absolutePath) : null;
   },
+  async listNames(directory) {
+    const absolutePath = resolveStoragePath(directory);
+    return (await BlobUtil.fs.exists(absolutePath)) ? BlobUtil.fs.ls(absolutePath) : [];
+  },
   remove: path => removeIfPresent(resolveStoragePath(path)),
 };
