@@ -1,4 +1,16 @@
+import { pickBy } from 'es-toolkit';
+import proxyAddress from 'proxy-addr';
 import { z } from 'zod';
+
+function isProxyAddress(address: string): boolean {
+  try {
+    proxyAddress.compile(address);
+    // A bare number would be read as an IPv4 address, not as a count of proxies.
+    return !/^\d+$/.test(address);
+  } catch {
+    return false;
+  }
+}
 
 const CommaSeparatedList = z
   .string()
@@ -14,8 +26,12 @@ const ConfigSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   HOST: z.string().optional(),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(10),
+  // The socket adapter's listening connection has traffic every 5 seconds.
+  DATABASE_TIMEOUT_SECONDS: z.coerce.number().int().min(10).max(3600).default(60),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
-  TRUSTED_PROXIES: CommaSeparatedList,
+  TRUSTED_PROXIES: CommaSeparatedList.pipe(
+    z.array(z.string().refine(isProxyAddress, 'expected an IP address or a CIDR range')),
+  ),
   CLIENT_ADDRESS_LIMIT_FACTOR: z.coerce.number().int().min(1).max(10_000).default(1),
   APP_ID: z.string().default('com.firmhand.app'),
   APPLE_TEAM_ID: z.string().optional(),
@@ -28,10 +44,14 @@ const ConfigSchema = z.object({
 
 export type Config = z.infer<typeof ConfigSchema>;
 
+/** An empty variable counts as unset. The error names each invalid variable, but no value. */
 export function parseConfig(environment: Record<string, string | undefined>): Config {
-  const result = ConfigSchema.safeParse(environment);
+  const result = ConfigSchema.safeParse(pickBy(environment, Boolean), {
+    error: issue => (issue.input === undefined ? 'required' : undefined),
+  });
   if (!result.success) {
-    throw new Error(`invalid configuration\n${z.prettifyError(result.error)}`);
+    const reasons = result.error.issues.map(issue => `${String(issue.path[0])}: ${issue.message}`);
+    throw new Error(`invalid configuration: ${reasons.join('; ')}`);
   }
   return result.data;
 }

@@ -1,28 +1,25 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
+import { once as callOnce } from 'es-toolkit';
 import type pg from 'pg';
 import { createApp } from './app.ts';
-import { HOUR_MS } from './clock.ts';
 import type { AppContext } from './context.ts';
+import { enableInactivityTimeout } from './db/connectionTimeout.ts';
 import { createDatabase, createPool } from './db/database.ts';
+import { createHttpServer } from './http/httpServer.ts';
 import { createRateLimiter } from './http/rateLimiter.ts';
-import {
-  authenticateSockets,
-  createRealtime,
-  createSocketServer,
-} from './realtime/socketServer.ts';
+import { authenticateSockets } from './realtime/socketAccess.ts';
+import { createRealtime, createSocketServer } from './realtime/socketServer.ts';
 import { createFileStorage } from './storage/fileStorage.ts';
-
-/** Node's default of 5 minutes would cut a 25 MB upload on a slow connection. */
-const REQUEST_TIMEOUT_MS = HOUR_MS;
 
 export interface RunningServer {
   context: AppContext;
   pool: pg.Pool;
   port: number;
-  /** Stops accepting connections, waits for the requests in flight and closes the pool. */
+  /** Stops accepting connections, closes the sockets and waits for the requests in flight. */
+  drain(): Promise<void>;
+  /** Drains the server and closes the pool. */
   stop(): Promise<void>;
 }
 
@@ -31,7 +28,8 @@ export async function startServer(
 ): Promise<RunningServer> {
   const { config, logger } = dependencies;
   const pool = createPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
-  const socketServer = createSocketServer(pool, logger);
+  enableInactivityTimeout(pool, config.DATABASE_TIMEOUT_SECONDS);
+  const { socketServer, closeSocketServer } = createSocketServer(pool, logger);
   const context: AppContext = {
     ...dependencies,
     db: createDatabase(pool),
@@ -41,20 +39,25 @@ export async function startServer(
   };
 
   const handleRequest = getRequestListener(createApp(context).fetch);
-  const httpServer = createServer(
-    { requestTimeout: REQUEST_TIMEOUT_MS },
+  const { httpServer, startDraining } = createHttpServer(
     (request, response) => void handleRequest(request, response),
   );
   authenticateSockets(socketServer, context);
   socketServer.attach(httpServer);
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
 
+  const drain = callOnce(() => {
+    startDraining();
+    return closeSocketServer();
+  });
+
   return {
     context,
     pool,
     port: (httpServer.address() as AddressInfo).port,
+    drain,
     async stop() {
-      await socketServer.close();
+      await drain();
       await pool.end();
     },
   };

@@ -9,6 +9,7 @@ import { removeExpiredSessionsJob } from '../modules/sessions/sessions.jobs.ts';
 import { notifyDueTasksJob } from '../modules/tasks/tasks.jobs.ts';
 import { removeFilesJob } from '../storage/storage.jobs.ts';
 import type { Job } from './job.ts';
+import { unlockStalledJobsJob } from './stalledJobs.ts';
 
 export const JOBS: Job[] = [
   ...archiveJobs,
@@ -21,4 +22,5 @@ export const JOBS: Job[] = [
   removeOldCrashReportsJob,
   removeOldNotificationsJob,
   sendMailJob,
+  unlockStalledJobsJob,
 ];
