@@ -1,6 +1,7 @@
 import { sendMailJob } from '../mail/mail.jobs.ts';
 import { archiveJobs } from '../modules/archive/archive.jobs.ts';
 import { authJobs } from '../modules/auth/auth.jobs.ts';
+import { eraseCompanyJob } from '../modules/company/company.jobs.ts';
 import { removeOldCrashReportsJob } from '../modules/diagnostics/diagnostics.jobs.ts';
 import { fileJobs } from '../modules/files/files.jobs.ts';
 import { inviteJobs } from '../modules/invites/invites.jobs.ts';
@@ -16,6 +17,7 @@ export const JOBS: Job[] = [
   ...authJobs,
   ...fileJobs,
   ...inviteJobs,
+  eraseCompanyJob,
   notifyDueTasksJob,
   removeExpiredSessionsJob,
   removeFilesJob,
