@@ -1,0 +1,43 @@
+import { randomUUID } from 'node:crypto';
+import { chunk } from 'es-toolkit';
+import { getTimestamp, getToday } from '../../clock.ts';
+import type { MemberContext } from '../../context.ts';
+import { buildEntryValues, type EntryValues } from './finance.rules.ts';
+import type { CurrentAccount } from './finance.schemas.ts';
+import { emitFinanceChanged, requireUnchangedCurrency } from './finance.service.ts';
+import { insertEntries, upsertAccounts } from './financeBulk.queries.ts';
+
+export { findAllAccounts } from './financeBulk.queries.ts';
+
+const BATCH_SIZE = 500;
+
+export type BulkAccountValues = Omit<CurrentAccount, 'id' | 'companyId'>;
+
+interface AccountWrite {
+  /** The account to update, which the caller has locked. */
+  stored?: CurrentAccount;
+  values: BulkAccountValues;
+}
+
+function buildRecords(companyId: string, { stored, values }: AccountWrite, date: string): { account: CurrentAccount; entry?: EntryValues } {
+  const account = { ...values, id: stored?.id ?? randomUUID(), companyId };
+  if (stored || values.balanceMinor === 0) {
+    return { account };
+  }
+  const opening = { id: randomUUID(), type: 'opening', amountMinor: values.balanceMinor, date } as const;
+  return { account, entry: buildEntryValues({ ...account, balanceMinor: 0 }, opening) };
+}
+
+/** Creates and updates many accounts. A new account's balance is stored as today's opening entry. */
+export async function storeCurrentAccounts(transaction: MemberContext, writes: AccountWrite[]): Promise<void> {
+  const { clock, company, userId } = transaction;
+  const today = getToday(clock, company.timeZone);
+  const origin = { userId, createdAt: getTimestamp(clock) };
+  await requireUnchangedCurrency(transaction);
+  for (const batch of chunk(writes, BATCH_SIZE)) {
+    const records = batch.map(write => buildRecords(company.id, write, today));
+    await upsertAccounts(transaction, records.map(({ account }) => account));
+    await insertEntries(transaction, records.flatMap(({ entry }) => entry ?? []), origin);
+  }
+  emitFinanceChanged(transaction);
+}

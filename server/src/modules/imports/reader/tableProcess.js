@@ -1,0 +1,81 @@
+// The entry point of a child process: `node tableProcess.js <ReadOptions as JSON>` reads a file from
+// stdin and prints a `ReadResult`. It and its imports are JavaScript, so they run without a loader.
+import process from 'node:process';
+import { buffer } from 'node:stream/consumers';
+import { readCsv } from './csvReader.js';
+import { findHeader, HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT } from './headerRow.js';
+import { InflationLimitError, readWorkbook } from './workbookReader.js';
+
+/** @import { Cell, RawSheet, ReadOptions, ReadResult, TableRow } from './tableReader.ts' */
+
+const MAX_ROW_COUNT = 20_000;
+/** Above every field's limit, so a shortened cell is still rejected as too long. */
+const MAX_CELL_LENGTH = 200;
+const ZIP_SIGNATURE = 'PK\x03\x04';
+
+/**
+ * @param {unknown} value
+ * @returns {Cell}
+ */
+function convertToCell(value) {
+  if (value instanceof Date) {
+    return { date: String(value.toJSON()).slice(0, 10) };
+  }
+  return typeof value === 'number' && Number.isFinite(value) ? value : String(value ?? '').trim().slice(0, MAX_CELL_LENGTH);
+}
+
+/**
+ * Lists the non-empty rows, and stops once there are certainly too many.
+ * @param {RawSheet} sheet
+ */
+function listRows({ data, quoteErrorIndexes }) {
+  /** @type {TableRow[]} */
+  const rows = [];
+  for (const [index, values] of data.entries()) {
+    const cells = values.slice(0, MAX_COLUMN_COUNT).map(convertToCell);
+    if (cells.some(cell => cell !== '')) {
+      rows.push({ rowNumber: index + 1, cells, hasQuoteError: quoteErrorIndexes?.has(index) });
+    }
+    if (rows.length > HEADER_SEARCH_ROW_COUNT + MAX_ROW_COUNT) {
+      break;
+    }
+  }
+  return rows;
+}
+
+/**
+ * @param {Buffer} bytes
+ * @param {ReadOptions} options
+ * @returns {Promise<ReadResult>}
+ */
+async function extractTable(bytes, options) {
+  const isWorkbook = bytes.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE;
+  const sheets = (isWorkbook ? await readWorkbook(bytes) : [readCsv(bytes, options)])
+    .map(sheet => ({ ...sheet, rows: listRows(sheet) }))
+    .filter(({ rows }) => rows.length > 0);
+  const candidates = sheets
+    .filter((_, index) => index === (options.sheetIndex ?? index))
+    .flatMap(sheet => sheet.rows.slice(0, HEADER_SEARCH_ROW_COUNT).map(row => ({ ...row, sheet })));
+  const header = findHeader(candidates, options.headerKeys);
+  if (!header || /[^\P{Cc}\s]/u.test(header.cells.join())) {
+    return { code: 'import_unreadable', message: 'file has no header row of text' };
+  }
+  const { sheet, rowNumber, cells } = header;
+  const rows = sheet.rows.filter(row => row.rowNumber > rowNumber || row.hasQuoteError);
+  if (rows.length > MAX_ROW_COUNT) {
+    return { code: 'import_too_large', message: `file has more than ${MAX_ROW_COUNT} rows` };
+  }
+  return {
+    sheetNames: sheets.map(({ name }) => name),
+    sheetIndex: sheets.indexOf(sheet),
+    encoding: sheet.encoding ?? null,
+    header: { rowNumber, cells },
+    rows,
+  };
+}
+
+const result = await extractTable(await buffer(process.stdin), JSON.parse(String(process.argv[2]))).catch(error => ({
+  code: error instanceof InflationLimitError ? 'import_too_large' : 'import_unreadable',
+  message: String(error).slice(0, MAX_CELL_LENGTH),
+}));
+process.stdout.write(JSON.stringify(result));

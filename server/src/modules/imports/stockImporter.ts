@@ -1,0 +1,91 @@
+import { buildBarcodeKey, buildSkuKey, formatThousandths, MAX_QUANTITY } from '../stock/stock.rules.ts';
+import { CreateStockItemInputSchema, type StockItem } from '../stock/stock.schemas.ts';
+import { findItemsByCodes, storeStockItems, type BulkItemValues } from '../stock/stockBulk.service.ts';
+import type { FieldDefinition, Importer } from './importer.ts';
+import type { RowReader } from './rowReader.ts';
+
+const DEFAULT_UNIT = 'pcs';
+/** The length of a UPC-A code whose leading zero a number cell has dropped. */
+const SHORTENED_UPC_LENGTH = 11;
+const SCHEMAS = CreateStockItemInputSchema.shape;
+
+const FIELDS: FieldDefinition[] = [
+  { field: 'name', headers: ['Name', 'Item name', 'Product name', 'Item', 'Product', 'Title', 'Description'] },
+  { field: 'sku', headers: ['SKU', 'Item code', 'Product code', 'Item number', 'Item no', 'Internal reference', 'Reference', 'Code'], isRequired: true },
+  { field: 'barcode', headers: ['Barcode', 'EAN', 'EAN-13', 'UPC', 'GTIN'] },
+  { field: 'unit', headers: ['Unit', 'Unit of measure', 'UOM'] },
+  { field: 'minQuantity', headers: ['Minimum', 'Minimum quantity', 'Min quantity', 'Min qty', 'Minimum stock', 'Min stock', 'Min', 'Reorder level', 'Reorder point'], isNumeric: true },
+  { field: 'quantity', headers: ['Quantity', 'Qty', 'Quantity on hand', 'On hand', 'In stock', 'Stock', 'Count'], isNumeric: true },
+];
+
+function readQuantity(row: RowReader, field: 'quantity' | 'minQuantity'): string | undefined {
+  const thousandths = row.readScaledNumber(field, { decimalCount: 3, maximum: Number(MAX_QUANTITY) });
+  return thousandths === undefined ? undefined : formatThousandths(thousandths);
+}
+
+/** Another spelling of the stored barcode is no change. */
+function readBarcode(row: RowReader, storedBarcode: string | null): string | null {
+  const barcode = row.readText('barcode', SCHEMAS.barcode);
+  if (!barcode || (storedBarcode && buildBarcodeKey(storedBarcode) === buildBarcodeKey(barcode))) {
+    return storedBarcode;
+  }
+  if (row.isNumberCell('barcode') && barcode.length === SHORTENED_UPC_LENGTH) {
+    row.addFault('barcode', 'digits_lost');
+  }
+  return barcode;
+}
+
+/** A blank cell keeps the stored value. */
+function readValues(row: RowReader, stored: StockItem | undefined, isStockCount: boolean): BulkItemValues {
+  const values = {
+    name: row.readText('name', SCHEMAS.name) ?? stored?.name ?? '',
+    sku: stored?.sku ?? row.readText('sku', SCHEMAS.sku) ?? '',
+    barcode: readBarcode(row, stored?.barcode ?? null),
+    unit: row.readText('unit', SCHEMAS.unit) ?? stored?.unit ?? DEFAULT_UNIT,
+    minQuantity: readQuantity(row, 'minQuantity') ?? stored?.minQuantity ?? '0',
+    quantity: readQuantity(row, 'quantity') ?? stored?.quantity ?? '0',
+    archived: stored?.archived ?? false,
+  };
+  return stored && !isStockCount ? { ...values, quantity: stored.quantity } : values;
+}
+
+export const stockImporter: Importer<BulkItemValues, StockItem> = {
+  name: 'Stock items',
+  fields: FIELDS,
+  store: storeStockItems,
+
+  async createPlanner(context, rows, { isStockCount = false }) {
+    const items = await findItemsByCodes(context, {
+      skus: rows.map(row => row.getText('sku')),
+      barcodes: rows.map(row => row.getText('barcode')),
+    });
+    const itemsBySku = new Map(items.map(item => [buildSkuKey(item.sku), item]));
+    const itemsByBarcode = new Map(items.map(item => [item.barcode && buildBarcodeKey(item.barcode), item]));
+    const rowNumbersBySku = new Map<string, number>();
+    const rowNumbersByBarcode = new Map<string, number>();
+
+    return row => {
+      const skuKey = buildSkuKey(row.getText('sku'));
+      const stored = itemsBySku.get(skuKey);
+      const values = readValues(row, stored, isStockCount);
+      for (const field of ['name', 'sku'] as const) {
+        if (!values[field]) {
+          row.addFault(field, 'missing');
+        }
+      }
+      row.claimKey('sku', skuKey, rowNumbersBySku);
+      if (values.barcode && values.barcode !== stored?.barcode) {
+        const barcodeKey = buildBarcodeKey(values.barcode);
+        const owner = itemsByBarcode.get(barcodeKey);
+        if (owner) {
+          row.addFault('barcode', 'barcode_taken', { otherName: owner.name });
+        }
+        row.claimKey('barcode', barcodeKey, rowNumbersByBarcode);
+      }
+      if (stored?.archived && values.quantity !== stored.quantity) {
+        row.addFault('quantity', 'item_archived');
+      }
+      return { stored, values };
+    };
+  },
+};

@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+import { chunk } from 'es-toolkit';
+import { getTimestamp } from '../../clock.ts';
+import type { MemberContext } from '../../context.ts';
+import { getCompanyRooms } from '../../realtime/realtime.ts';
+import { ADMIN_ROLES } from '../members/roles.ts';
+import { notifyMembers } from '../notifications/notifications.service.ts';
+import { calculateMovement, isLowStock } from './stock.rules.ts';
+import type { StockItem, StockMovement } from './stock.schemas.ts';
+import { insertMovements, upsertItems } from './stockBulk.queries.ts';
+
+export { findItemsByCodes } from './stockBulk.queries.ts';
+
+const BATCH_SIZE = 500;
+const MAX_NOTIFICATION_COUNT = 20;
+
+export type BulkItemValues = Omit<StockItem, 'id' | 'companyId' | 'revision' | 'updatedAt'>;
+
+interface ItemWrite {
+  /** The item to update, which the caller has locked. */
+  stored?: StockItem;
+  values: BulkItemValues;
+}
+
+function buildRecords({ companyId, userId }: MemberContext, { stored, values }: ItemWrite, updatedAt: string): { item: StockItem; movement?: StockMovement } {
+  const item = { ...values, id: stored?.id ?? randomUUID(), companyId, revision: (stored?.revision ?? 0) + 1, updatedAt };
+  const previousItem = stored ?? { ...item, quantity: '0' };
+  if (item.quantity === previousItem.quantity) {
+    return { item };
+  }
+  const type = stored ? 'adjust' : 'receive';
+  const movement: StockMovement = {
+    id: randomUUID(),
+    itemId: item.id,
+    itemRevision: item.revision,
+    type,
+    ...calculateMovement(previousItem, { type, quantity: item.quantity }),
+    note: 'Imported',
+    userId,
+    at: updatedAt,
+  };
+  return { item, movement };
+}
+
+/** Creates and updates many items. A new quantity is stored with its receipt or count. */
+export async function storeStockItems(transaction: MemberContext, writes: ItemWrite[]): Promise<void> {
+  const { clock, companyId, realtime, userId: actorId } = transaction;
+  const updatedAt = getTimestamp(clock);
+  for (const batch of chunk(writes, BATCH_SIZE)) {
+    const records = batch.map(write => buildRecords(transaction, write, updatedAt));
+    await upsertItems(transaction, records.map(({ item }) => item));
+    await insertMovements(transaction, records.flatMap(({ movement }) => movement ?? []));
+  }
+
+  const newlyLowItems = writes.flatMap(({ stored, values }) =>
+    stored && stored.quantity !== values.quantity && !isLowStock(stored) && isLowStock(values) ? { recordId: stored.id, title: values.name } : [],
+  );
+  for (const item of newlyLowItems.slice(0, MAX_NOTIFICATION_COUNT)) {
+    await notifyMembers(transaction, { ...item, type: 'stock_low', actorId, recipients: { roles: ADMIN_ROLES } });
+  }
+  realtime.emit(getCompanyRooms(companyId), { name: 'refetch', payload: { tag: 'Stock' } });
+}
