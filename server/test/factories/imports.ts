@@ -4,7 +4,10 @@ import { buildUploadBody } from './files.ts';
 
 /** `resource` is `stock-items` or `accounts`, and `content` is text or bytes. */
 export function postImport(member, resource, content, query = {}) {
-  return member.post(`/imports/${resource}?${new URLSearchParams(query)}`, buildUploadBody(content));
+  return member.post(
+    `/imports/${resource}?${new URLSearchParams(query)}`,
+    buildUploadBody(content),
+  );
 }
 
 export function runImport(member, resource, content, query = {}) {
@@ -16,5 +19,7 @@ export function previewImport(member, resource, content, query = {}) {
 }
 
 export function buildWorkbookBytes(rowsBySheet) {
-  return writeExcelFile(Object.entries(rowsBySheet).map(([sheet, data]) => ({ sheet, data }))).toBuffer();
+  return writeExcelFile(
+    Object.entries(rowsBySheet).map(([sheet, data]) => ({ sheet, data })),
+  ).toBuffer();
 }

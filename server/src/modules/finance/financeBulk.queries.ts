@@ -14,10 +14,18 @@ export function findAllAccounts({ db, companyId }: CompanyScope): Promise<Curren
 }
 
 /** Leaves the balances to the trigger on entries. */
-export async function upsertAccounts({ db }: CompanyScope, accounts: CurrentAccount[]): Promise<void> {
+export async function upsertAccounts(
+  { db }: CompanyScope,
+  accounts: CurrentAccount[],
+): Promise<void> {
   await db
     .insertInto('financeAccounts')
-    .values(accounts.map(({ balanceMinor, ...account }) => ({ ...account, searchText: buildAccountSearchText(account) })))
+    .values(
+      accounts.map(({ balanceMinor, ...account }) => ({
+        ...account,
+        searchText: buildAccountSearchText(account),
+      })),
+    )
     .onConflict(conflict =>
       conflict.column('id').doUpdateSet(builder => ({
         name: builder.ref('excluded.name'),
@@ -30,8 +38,15 @@ export async function upsertAccounts({ db }: CompanyScope, accounts: CurrentAcco
     .execute();
 }
 
-export async function insertEntries({ db, companyId }: CompanyScope, entries: EntryValues[], origin: Pick<FinanceEntry, 'userId' | 'createdAt'>): Promise<void> {
+export async function insertEntries(
+  { db, companyId }: CompanyScope,
+  entries: EntryValues[],
+  origin: Pick<FinanceEntry, 'userId' | 'createdAt'>,
+): Promise<void> {
   if (entries.length > 0) {
-    await db.insertInto('financeEntries').values(entries.map(entry => ({ ...entry, ...origin, companyId }))).execute();
+    await db
+      .insertInto('financeEntries')
+      .values(entries.map(entry => ({ ...entry, ...origin, companyId })))
+      .execute();
   }
 }

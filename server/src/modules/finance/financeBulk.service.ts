@@ -19,25 +19,44 @@ interface AccountWrite {
   values: BulkAccountValues;
 }
 
-function buildRecords(companyId: string, { stored, values }: AccountWrite, date: string): { account: CurrentAccount; entry?: EntryValues } {
+function buildRecords(
+  companyId: string,
+  { stored, values }: AccountWrite,
+  date: string,
+): { account: CurrentAccount; entry?: EntryValues } {
   const account = { ...values, id: stored?.id ?? randomUUID(), companyId };
   if (stored || values.balanceMinor === 0) {
     return { account };
   }
-  const opening = { id: randomUUID(), type: 'opening', amountMinor: values.balanceMinor, date } as const;
+  const opening = {
+    id: randomUUID(),
+    type: 'opening',
+    amountMinor: values.balanceMinor,
+    date,
+  } as const;
   return { account, entry: buildEntryValues({ ...account, balanceMinor: 0 }, opening) };
 }
 
 /** Creates and updates many accounts. A new account's balance is stored as today's opening entry. */
-export async function storeCurrentAccounts(transaction: MemberContext, writes: AccountWrite[]): Promise<void> {
+export async function storeCurrentAccounts(
+  transaction: MemberContext,
+  writes: AccountWrite[],
+): Promise<void> {
   const { clock, company, userId } = transaction;
   const today = getToday(clock, company.timeZone);
   const origin = { userId, createdAt: getTimestamp(clock) };
   await requireUnchangedCurrency(transaction);
   for (const batch of chunk(writes, BATCH_SIZE)) {
     const records = batch.map(write => buildRecords(company.id, write, today));
-    await upsertAccounts(transaction, records.map(({ account }) => account));
-    await insertEntries(transaction, records.flatMap(({ entry }) => entry ?? []), origin);
+    await upsertAccounts(
+      transaction,
+      records.map(({ account }) => account),
+    );
+    await insertEntries(
+      transaction,
+      records.flatMap(({ entry }) => entry ?? []),
+      origin,
+    );
   }
   emitFinanceChanged(transaction);
 }

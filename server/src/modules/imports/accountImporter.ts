@@ -1,6 +1,13 @@
 import { MAX_AMOUNT } from '../finance/finance.rules.ts';
-import { CreateCurrentAccountInputSchema, type CurrentAccount } from '../finance/finance.schemas.ts';
-import { findAllAccounts, storeCurrentAccounts, type BulkAccountValues } from '../finance/financeBulk.service.ts';
+import {
+  CreateCurrentAccountInputSchema,
+  type CurrentAccount,
+} from '../finance/finance.schemas.ts';
+import {
+  findAllAccounts,
+  storeCurrentAccounts,
+  type BulkAccountValues,
+} from '../finance/financeBulk.service.ts';
 import { buildTaxKey, createAccountMatcher } from './accountMatcher.ts';
 import type { FieldDefinition, Importer } from './importer.ts';
 import type { RowReader } from './rowReader.ts';
@@ -8,9 +15,26 @@ import type { RowReader } from './rowReader.ts';
 const SCHEMAS = CreateCurrentAccountInputSchema.shape;
 
 const FIELDS: FieldDefinition[] = [
-  { field: 'name', headers: ['Name', 'Account name', 'Company name', 'Customer name', 'Supplier name', 'Company', 'Customer', 'Supplier', 'Account'], isRequired: true },
+  {
+    field: 'name',
+    headers: [
+      'Name',
+      'Account name',
+      'Company name',
+      'Customer name',
+      'Supplier name',
+      'Company',
+      'Customer',
+      'Supplier',
+      'Account',
+    ],
+    isRequired: true,
+  },
   { field: 'kind', headers: ['Kind', 'Account type', 'Type'] },
-  { field: 'taxId', headers: ['Tax ID', 'Tax number', 'Tax no', 'VAT ID', 'VAT number', 'VAT no', 'TIN'] },
+  {
+    field: 'taxId',
+    headers: ['Tax ID', 'Tax number', 'Tax no', 'VAT ID', 'VAT number', 'VAT no', 'TIN'],
+  },
   { field: 'phone', headers: ['Phone', 'Phone number', 'Telephone', 'Tel', 'Mobile'] },
   { field: 'openingBalance', headers: ['Opening balance', 'Balance', 'Opening'], isNumeric: true },
 ];
@@ -34,7 +58,11 @@ export const accountImporter: Importer<BulkAccountValues, CurrentAccount> = {
 
   async createPlanner(context) {
     const matchAccount = createAccountMatcher(await findAllAccounts(context));
-    const amountLimits = { decimalCount: context.company.currencyExponent, maximum: MAX_AMOUNT, isSigned: true };
+    const amountLimits = {
+      decimalCount: context.company.currencyExponent,
+      maximum: MAX_AMOUNT,
+      isSigned: true,
+    };
 
     return row => {
       const name = row.readText('name', SCHEMAS.name);

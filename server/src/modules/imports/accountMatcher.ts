@@ -12,11 +12,15 @@ export function buildTaxKey(taxId: string | null = null): string {
 }
 
 /** Returns a function that finds each row's account, and reports ambiguous and repeated rows. */
-export function createAccountMatcher(accounts: CurrentAccount[]): (row: RowReader) => CurrentAccount | undefined {
+export function createAccountMatcher(
+  accounts: CurrentAccount[],
+): (row: RowReader) => CurrentAccount | undefined {
   const accountsByTaxKey = groupBy(accounts, account => buildTaxKey(account.taxId));
   const accountsByName = groupBy(accounts, account => buildNameKey(account.name));
   // Two tax ids under one name are two accounts, so a new tax id can only go to one that has none.
-  const accountsWithoutTaxIdByName = groupBy(accountsByTaxKey[''] ?? [], account => buildNameKey(account.name));
+  const accountsWithoutTaxIdByName = groupBy(accountsByTaxKey[''] ?? [], account =>
+    buildNameKey(account.name),
+  );
   const rowNumbersByTaxKey = new Map<string, number>();
   const rowNumbersByAccountId = new Map<string, number>();
   const firstRowsByName = new Map<string, { rowNumber: number; taxKey: string }>();

@@ -9,12 +9,22 @@ import { formatCell } from './rowReader.ts';
 const TOTAL_LABEL = /^((grand|sub)?totals?|totale|totaal|sum|summe|gesamt|toplam|итого)$/;
 
 /** Gives each field the column that `choices` name, or else the one with its likeliest header. */
-export function matchColumns(fields: FieldDefinition[], header: TableRow, choices: ImportQuery['columns'] = {}): ImportColumn[] {
+export function matchColumns(
+  fields: FieldDefinition[],
+  header: TableRow,
+  choices: ImportQuery['columns'] = {},
+): ImportColumn[] {
   const chosenIndexes = Object.values(choices);
   if (chosenIndexes.some(index => index !== null && index >= header.cells.length)) {
-    throw createFieldError('invalid_value', 'columns', `column indexes must be below ${header.cells.length}`);
+    throw createFieldError(
+      'invalid_value',
+      'columns',
+      `column indexes must be below ${header.cells.length}`,
+    );
   }
-  const keys = header.cells.map((cell, index) => (chosenIndexes.includes(index) ? '' : buildHeaderKey(formatCell(cell))));
+  const keys = header.cells.map((cell, index) =>
+    chosenIndexes.includes(index) ? '' : buildHeaderKey(formatCell(cell)),
+  );
 
   return fields.map(({ field, headers, isRequired = false }) => {
     const choice = choices[field];

@@ -3,7 +3,13 @@ import { chunk, compact, partition, uniq } from 'es-toolkit';
 import type { MemberContext } from '../../context.ts';
 import { isSummaryRow, matchColumns } from './columns.ts';
 import type { Importer, RecordWrite } from './importer.ts';
-import type { DecimalMark, ImportColumn, ImportedRow, ImportFault, ImportQuery } from './imports.schemas.ts';
+import type {
+  DecimalMark,
+  ImportColumn,
+  ImportedRow,
+  ImportFault,
+  ImportQuery,
+} from './imports.schemas.ts';
 import { getProvenMark, listNumberReadings } from './numbers.rules.ts';
 import type { Table, TableRow } from './reader/tableReader.ts';
 import { RowReader } from './rowReader.ts';
@@ -18,7 +24,10 @@ export interface ImportPlan<Values, Stored> {
 }
 
 /** Like `flatMap`, but lets the event loop serve other requests in between. */
-async function flatMapInBatches<Row, Result>(rows: Row[], mapRow: (row: Row) => Result[]): Promise<Result[]> {
+async function flatMapInBatches<Row, Result>(
+  rows: Row[],
+  mapRow: (row: Row) => Result[],
+): Promise<Result[]> {
   const results: Result[] = [];
   for (const batch of chunk(rows, ROWS_PER_TICK)) {
     await setImmediate();
@@ -28,7 +37,11 @@ async function flatMapInBatches<Row, Result>(rows: Row[], mapRow: (row: Row) => 
 }
 
 /** Returns the decimal mark that the file's numbers prove, unless they disagree. */
-async function findDecimalMark(rows: TableRow[], numberIndexes: number[], currency: string): Promise<DecimalMark | undefined> {
+async function findDecimalMark(
+  rows: TableRow[],
+  numberIndexes: number[],
+  currency: string,
+): Promise<DecimalMark | undefined> {
   const marks = await flatMapInBatches(rows, ({ cells }) =>
     numberIndexes
       .map(index => cells[index])
@@ -39,7 +52,10 @@ async function findDecimalMark(rows: TableRow[], numberIndexes: number[], curren
   return otherMark ? undefined : mark;
 }
 
-function getStatus<Values extends object>({ stored, values }: RecordWrite<Values, Values>): ImportedRow<Values>['status'] {
+function getStatus<Values extends object>({
+  stored,
+  values,
+}: RecordWrite<Values, Values>): ImportedRow<Values>['status'] {
   if (!stored) {
     return 'new';
   }
@@ -58,21 +74,34 @@ export async function planImport<Values extends object, Stored extends Values>(
   if (columns.some(column => column.isUnresolved)) {
     return { columns, validRows: [], faults: [], skippedRowNumbers: [] };
   }
-  const numberFields = importer.fields.filter(({ isNumeric }) => isNumeric).map(({ field }) => field);
-  const [numberColumns, textColumns] = partition(columns, ({ field }) => numberFields.includes(field));
+  const numberFields = importer.fields
+    .filter(({ isNumeric }) => isNumeric)
+    .map(({ field }) => field);
+  const [numberColumns, textColumns] = partition(columns, ({ field }) =>
+    numberFields.includes(field),
+  );
   const listIndexes = (group: ImportColumn[]) => group.flatMap(({ index }) => index ?? []);
   const textIndexes = listIndexes(textColumns);
   const [skippedRows, recordRows] = partition(rows, row => isSummaryRow(row, header, textIndexes));
 
   const { currency } = context.company;
-  const decimalMark = query.decimalMark ?? (await findDecimalMark(recordRows, listIndexes(numberColumns), currency));
-  const format = { columns, columnCount: header.cells.length, isCsv: encoding !== null, currency, decimalMark };
+  const decimalMark =
+    query.decimalMark ?? (await findDecimalMark(recordRows, listIndexes(numberColumns), currency));
+  const format = {
+    columns,
+    columnCount: header.cells.length,
+    isCsv: encoding !== null,
+    currency,
+    decimalMark,
+  };
   const readers = recordRows.map(row => new RowReader(row, format));
   const wellFormedReaders = readers.filter(reader => reader.faults.length === 0);
   const planRow = await importer.createPlanner(context, wellFormedReaders, query);
   const validRows = await flatMapInBatches(wellFormedReaders, reader => {
     const write = planRow(reader);
-    return reader.faults.length > 0 ? [] : [{ ...write, rowNumber: reader.rowNumber, status: getStatus<Values>(write) }];
+    return reader.faults.length > 0
+      ? []
+      : [{ ...write, rowNumber: reader.rowNumber, status: getStatus<Values>(write) }];
   });
 
   return {

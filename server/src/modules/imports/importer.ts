@@ -25,6 +25,10 @@ export interface Importer<Values, Stored extends Values> {
    * Loads the records that `rows` may match, and returns a function to call on each row in order.
    * That function reports faults to the row, whose write is then discarded.
    */
-  createPlanner(context: MemberContext, rows: RowReader[], query: ImportQuery): Promise<(row: RowReader) => RecordWrite<Values, Stored>>;
+  createPlanner(
+    context: MemberContext,
+    rows: RowReader[],
+    query: ImportQuery,
+  ): Promise<(row: RowReader) => RecordWrite<Values, Stored>>;
   store(transaction: MemberContext, writes: RecordWrite<Values, Stored>[]): Promise<void>;
 }

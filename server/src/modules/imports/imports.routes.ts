@@ -7,12 +7,21 @@ import { SPREADSHEET_RESPONSES } from '../exports/exportResponses.ts';
 import { SpreadsheetQuerySchema } from '../exports/exports.schemas.ts';
 import { accountImporter } from './accountImporter.ts';
 import type { Importer } from './importer.ts';
-import { AccountImportReportSchema, ImportQuerySchema, StockImportQuerySchema, StockImportReportSchema } from './imports.schemas.ts';
+import {
+  AccountImportReportSchema,
+  ImportQuerySchema,
+  StockImportQuerySchema,
+  StockImportReportSchema,
+} from './imports.schemas.ts';
 import { importFile } from './imports.service.ts';
 import { stockImporter } from './stockImporter.ts';
 
 function buildTemplate({ name, fields }: Importer<unknown, unknown>): Table {
-  return { name, columns: fields.map(({ headers }) => ({ header: headers[0], width: 24 })), rowPages: [] };
+  return {
+    name,
+    columns: fields.map(({ headers }) => ({ header: headers[0], width: 24 })),
+    rowPages: [],
+  };
 }
 
 export const importRoutes = createRouter();
@@ -27,7 +36,11 @@ importRoutes.openapi(
     request: { query: StockImportQuerySchema, body: defineMultipartBody() },
     responses: { 200: defineJsonResponse(StockImportReportSchema) },
   }),
-  async c => c.json(await importFile(c.var.member, stockImporter, c.env.incoming, c.req.valid('query')), 200),
+  async c =>
+    c.json(
+      await importFile(c.var.member, stockImporter, c.env.incoming, c.req.valid('query')),
+      200,
+    ),
 );
 
 importRoutes.openapi(
@@ -53,7 +66,11 @@ importRoutes.openapi(
     request: { query: ImportQuerySchema, body: defineMultipartBody() },
     responses: { 200: defineJsonResponse(AccountImportReportSchema) },
   }),
-  async c => c.json(await importFile(c.var.member, accountImporter, c.env.incoming, c.req.valid('query')), 200),
+  async c =>
+    c.json(
+      await importFile(c.var.member, accountImporter, c.env.incoming, c.req.valid('query')),
+      200,
+    ),
 );
 
 importRoutes.openapi(

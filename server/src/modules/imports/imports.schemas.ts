@@ -5,7 +5,17 @@ import { StockItemSchema } from '../stock/stock.schemas.ts';
 
 export const MAX_IMPORT_BYTES = 10 * 1024 * 1024;
 
-export const ENCODINGS = ['windows-1252', 'windows-1250', 'windows-1251', 'windows-1253', 'windows-1254', 'windows-1257', 'windows-1255', 'windows-1256', 'macintosh', 'UTF-8'] as const;
+export const ENCODINGS = [
+  'windows-1252',
+  'windows-1250',
+  'windows-1251',
+  'windows-1253',
+  'windows-1254',
+  'windows-1257',
+  'windows-1255',
+  'windows-1256',
+  'utf-8',
+] as const;
 
 const EncodingSchema = z.enum(ENCODINGS).openapi('ImportEncoding');
 
@@ -13,7 +23,18 @@ const DecimalMarkSchema = z.enum(['point', 'comma']).openapi('DecimalMark');
 export type DecimalMark = z.infer<typeof DecimalMarkSchema>;
 
 const FieldSchema = z
-  .enum(['name', 'sku', 'barcode', 'unit', 'minQuantity', 'quantity', 'kind', 'taxId', 'phone', 'openingBalance'])
+  .enum([
+    'name',
+    'sku',
+    'barcode',
+    'unit',
+    'minQuantity',
+    'quantity',
+    'kind',
+    'taxId',
+    'phone',
+    'openingBalance',
+  ])
   .openapi('ImportField');
 export type ImportField = z.infer<typeof FieldSchema>;
 
@@ -35,21 +56,41 @@ export const ImportQuerySchema = z.object({
     .transform(parseColumnChoices)
     .pipe(z.partialRecord(FieldSchema, z.int().nullable()))
     .optional()
-    .describe('Overrides matched columns. `sku:0,unit:` reads SKUs from the first column and no units.'),
+    .describe(
+      'Overrides matched columns. `sku:0,unit:` reads SKUs from the first column and no units.',
+    ),
   decimalMark: DecimalMarkSchema.optional().describe('Decides numbers such as 1.234.'),
   encoding: EncodingSchema.optional().describe('Overrides the detected encoding of a CSV file.'),
   sheetIndex: z.coerce.number().int().min(0).max(1000).optional(),
 });
 
 export const StockImportQuerySchema = ImportQuerySchema.extend({
-  isStockCount: BooleanQuerySchema.optional().describe("Adjusts existing items to the file's quantities."),
+  isStockCount: BooleanQuerySchema.optional().describe(
+    "Adjusts existing items to the file's quantities.",
+  ),
 });
 export type ImportQuery = z.infer<typeof StockImportQuerySchema>;
 
 const FaultCauseSchema = z
   .enum([
-    'missing', 'too_long', 'invalid_characters', 'formula_error', 'date_cell', 'digits_lost', 'invalid_number', 'ambiguous_number',
-    'too_many_decimals', 'negative', 'too_large', 'unknown_kind', 'duplicate', 'ambiguous_match', 'barcode_taken', 'item_archived', 'extra_cells', 'invalid_quotes',
+    'missing',
+    'too_long',
+    'invalid_characters',
+    'formula_error',
+    'date_cell',
+    'digits_lost',
+    'invalid_number',
+    'ambiguous_number',
+    'too_many_decimals',
+    'negative',
+    'too_large',
+    'unknown_kind',
+    'duplicate',
+    'ambiguous_match',
+    'barcode_taken',
+    'item_archived',
+    'extra_cells',
+    'invalid_quotes',
   ])
   .openapi('ImportFaultCause');
 
@@ -82,7 +123,9 @@ const SummarySchema = z.object({
   sheetNames: z.array(z.string()),
   sheetIndex: z.int(),
   encoding: z.string().nullable(),
-  encodingSamples: z.array(z.object({ encoding: EncodingSchema, text: z.string() })).describe('Empty if the encoding is certain.'),
+  encodingSamples: z
+    .array(z.object({ encoding: EncodingSchema, text: z.string() }))
+    .describe('Empty if the encoding is certain.'),
   headerRowNumber: z.int(),
   headers: z.array(z.object({ title: z.string(), sample: z.string() })),
   columns: z.array(ColumnSchema).describe('No row is read while a column is unresolved.'),
@@ -103,15 +146,23 @@ export interface ImportedRow<Values> {
 
 function createReportSchema<Values extends z.ZodType>(values: Values, name: string) {
   const rows = z.array(z.object({ rowNumber: z.int(), status: RowStatusSchema, values }));
-  return SummarySchema.extend({ rows: rows.describe('The first rows, as they are stored.') }).openapi(name);
+  return SummarySchema.extend({
+    rows: rows.describe('The first rows, as they are stored.'),
+  }).openapi(name);
 }
 
 export const StockImportReportSchema = createReportSchema(
-  z.object(StockItemSchema.shape).omit({ id: true, companyId: true, revision: true, updatedAt: true }).openapi('ImportedStockItem'),
+  z
+    .object(StockItemSchema.shape)
+    .omit({ id: true, companyId: true, revision: true, updatedAt: true })
+    .openapi('ImportedStockItem'),
   'StockImportReport',
 );
 
 export const AccountImportReportSchema = createReportSchema(
-  z.object(CurrentAccountSchema.shape).omit({ id: true, companyId: true }).openapi('ImportedAccount'),
+  z
+    .object(CurrentAccountSchema.shape)
+    .omit({ id: true, companyId: true })
+    .openapi('ImportedAccount'),
   'AccountImportReport',
 );

@@ -9,7 +9,13 @@ import { listEncodingSamples } from './encodingSamples.ts';
 import type { Importer } from './importer.ts';
 import { planImport, type ImportPlan } from './importPlan.ts';
 import { lockImports } from './imports.queries.ts';
-import { MAX_IMPORT_BYTES, type ImportedRow, type ImportQuery, type ImportSummary } from './imports.schemas.ts';
+import {
+  ENCODINGS,
+  MAX_IMPORT_BYTES,
+  type ImportedRow,
+  type ImportQuery,
+  type ImportSummary,
+} from './imports.schemas.ts';
 import { buildHeaderKey } from './reader/headerRow.js';
 import { readTable, type Table } from './reader/tableReader.ts';
 import { formatCell } from './rowReader.ts';
@@ -22,15 +28,24 @@ const importSemaphore = new Semaphore(2);
 
 function requireNoFaults({ columns, faults }: ImportPlan<unknown, unknown>): void {
   const entries = [
-    ...columns.filter(column => column.isUnresolved).map(({ field }) => [`columns.${field}`, 'needs exactly one column'] as const),
+    ...columns
+      .filter(column => column.isUnresolved)
+      .map(({ field }) => [`columns.${field}`, 'needs exactly one column'] as const),
     ...faults
       .slice(0, MAX_REPORTED_FAULT_COUNT)
-      .map(({ rowNumber, field = 'cells', cause, value }) => [`rows.${rowNumber}.${field}`, `${cause} ${JSON.stringify(value)}`] as const),
+      .map(
+        ({ rowNumber, field = 'cells', cause, value }) =>
+          [`rows.${rowNumber}.${field}`, `${cause} ${JSON.stringify(value)}`] as const,
+      ),
   ];
   if (entries[0]) {
-    throw new ApiError('import_has_errors', `nothing was stored; the first fault is ${entries[0].join(': ')}`, {
-      fieldErrors: Object.fromEntries(entries),
-    });
+    throw new ApiError(
+      'import_has_errors',
+      `nothing was stored; the first fault is ${entries[0].join(': ')}`,
+      {
+        fieldErrors: Object.fromEntries(entries),
+      },
+    );
   }
 }
 
@@ -54,13 +69,17 @@ function storeTable<Values extends object, Stored extends Values>(
 
 function describeFile(bytes: Buffer, { header, rows, ...table }: Table, query: ImportQuery) {
   // Unicode is recognised by its structure. A code page can only be guessed.
-  const isEncodingCertain = table.encoding === null || (!query.encoding && table.encoding.startsWith('UTF'));
+  const isEncodingCertain =
+    table.encoding === null || (!query.encoding && table.encoding.startsWith('utf'));
   return {
     ...table,
     sizeBytes: bytes.length,
     encodingSamples: isEncodingCertain ? [] : listEncodingSamples(bytes),
     headerRowNumber: header.rowNumber,
-    headers: header.cells.map((cell, index) => ({ title: formatCell(cell), sample: formatCell(rows[0]?.cells[index]) })),
+    headers: header.cells.map((cell, index) => ({
+      title: formatCell(cell),
+      sample: formatCell(rows[0]?.cells[index]),
+    })),
   };
 }
 
@@ -84,11 +103,16 @@ export async function importFile<Values extends object, Stored extends Values>(
   request: IncomingMessage,
   query: ImportQuery,
 ): Promise<ImportSummary & { rows: ImportedRow<Values>[] }> {
-  const { file: bytes } = await readMultipart(request, { maxFileBytes: MAX_IMPORT_BYTES, tooLargeCode: 'import_too_large', consumeFile: buffer });
+  const { file: bytes } = await readMultipart(request, {
+    maxFileBytes: MAX_IMPORT_BYTES,
+    tooLargeCode: 'import_too_large',
+    consumeFile: buffer,
+  });
   await importSemaphore.acquire();
   try {
     const table = await readTable(bytes, {
       headerKeys: importer.fields.flatMap(({ headers }) => headers.map(buildHeaderKey)),
+      possibleEncodings: [...ENCODINGS, 'utf-16', 'utf-16-le', 'utf-16-be'],
       encoding: query.encoding,
       sheetIndex: query.sheetIndex,
     });

@@ -12,9 +12,17 @@ type NumberReadings = Partial<Record<DecimalMark, number>>;
 
 /** Reads `1.234,50`, `€ 1 234,50`, `(250)` and the like. `currency` is the one accepted code. */
 export function listNumberReadings(text: string, currency: string): NumberReadings {
-  const signedText = text.toUpperCase().replace(currency, '').replace(/\p{Sc}/u, ' ').replace(/[−–]/, '-').replace(/\s+/g, ' ').trim();
+  const signedText = text
+    .toUpperCase()
+    .replace(currency, '')
+    .replace(/\p{Sc}/u, ' ')
+    .replace(/[−–]/, '-')
+    .replace(/\s+/g, ' ')
+    .trim();
   const sign = NEGATIVE_PATTERN.test(signedText) ? -1 : 1;
-  const digits = (sign < 0 ? signedText.replace(NEGATIVE_PATTERN, '$1$2$3') : signedText.replace(/^\+/, '')).trim();
+  const digits = (
+    sign < 0 ? signedText.replace(NEGATIVE_PATTERN, '$1$2$3') : signedText.replace(/^\+/, '')
+  ).trim();
 
   function readDigits(mark: DecimalMark): number | undefined {
     const [, whole = '', fraction = ''] = NUMBER_PATTERNS[mark].exec(digits) ?? [];

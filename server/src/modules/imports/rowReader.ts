@@ -67,9 +67,19 @@ export class RowReader {
   }
 
   /** Keeps only the first fault of each field. */
-  addFault(field: ImportField, cause: ImportFault['cause'], details?: Pick<ImportFault, 'limit' | 'otherRowNumber' | 'otherName'>): undefined {
+  addFault(
+    field: ImportField,
+    cause: ImportFault['cause'],
+    details?: Pick<ImportFault, 'limit' | 'otherRowNumber' | 'otherName'>,
+  ): undefined {
     if (!this.faults.some(fault => fault.field === field)) {
-      this.faults.push({ rowNumber: this.rowNumber, field, value: this.getText(field), cause, ...details });
+      this.faults.push({
+        rowNumber: this.rowNumber,
+        field,
+        value: this.getText(field),
+        cause,
+        ...details,
+      });
     }
   }
 
@@ -78,7 +88,9 @@ export class RowReader {
     if (typeof cell !== 'string') {
       return typeof cell === 'number' ? cell : this.addFault(field, 'date_cell');
     }
-    return FORMULA_ERROR.test(cell) ? this.addFault(field, 'formula_error') : this.getText(field) || undefined;
+    return FORMULA_ERROR.test(cell)
+      ? this.addFault(field, 'formula_error')
+      : this.getText(field) || undefined;
   }
 
   isNumberCell(field: ImportField): boolean {
@@ -90,7 +102,11 @@ export class RowReader {
     if (cell === undefined) {
       return undefined;
     }
-    if (typeof cell === 'number' ? Math.abs(cell) >= 10 ** SPREADSHEET_PRECISION : ROUNDED_NUMBER.test(cell)) {
+    if (
+      typeof cell === 'number'
+        ? Math.abs(cell) >= 10 ** SPREADSHEET_PRECISION
+        : ROUNDED_NUMBER.test(cell)
+    ) {
       return this.addFault(field, 'digits_lost');
     }
     const text = formatCell(cell);
@@ -119,7 +135,10 @@ export class RowReader {
   }
 
   /** Returns the number in units of its last decimal: thousandths, or minor units of money. */
-  readScaledNumber(field: ImportField, { decimalCount, maximum, isSigned }: NumberLimits): number | undefined {
+  readScaledNumber(
+    field: ImportField,
+    { decimalCount, maximum, isSigned }: NumberLimits,
+  ): number | undefined {
     const value = this.#readNumber(field);
     if (value === undefined) {
       return undefined;

@@ -1,6 +1,15 @@
-import { buildBarcodeKey, buildSkuKey, formatThousandths, MAX_QUANTITY } from '../stock/stock.rules.ts';
+import {
+  buildBarcodeKey,
+  buildSkuKey,
+  formatThousandths,
+  MAX_QUANTITY,
+} from '../stock/stock.rules.ts';
 import { CreateStockItemInputSchema, type StockItem } from '../stock/stock.schemas.ts';
-import { findItemsByCodes, storeStockItems, type BulkItemValues } from '../stock/stockBulk.service.ts';
+import {
+  findItemsByCodes,
+  storeStockItems,
+  type BulkItemValues,
+} from '../stock/stockBulk.service.ts';
 import type { FieldDefinition, Importer } from './importer.ts';
 import type { RowReader } from './rowReader.ts';
 
@@ -10,16 +19,53 @@ const SHORTENED_UPC_LENGTH = 11;
 const SCHEMAS = CreateStockItemInputSchema.shape;
 
 const FIELDS: FieldDefinition[] = [
-  { field: 'name', headers: ['Name', 'Item name', 'Product name', 'Item', 'Product', 'Title', 'Description'] },
-  { field: 'sku', headers: ['SKU', 'Item code', 'Product code', 'Item number', 'Item no', 'Internal reference', 'Reference', 'Code'], isRequired: true },
+  {
+    field: 'name',
+    headers: ['Name', 'Item name', 'Product name', 'Item', 'Product', 'Title', 'Description'],
+  },
+  {
+    field: 'sku',
+    headers: [
+      'SKU',
+      'Item code',
+      'Product code',
+      'Item number',
+      'Item no',
+      'Internal reference',
+      'Reference',
+      'Code',
+    ],
+    isRequired: true,
+  },
   { field: 'barcode', headers: ['Barcode', 'EAN', 'EAN-13', 'UPC', 'GTIN'] },
   { field: 'unit', headers: ['Unit', 'Unit of measure', 'UOM'] },
-  { field: 'minQuantity', headers: ['Minimum', 'Minimum quantity', 'Min quantity', 'Min qty', 'Minimum stock', 'Min stock', 'Min', 'Reorder level', 'Reorder point'], isNumeric: true },
-  { field: 'quantity', headers: ['Quantity', 'Qty', 'Quantity on hand', 'On hand', 'In stock', 'Stock', 'Count'], isNumeric: true },
+  {
+    field: 'minQuantity',
+    headers: [
+      'Minimum',
+      'Minimum quantity',
+      'Min quantity',
+      'Min qty',
+      'Minimum stock',
+      'Min stock',
+      'Min',
+      'Reorder level',
+      'Reorder point',
+    ],
+    isNumeric: true,
+  },
+  {
+    field: 'quantity',
+    headers: ['Quantity', 'Qty', 'Quantity on hand', 'On hand', 'In stock', 'Stock', 'Count'],
+    isNumeric: true,
+  },
 ];
 
 function readQuantity(row: RowReader, field: 'quantity' | 'minQuantity'): string | undefined {
-  const thousandths = row.readScaledNumber(field, { decimalCount: 3, maximum: Number(MAX_QUANTITY) });
+  const thousandths = row.readScaledNumber(field, {
+    decimalCount: 3,
+    maximum: Number(MAX_QUANTITY),
+  });
   return thousandths === undefined ? undefined : formatThousandths(thousandths);
 }
 
@@ -36,7 +82,11 @@ function readBarcode(row: RowReader, storedBarcode: string | null): string | nul
 }
 
 /** A blank cell keeps the stored value. */
-function readValues(row: RowReader, stored: StockItem | undefined, isStockCount: boolean): BulkItemValues {
+function readValues(
+  row: RowReader,
+  stored: StockItem | undefined,
+  isStockCount: boolean,
+): BulkItemValues {
   const values = {
     name: row.readText('name', SCHEMAS.name) ?? stored?.name ?? '',
     sku: stored?.sku ?? row.readText('sku', SCHEMAS.sku) ?? '',
@@ -60,7 +110,9 @@ export const stockImporter: Importer<BulkItemValues, StockItem> = {
       barcodes: rows.map(row => row.getText('barcode')),
     });
     const itemsBySku = new Map(items.map(item => [buildSkuKey(item.sku), item]));
-    const itemsByBarcode = new Map(items.map(item => [item.barcode && buildBarcodeKey(item.barcode), item]));
+    const itemsByBarcode = new Map(
+      items.map(item => [item.barcode && buildBarcodeKey(item.barcode), item]),
+    );
     const rowNumbersBySku = new Map<string, number>();
     const rowNumbersByBarcode = new Map<string, number>();
 

@@ -4,15 +4,30 @@ import { buildBarcodeKey, buildSkuKey } from './stock.rules.ts';
 import type { StockItem, StockMovement } from './stock.schemas.ts';
 import { buildLookupColumns, ITEM_COLUMNS, rethrowDuplicateError } from './stockItems.queries.ts';
 
-const UPDATED_COLUMNS = ['name', 'barcode', 'barcodeKey', 'unit', 'quantity', 'minQuantity', 'searchText', 'revision', 'updatedAt'] as const;
+const UPDATED_COLUMNS = [
+  'name',
+  'barcode',
+  'barcodeKey',
+  'unit',
+  'quantity',
+  'minQuantity',
+  'searchText',
+  'revision',
+  'updatedAt',
+] as const;
 
 /** Lists the items, archived ones too, that have one of the codes. A transaction locks them. */
-export function findItemsByCodes({ db, companyId }: CompanyScope, { skus, barcodes }: { skus: string[]; barcodes: string[] }): Promise<StockItem[]> {
+export function findItemsByCodes(
+  { db, companyId }: CompanyScope,
+  { skus, barcodes }: { skus: string[]; barcodes: string[] },
+): Promise<StockItem[]> {
   return db
     .selectFrom('stockItems')
     .select(ITEM_COLUMNS)
     .where('companyId', '=', companyId)
-    .where(sql<boolean>`(sku_key = any(${skus.map(buildSkuKey)}) or barcode_key = any(${barcodes.map(buildBarcodeKey)}))`)
+    .where(
+      sql<boolean>`(sku_key = any(${skus.map(buildSkuKey)}) or barcode_key = any(${barcodes.map(buildBarcodeKey)}))`,
+    )
     .$if(db.isTransaction, select => select.forNoKeyUpdate())
     .execute();
 }
@@ -22,14 +37,26 @@ export async function upsertItems({ db }: CompanyScope, items: StockItem[]): Pro
     .insertInto('stockItems')
     .values(items.map(item => ({ ...item, ...buildLookupColumns(item) })))
     .onConflict(conflict =>
-      conflict.column('id').doUpdateSet(Object.fromEntries(UPDATED_COLUMNS.map(column => [column, sql.ref(`excluded.${column}`)]))),
+      conflict
+        .column('id')
+        .doUpdateSet(
+          Object.fromEntries(
+            UPDATED_COLUMNS.map(column => [column, sql.ref(`excluded.${column}`)]),
+          ),
+        ),
     )
     .execute()
     .catch(rethrowDuplicateError);
 }
 
-export async function insertMovements({ db, companyId }: CompanyScope, movements: StockMovement[]): Promise<void> {
+export async function insertMovements(
+  { db, companyId }: CompanyScope,
+  movements: StockMovement[],
+): Promise<void> {
   if (movements.length > 0) {
-    await db.insertInto('stockMovements').values(movements.map(movement => ({ ...movement, companyId }))).execute();
+    await db
+      .insertInto('stockMovements')
+      .values(movements.map(movement => ({ ...movement, companyId })))
+      .execute();
   }
 }

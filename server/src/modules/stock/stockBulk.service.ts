@@ -22,8 +22,18 @@ interface ItemWrite {
   values: BulkItemValues;
 }
 
-function buildRecords({ companyId, userId }: MemberContext, { stored, values }: ItemWrite, updatedAt: string): { item: StockItem; movement?: StockMovement } {
-  const item = { ...values, id: stored?.id ?? randomUUID(), companyId, revision: (stored?.revision ?? 0) + 1, updatedAt };
+function buildRecords(
+  { companyId, userId }: MemberContext,
+  { stored, values }: ItemWrite,
+  updatedAt: string,
+): { item: StockItem; movement?: StockMovement } {
+  const item = {
+    ...values,
+    id: stored?.id ?? randomUUID(),
+    companyId,
+    revision: (stored?.revision ?? 0) + 1,
+    updatedAt,
+  };
   const previousItem = stored ?? { ...item, quantity: '0' };
   if (item.quantity === previousItem.quantity) {
     return { item };
@@ -43,20 +53,36 @@ function buildRecords({ companyId, userId }: MemberContext, { stored, values }: 
 }
 
 /** Creates and updates many items. A new quantity is stored with its receipt or count. */
-export async function storeStockItems(transaction: MemberContext, writes: ItemWrite[]): Promise<void> {
+export async function storeStockItems(
+  transaction: MemberContext,
+  writes: ItemWrite[],
+): Promise<void> {
   const { clock, companyId, realtime, userId: actorId } = transaction;
   const updatedAt = getTimestamp(clock);
   for (const batch of chunk(writes, BATCH_SIZE)) {
     const records = batch.map(write => buildRecords(transaction, write, updatedAt));
-    await upsertItems(transaction, records.map(({ item }) => item));
-    await insertMovements(transaction, records.flatMap(({ movement }) => movement ?? []));
+    await upsertItems(
+      transaction,
+      records.map(({ item }) => item),
+    );
+    await insertMovements(
+      transaction,
+      records.flatMap(({ movement }) => movement ?? []),
+    );
   }
 
   const newlyLowItems = writes.flatMap(({ stored, values }) =>
-    stored && stored.quantity !== values.quantity && !isLowStock(stored) && isLowStock(values) ? { recordId: stored.id, title: values.name } : [],
+    stored && stored.quantity !== values.quantity && !isLowStock(stored) && isLowStock(values)
+      ? { recordId: stored.id, title: values.name }
+      : [],
   );
   for (const item of newlyLowItems.slice(0, MAX_NOTIFICATION_COUNT)) {
-    await notifyMembers(transaction, { ...item, type: 'stock_low', actorId, recipients: { roles: ADMIN_ROLES } });
+    await notifyMembers(transaction, {
+      ...item,
+      type: 'stock_low',
+      actorId,
+      recipients: { roles: ADMIN_ROLES },
+    });
   }
   realtime.emit(getCompanyRooms(companyId), { name: 'refetch', payload: { tag: 'Stock' } });
 }

@@ -1,5 +1,5 @@
-import chardet from 'chardet';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { findHeader, HEADER_SEARCH_ROW_COUNT } from './headerRow.js';
 
@@ -9,7 +9,10 @@ import { findHeader, HEADER_SEARCH_ROW_COUNT } from './headerRow.js';
  * @param {string[]} headerKeys
  */
 function findDelimiter(text, headerKeys) {
-  const lines = text.split('\n').filter(line => /\p{L}/u.test(line)).slice(0, HEADER_SEARCH_ROW_COUNT);
+  const lines = text
+    .split('\n')
+    .filter(line => /\p{L}/u.test(line))
+    .slice(0, HEADER_SEARCH_ROW_COUNT);
   const candidates = lines.map(line => {
     const { data, meta } = Papa.parse(line);
     return { cells: data.flat(), delimiter: meta.delimiter };
@@ -22,10 +25,18 @@ function findDelimiter(text, headerKeys) {
  * @param {import('./tableReader.ts').ReadOptions} options
  * @returns {import('./tableReader.ts').RawSheet}
  */
-export function readCsv(bytes, { headerKeys, encoding = String(chardet.detect(bytes)) }) {
+export function readCsv(bytes, { headerKeys, ...options }) {
+  const detectOptions = { includeEncodings: options.possibleEncodings, maxBytes: bytes.length };
+  const encoding =
+    options.encoding ?? String(chardet.detect(bytes, detectOptions).encoding).toLowerCase();
   // A spreadsheet does not count the `sep=;` line as a row.
-  const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n').replace(/^"?sep=."?\n/i, '');
+  const text = iconv
+    .decode(bytes, encoding)
+    .replace(/\r\n?/g, '\n')
+    .replace(/^"?sep=."?\n/i, '');
   const { data, errors } = Papa.parse(text, { delimiter: findDelimiter(text, headerKeys) });
-  const quoteErrorIndexes = new Set(errors.filter(({ type }) => type === 'Quotes').map(({ row }) => row));
+  const quoteErrorIndexes = new Set(
+    errors.filter(({ type }) => type === 'Quotes').map(({ row }) => row),
+  );
   return { name: '', data, encoding, quoteErrorIndexes };
 }

@@ -9,7 +9,9 @@ export const MAX_COLUMN_COUNT = 200;
  * @param {string} header
  */
 export function buildHeaderKey(header) {
-  return deburr(header).toLowerCase().replace(/[([][^()[\]]*[)\]]|[^\p{L}\p{N}]/gu, '');
+  return deburr(header)
+    .toLowerCase()
+    .replace(/[([][^()[\]]*[)\]]|[^\p{L}\p{N}]/gu, '');
 }
 
 /**
@@ -19,7 +21,8 @@ export function buildHeaderKey(header) {
  */
 function scoreHeader(cells, headerKeys) {
   const words = cells.filter(cell => typeof cell === 'string').filter(cell => /\p{L}/u.test(cell));
-  const matchCount = new Set(words.map(buildHeaderKey).filter(key => headerKeys.includes(key))).size;
+  const matchCount = new Set(words.map(buildHeaderKey).filter(key => headerKeys.includes(key)))
+    .size;
   return matchCount > 1 ? MAX_COLUMN_COUNT + matchCount : words.length + matchCount / 2;
 }
 
@@ -30,5 +33,7 @@ function scoreHeader(cells, headerKeys) {
  * @param {string[]} headerKeys
  */
 export function findHeader(candidates, headerKeys) {
-  return maxBy(candidates, ({ cells }) => scoreHeader(cells.slice(0, MAX_COLUMN_COUNT), headerKeys));
+  return maxBy(candidates, ({ cells }) =>
+    scoreHeader(cells.slice(0, MAX_COLUMN_COUNT), headerKeys),
+  );
 }

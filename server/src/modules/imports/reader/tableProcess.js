@@ -21,7 +21,11 @@ function convertToCell(value) {
   if (value instanceof Date) {
     return { date: String(value.toJSON()).slice(0, 10) };
   }
-  return typeof value === 'number' && Number.isFinite(value) ? value : String(value ?? '').trim().slice(0, MAX_CELL_LENGTH);
+  return typeof value === 'number' && Number.isFinite(value)
+    ? value
+    : String(value ?? '')
+        .trim()
+        .slice(0, MAX_CELL_LENGTH);
 }
 
 /**
@@ -74,7 +78,10 @@ async function extractTable(bytes, options) {
   };
 }
 
-const result = await extractTable(await buffer(process.stdin), JSON.parse(String(process.argv[2]))).catch(error => ({
+const result = await extractTable(
+  await buffer(process.stdin),
+  JSON.parse(String(process.argv[2])),
+).catch(error => ({
   code: error instanceof InflationLimitError ? 'import_too_large' : 'import_unreadable',
   message: String(error).slice(0, MAX_CELL_LENGTH),
 }));

@@ -38,15 +38,21 @@ export interface RawSheet {
 export interface ReadOptions {
   /** The known headers, by which the sheet and its header row are found. */
   headerKeys: string[];
+  possibleEncodings: string[];
+  /** Replaces the detection among `possibleEncodings`. */
   encoding?: string;
   sheetIndex?: number;
 }
 
-export type ReadResult = Table | { code: 'import_too_large' | 'import_unreadable'; message: string };
+export type ReadResult =
+  Table | { code: 'import_too_large' | 'import_unreadable'; message: string };
 
 function rethrowLimitError(error: ExecFileException): never {
   if (error.signal || error.code === 'ERR_CHILD_PROCESS_STDIO_MAXBUFFER') {
-    throw new ApiError('import_too_large', `reading the file takes more than ${MAX_HEAP_MEGABYTES} MB or ${TIMEOUT_MS} ms`);
+    throw new ApiError(
+      'import_too_large',
+      `reading the file takes more than ${MAX_HEAP_MEGABYTES} MB or ${TIMEOUT_MS} ms`,
+    );
   }
   throw new Error('the table process failed', { cause: error });
 }

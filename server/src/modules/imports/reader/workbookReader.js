@@ -53,7 +53,9 @@ function exposeFormulaErrors(part) {
     .toString()
     .replace(ERROR_CELL_TYPE, '$1t="str"')
     .replace(UNCALCULATED_CELL, (cell, attributes, emptyValue) =>
-      emptyValue && attributes.includes('t="str"') ? cell : `<c ${attributes.replace(/\bt="\w+"/, '')} t="str"><v>#CALC!</v></c>`,
+      emptyValue && attributes.includes('t="str"')
+        ? cell
+        : `<c ${attributes.replace(/\bt="\w+"/, '')} t="str"><v>#CALC!</v></c>`,
     );
   return Buffer.from(xml);
 }

@@ -1,0 +1,128 @@
+import { expect, it } from 'vitest';
+import { addTestMember, createTestCompany } from '../../../test/factories/company.ts';
+import { createTestAccount } from '../../../test/factories/finance.ts';
+import { previewImport, runImport } from '../../../test/factories/imports.ts';
+import { connectSocket } from '../../../test/sockets.ts';
+import { setUpTestServer } from '../../../test/testServer.ts';
+
+const server = setUpTestServer();
+
+const HEADER = 'Name;Kind;Tax ID;Phone;Opening balance\n';
+
+const listAccounts = async admin => (await admin.get('/finance/accounts')).body.items;
+const importRows = (admin, rows) => runImport(admin, 'accounts', HEADER + rows);
+const listFaults = async (admin, rows) =>
+  (await previewImport(admin, 'accounts', HEADER + rows)).faults;
+
+it("stores a new account's balance as an opening entry of the company's today", async () => {
+  server.clock.setTime('2026-03-10T23:00:00Z');
+  const admin = await createTestCompany(server, { timeZone: 'Asia/Tokyo' });
+
+  await importRows(admin, 'Baltic Packaging;Vendor;LV 123;+371 555;(€ 1.234,50)');
+
+  const [account] = await listAccounts(admin);
+  expect(account).toMatchObject({
+    kind: 'supplier',
+    taxId: 'LV 123',
+    phone: '+371 555',
+    balanceMinor: -123450,
+  });
+  expect((await admin.get(`/finance/accounts/${account.id}/entries`)).body.items).toMatchObject([
+    { type: 'opening', date: '2026-03-10', runningBalanceMinor: -123450 },
+  ]);
+});
+
+it.each([
+  ['JPY', '500', 500],
+  ['KWD', '0.125', 125],
+])('stores %s %s in minor units', async (currency, amount, balanceMinor) => {
+  const admin = await createTestCompany(server, { currency });
+
+  await importRows(admin, `Cedar;;;;${amount}`);
+
+  expect(await listAccounts(admin)).toMatchObject([{ balanceMinor }]);
+});
+
+it('locks the currency', async () => {
+  const admin = await createTestCompany(server);
+
+  await importRows(admin, 'Cedar;;;;5');
+
+  expect((await admin.patch('/company', { currency: 'USD' })).body.code).toBe('currency_locked');
+});
+
+it('stores each account once when the file is imported twice at once', async () => {
+  const admin = await createTestCompany(server);
+  const rows = Array.from({ length: 1200 }, (_, index) => `Shop ${index};;;;1`).join('\n');
+
+  await Promise.all([importRows(admin, rows), importRows(admin, rows)]);
+
+  expect((await admin.get('/finance/insights')).body.receivableMinor).toBe(120_000);
+});
+
+it('matches by tax id, and keeps the balance and the values of blank cells', async () => {
+  const admin = await createTestCompany(server);
+  const account = await createTestAccount(admin, {
+    taxId: 'DE 123-4',
+    phone: '555',
+    openingBalanceMinor: 100,
+  });
+
+  await importRows(admin, 'Cedar Joinery;;de1234;;999');
+
+  expect(await listAccounts(admin)).toEqual([{ ...account, name: 'Cedar Joinery' }]);
+});
+
+it('matches an account without a tax id by name', async () => {
+  const admin = await createTestCompany(server);
+  const { id } = await createTestAccount(admin);
+
+  await importRows(admin, 'CEDAR  workshop;;DE1');
+
+  expect(await listAccounts(admin)).toMatchObject([{ id, taxId: 'DE1' }]);
+});
+
+it.each([
+  ['another tax id under the same name', 'DE1', 'Cedar Workshop;;DE2'],
+  ['a tax id without digits', 'n/a', 'Birch Ltd;;n/a'],
+])('does not match %s', async (_form, taxId, row) => {
+  const admin = await createTestCompany(server);
+  await createTestAccount(admin, { taxId });
+
+  expect(await importRows(admin, row)).toMatchObject({ newCount: 1, changedCount: 0 });
+});
+
+it('reports a name that two accounts have', async () => {
+  const admin = await createTestCompany(server);
+  await createTestAccount(admin);
+  await createTestAccount(admin);
+
+  expect(await listFaults(admin, 'Cedar Workshop')).toMatchObject([
+    { rowNumber: 2, cause: 'ambiguous_match' },
+  ]);
+});
+
+it.each([
+  ['Cedar;;DE1\nBirch;;DE 1', 'duplicate'],
+  ['Cedar;;DE1\ncedar', 'duplicate'],
+  ['Cedar\nBirch;partner', 'unknown_kind'],
+  ['Cedar\nBirch;;;;0,125', 'too_many_decimals'],
+  ['Cedar\n;customer', 'missing'],
+])('reports the last of the rows %j as %s', async (rows, cause) => {
+  expect(await listFaults(await createTestCompany(server), rows)).toMatchObject([
+    { rowNumber: 3, cause },
+  ]);
+});
+
+it('makes finance refetch, and tells staff nothing', async () => {
+  const admin = await createTestCompany(server);
+  const financeSocket = await connectSocket(server, await addTestMember(server, admin, 'finance'));
+  const staffSocket = await connectSocket(server, await addTestMember(server, admin, 'staff'));
+
+  await importRows(admin, 'Cedar');
+
+  expect(await financeSocket.getEvents()).toEqual([
+    { name: 'refetch', payload: { tag: 'Finance' } },
+  ]);
+  expect(await staffSocket.getEvents()).toEqual([]);
+});

@@ -1,0 +1,163 @@
+import iconv from 'iconv-lite';
+import { beforeAll, describe, expect, it } from 'vitest';
+import { createTestCompany } from '../../../test/factories/company.ts';
+import { postImport, previewImport } from '../../../test/factories/imports.ts';
+import { setUpTestServer } from '../../../test/testServer.ts';
+
+const server = setUpTestServer();
+let admin;
+
+// A preview stores nothing, so the tests can share a company.
+beforeAll(async () => {
+  admin = await createTestCompany(server);
+});
+
+const previewItems = (content, query?) => previewImport(admin, 'stock-items', content, query);
+
+const CLEAN = 'Name,SKU,Unit,Quantity\nCafé crème,0042,kg,12.5\nThé à la menthe,T-1,box,3\n';
+
+describe('a saved file', () => {
+  it.each(
+    Object.entries({
+      commas: CLEAN,
+      semicolons: CLEAN.replaceAll(',', ';'),
+      tabs: CLEAN.replaceAll(',', '\t'),
+      'a sep= line': `sep=;\n${CLEAN.replaceAll(',', ';')}`,
+      'a byte-order mark': `\uFEFF${CLEAN}`,
+      'UTF-16LE': iconv.encode(CLEAN, 'utf-16le', { addBOM: true }),
+      'UTF-16BE': iconv.encode(CLEAN, 'utf-16be', { addBOM: true }),
+      'UTF-16 and no byte-order mark': iconv.encode(CLEAN, 'utf-16le'),
+      'Windows-1252': iconv.encode(CLEAN, 'windows-1252'),
+      CRLF: CLEAN.replaceAll('\n', '\r\n'),
+      CR: CLEAN.replaceAll('\n', '\r'),
+      'mixed line ends': CLEAN.replace('\n', '\r\n'),
+      'a title that has another delimiter': `Stock, north, 2026\n\n${CLEAN.replaceAll(',', ';')}`,
+      'empty rows': `\n${CLEAN.replaceAll('\n', '\n\n,,,\n')}`,
+      'headers in another case': CLEAN.replace('Name,SKU,Unit,Quantity', 'NAME, sku ,unit,QTY'),
+      'another column order': CLEAN.replace(/^(.*?),(.*)$/gm, '$2,$1'),
+      'an extra column': CLEAN.replace(/^(?=.)/gm, 'Shelf,'),
+      'a totals row': `${CLEAN}Total:,,,15.5\n`,
+      'a repeated header': `${CLEAN}Name,SKU,Unit,Quantity\n`,
+    }),
+  )('with %s gives the same rows', async (_form, content) => {
+    expect(await previewItems(content)).toMatchObject({
+      faults: [],
+      rows: [
+        { values: { name: 'Café crème', sku: '0042', unit: 'kg', quantity: '12.5' } },
+        { values: { name: 'Thé à la menthe', sku: 'T-1', unit: 'box', quantity: '3' } },
+      ],
+    });
+  });
+
+  it('numbers its rows as a spreadsheet does', async () => {
+    const report = await previewItems('Stock\n\nName,SKU\n"Two\nlines",A\n\nTape,\nTotal,');
+
+    expect(report).toMatchObject({
+      headerRowNumber: 3,
+      faults: [{ rowNumber: 6 }],
+      skippedRowNumbers: [7],
+    });
+  });
+
+  it.each([
+    ['Tape,A,12,5', 'extra_cells'],
+    ['"Tape,A,1\nGlue,B,2', 'invalid_quotes'],
+    ['Tape,4.00638E+12,1', 'digits_lost'],
+    ['Tape,A,#N/A', 'formula_error'],
+    ['Ta\uFFFDe,A,1', 'invalid_characters'],
+    [`Tape,${'A'.repeat(65)},1`, 'too_long'],
+    ['Tape,A,-1', 'negative'],
+    ['Tape,A,1.2345', 'too_many_decimals'],
+    ['Tape,A,1000000000', 'too_large'],
+    ['Tape,A,a dozen', 'invalid_number'],
+    [',A,1', 'missing'],
+  ])('reports the row %j as %s', async (row, cause) => {
+    expect(await previewItems(`Name,SKU,Quantity\n${row}`)).toMatchObject({
+      faults: [{ rowNumber: 2, cause }],
+    });
+  });
+});
+
+describe('the encoding', () => {
+  it.each([
+    ['windows-1251', 'Молоток слесарный'],
+    ['windows-1254', 'Işık Ağır'],
+    ['windows-1250', 'Łódź śruba żółta'],
+    ['windows-1253', 'Βίδα χάλυβα'],
+  ])('%s is detected in a file of one row', async (encoding, name) => {
+    const report = await previewItems(iconv.encode(`Name;SKU\r\n${name};A-1\r\n`, encoding));
+
+    expect(report.rows[0].values.name).toBe(name);
+  });
+
+  it('is UTF-8 when the only accent comes after 200 kB', async () => {
+    const rows = Array.from(
+      { length: 7000 },
+      (_, index) => `Packing tape for the station,P${index}\n`,
+    );
+
+    expect(await previewItems(`Name,SKU\n${rows.join('')}Café,C`)).toMatchObject({
+      encoding: 'utf-8',
+      encodingSamples: [],
+    });
+  });
+
+  it('comes with samples to choose from when it is a code page', async () => {
+    const report = await previewItems(iconv.encode('SKU;Name\nA;Болт', 'windows-1251'));
+
+    expect(report.encodingSamples).toContainEqual({ encoding: 'windows-1251', text: 'Болт' });
+  });
+
+  it('can be chosen', async () => {
+    const report = await previewItems(iconv.encode('SKU;Name\nA;Şiş', 'windows-1254'), {
+      encoding: 'windows-1254',
+    });
+
+    expect(report.rows[0].values.name).toBe('Şiş');
+  });
+});
+
+describe('a number with two readings', () => {
+  const content = 'Name;SKU;Quantity\nTape;A;1.234';
+
+  it('is asked about', async () => {
+    expect((await previewItems(content)).faults).toEqual([
+      { rowNumber: 2, field: 'quantity', value: '1.234', cause: 'ambiguous_number' },
+    ]);
+  });
+
+  it.each([
+    ['point', '1.234'],
+    ['comma', '1234'],
+  ])('follows decimalMark %s', async (decimalMark, quantity) => {
+    expect((await previewItems(content, { decimalMark })).rows[0].values.quantity).toBe(quantity);
+  });
+
+  it("follows the file's other numbers", async () => {
+    expect((await previewItems(`${content}\nGlue;B;2,5`)).rows[0].values.quantity).toBe('1234');
+  });
+
+  it("is asked about when the file's other numbers disagree", async () => {
+    const report = await previewItems(`${content}\nGlue;B;2,5\nRope;C;2.5`);
+
+    expect(report.faults).toMatchObject([{ cause: 'ambiguous_number' }]);
+  });
+});
+
+describe('the limits', () => {
+  const buildRows = rowCount =>
+    ['Name,SKU', ...Array.from({ length: rowCount }, (_, index) => `Tape,${index}`)].join('\n');
+
+  it('allow 20,000 rows', async () => {
+    expect((await previewItems(buildRows(20_000))).newCount).toBe(20_000);
+  });
+
+  it.each([
+    ['20,001 rows', buildRows(20_001), 'import_too_large'],
+    ['more than 10 MB', Buffer.alloc(10 * 1024 * 1024 + 1, 'a'), 'import_too_large'],
+    ['an empty file', '', 'import_unreadable'],
+    ['an XLS file', Buffer.from('d0cf11e0a1b11ae1'.padEnd(1024, '0'), 'hex'), 'import_unreadable'],
+  ])('reject %s', async (_form, content, code) => {
+    expect((await postImport(admin, 'stock-items', content)).body.code).toBe(code);
+  });
+});

@@ -1,0 +1,244 @@
+import { describe, expect, it } from 'vitest';
+import { addTestMember, createTestCompany } from '../../../test/factories/company.ts';
+import { postImport, previewImport, runImport } from '../../../test/factories/imports.ts';
+import { createTestItem } from '../../../test/factories/stock.ts';
+import { connectSocket } from '../../../test/sockets.ts';
+import { setUpTestServer } from '../../../test/testServer.ts';
+
+const server = setUpTestServer();
+
+const listItems = async admin => (await admin.get('/stock/items?includeArchived=true')).body.items;
+const listMovements = async (admin, item) =>
+  (await admin.get(`/stock/items/${item.id}/movements`)).body.items;
+
+async function createCompanyWithItem(values = {}) {
+  const admin = await createTestCompany(server);
+  const item = await createTestItem(admin, {
+    sku: 'PK-1',
+    barcode: '036000291452',
+    minQuantity: '2',
+    initialQuantity: '10',
+    ...values,
+  });
+  return { admin, item };
+}
+
+describe('new items', () => {
+  const content = 'Name,SKU,Barcode,Unit,Minimum,Quantity\nWood glue,G-1,4006381333931,kg,2,12.5';
+
+  it('are stored with their quantity as a movement', async () => {
+    const admin = await createTestCompany(server);
+
+    await runImport(admin, 'stock-items', content);
+
+    const [item] = await listItems(admin);
+    expect(item).toMatchObject({
+      name: 'Wood glue',
+      sku: 'G-1',
+      barcode: '4006381333931',
+      unit: 'kg',
+      minQuantity: '2',
+      quantity: '12.5',
+    });
+    expect(await listMovements(admin, item)).toMatchObject([
+      { type: 'receive', quantity: '12.5', itemRevision: item.revision, userId: admin.userId },
+    ]);
+  });
+
+  it('are not stored by a dry run', async () => {
+    const admin = await createTestCompany(server);
+
+    expect((await previewImport(admin, 'stock-items', content)).newCount).toBe(1);
+    expect(await listItems(admin)).toEqual([]);
+  });
+
+  it('are not stored when another row is faulty', async () => {
+    const admin = await createTestCompany(server);
+
+    const response = await postImport(admin, 'stock-items', `${content}\nRope,R-1,,m,0,many`);
+
+    expect(response).toMatchObject({
+      status: 422,
+      body: {
+        code: 'import_has_errors',
+        fieldErrors: { 'rows.3.quantity': 'invalid_number "many"' },
+      },
+    });
+    expect(await listItems(admin)).toEqual([]);
+  });
+
+  it('are stored once by two simultaneous imports', async () => {
+    const admin = await createTestCompany(server);
+    const rows = Array.from({ length: 1200 }, (_, index) => `Tape,T-${index},1`);
+    const importRows = () =>
+      runImport(admin, 'stock-items', ['Name,SKU,Quantity', ...rows].join('\n'));
+
+    const reports = await Promise.all([importRows(), importRows()]);
+
+    expect(reports.map(report => [report.newCount, report.unchangedCount]).sort()).toEqual([
+      [0, 1200],
+      [1200, 0],
+    ]);
+  });
+
+  it("do not match another company's SKU", async () => {
+    await createCompanyWithItem({ sku: 'G-1' });
+
+    expect(
+      (await runImport(await createTestCompany(server), 'stock-items', content)).newCount,
+    ).toBe(1);
+  });
+
+  it('make the members refetch', async () => {
+    const admin = await createTestCompany(server);
+    const { getEvents } = await connectSocket(server, await addTestMember(server, admin, 'staff'));
+
+    await runImport(admin, 'stock-items', content);
+
+    expect(await getEvents()).toEqual([{ name: 'refetch', payload: { tag: 'Stock' } }]);
+  });
+
+  it.each([
+    ['Rope,g-1', 'sku'],
+    ['Rope,R-1,04006381333931', 'barcode'],
+  ])('report the row %j as a duplicate %s', async (row, field) => {
+    const report = await previewImport(
+      await createTestCompany(server),
+      'stock-items',
+      `${content}\n${row}`,
+    );
+
+    expect(report.faults).toMatchObject([
+      { rowNumber: 3, field, cause: 'duplicate', otherRowNumber: 2 },
+    ]);
+  });
+});
+
+describe('an existing item', () => {
+  it('keeps its quantity and the values of blank cells and missing columns', async () => {
+    const { admin, item } = await createCompanyWithItem();
+
+    await runImport(admin, 'stock-items', 'Name,SKU,Barcode,Quantity\nBrown tape,pk-1,,99');
+
+    expect((await admin.get('/stock/items?search=brown')).body.items).toEqual([
+      { ...item, name: 'Brown tape', revision: item.revision + 1, updatedAt: expect.any(String) },
+    ]);
+  });
+
+  it('is adjusted once by a repeated stock count', async () => {
+    const { admin, item } = await createCompanyWithItem();
+
+    await runImport(admin, 'stock-items', 'SKU,Quantity\nPK-1,7', { isStockCount: true });
+    await runImport(admin, 'stock-items', 'SKU,Quantity\nPK-1,7', { isStockCount: true });
+
+    expect(await listMovements(admin, item)).toMatchObject([
+      { type: 'adjust', quantity: '-3', resultingQuantity: '7' },
+      { type: 'receive' },
+    ]);
+  });
+
+  it('is not counted by a blank quantity', async () => {
+    const { admin, item } = await createCompanyWithItem();
+
+    await runImport(admin, 'stock-items', 'SKU,Quantity\nPK-1,', { isStockCount: true });
+
+    expect(await listItems(admin)).toEqual([item]);
+  });
+
+  it('notifies the other admins when a count takes it to its minimum', async () => {
+    const { admin, item } = await createCompanyWithItem();
+    const otherAdmin = await addTestMember(server, admin, 'admin');
+
+    await runImport(admin, 'stock-items', 'SKU,Quantity\nPK-1,0', { isStockCount: true });
+
+    expect((await otherAdmin.get('/notifications')).body.items).toMatchObject([
+      { type: 'stock_low', recordId: item.id },
+    ]);
+  });
+
+  it('cannot be counted while archived', async () => {
+    const { admin, item } = await createCompanyWithItem();
+    await admin.patch(`/stock/items/${item.id}`, { archived: true });
+
+    const report = await previewImport(admin, 'stock-items', 'SKU,Quantity\nPK-1,7', {
+      isStockCount: true,
+    });
+
+    expect(report.faults).toMatchObject([{ cause: 'item_archived' }]);
+  });
+
+  it('does not give its barcode to another', async () => {
+    const { admin, item } = await createCompanyWithItem();
+
+    const report = await previewImport(
+      admin,
+      'stock-items',
+      'Name,SKU,Barcode\nRope,R-1,0036000291452',
+    );
+
+    expect(report.faults).toMatchObject([{ cause: 'barcode_taken', otherName: item.name }]);
+  });
+});
+
+describe('columns', () => {
+  it.each([
+    ['Artikel,Nummer,Menge', 'sku'],
+    ['SKU,Quantity,Quantity', 'quantity'],
+  ])('of the header %j leave %s unresolved', async (header, field) => {
+    const report = await previewImport(
+      await createTestCompany(server),
+      'stock-items',
+      `${header}\nA,1,2`,
+    );
+
+    expect(report.columns.filter(column => column.isUnresolved)).toMatchObject([{ field }]);
+  });
+
+  it('can be chosen and left out', async () => {
+    const report = await previewImport(
+      await createTestCompany(server),
+      'stock-items',
+      'Artikel,Nummer,Unit\nLeim,L-1,kg',
+      { columns: 'name:0,sku:1,unit:' },
+    );
+
+    expect(report.rows[0].values).toMatchObject({ name: 'Leim', sku: 'L-1', unit: 'pcs' });
+  });
+
+  it.each(['sku:9', 'price:0', 'sku'])('cannot be chosen as %j', async columns => {
+    const response = await postImport(
+      await createTestCompany(server),
+      'stock-items',
+      'Name,SKU\nTape,A',
+      { columns },
+    );
+
+    expect(response.body.code).toBe('invalid_value');
+  });
+});
+
+describe.each(['format=xlsx', 'format=csv', 'format=csv&locale=de'])('with %s', query => {
+  it('the template matches every column', async () => {
+    const admin = await createTestCompany(server);
+    const { body } = await admin.get(`/imports/stock-items/template?${query}`);
+
+    const { columns } = await previewImport(admin, 'stock-items', body);
+
+    expect(columns.map(column => column.index)).toEqual([0, 1, 2, 3, 4, 5]);
+  });
+
+  it('the stock export imports back unchanged', async () => {
+    const { admin } = await createCompanyWithItem({
+      name: '=1+1',
+      sku: '0042',
+      initialQuantity: '1.125',
+    });
+    await createTestItem(admin, { name: `'+ Größe; 3", Болт`, sku: '-7', unit: '@' });
+    await createTestItem(admin, { name: 'Total', sku: '1E5' });
+    const { body } = await admin.get(`/exports/stock-items?${query}`);
+
+    const report = await runImport(admin, 'stock-items', body, { isStockCount: true });
+
+    expect(report).toMatchObject({ newCount: 0, changedCount: 0, unchangedCount: 3 });
+  });
+});

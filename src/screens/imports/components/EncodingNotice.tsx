@@ -1,0 +1,40 @@
+import { useState, type ReactElement } from 'react';
+import { ActionSheet } from '../../../components/modals/ActionSheet';
+import { Notice } from '../../../components/ui/Notice';
+import type { PreviewProps } from '../hooks/useImport';
+import { ENCODING_LABELS } from '../importLabels';
+
+/** Shows text as the guessed encoding reads it, so that a wrong guess is seen and corrected. */
+export function EncodingNotice({
+  preview: { report },
+  onChange,
+}: PreviewProps): ReactElement | null {
+  const [isOpen, setIsOpen] = useState(false);
+  const sample = report.encodingSamples.find(({ encoding }) => encoding === report.encoding);
+  if (!sample) {
+    return null;
+  }
+  return (
+    <>
+      <Notice
+        icon="language-outline"
+        message={`Letters are read as ${ENCODING_LABELS[sample.encoding]}. Does “${sample.text}” look right?`}
+        action={{ label: 'Fix letters', onPress: () => setIsOpen(true) }}
+      />
+      {isOpen && (
+        <ActionSheet
+          title="Which one looks right?"
+          subtitle="This file doesn’t say which alphabet it uses."
+          actions={report.encodingSamples.map(({ encoding, text }) => ({
+            title: ENCODING_LABELS[encoding],
+            detail: text,
+            icon: 'language-outline',
+            isSelected: encoding === report.encoding,
+            onPress: () => onChange({ encoding }),
+          }))}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
