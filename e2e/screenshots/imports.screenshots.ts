@@ -1,0 +1,71 @@
+import { createRecord, createTestCompany } from '../support/backend';
+import { test } from '../support/fixtures';
+import { chooseSpreadsheet, openAccountImport, openStockImport } from '../support/imports';
+import { capture } from './capture';
+
+const STOCK_FILE = `Product,Item code,EAN,Unit,Reorder level,On hand
+Packing tape 48 mm,PK-0048,4006381333931,rolls,5,36
+"Stainless steel hex bolt M8 × 40, DIN 933, in boxes of one hundred",HW-0840,,boxes,200,999999999.999
+Pallet wrap,PK-0500,,rolls,0,18
+Wood glue D3,CH-0003,,kg,4,12.75
+Total,,,,,1000000066.749`;
+
+const ACCOUNTS_FILE = `Kunde;Type;VAT number;Balance
+Café Crème;Customer;FR 40 303 265;1.250
+Baltic Packaging;Partner;LV 4000 3245;(250)
+Cedar Workshop;Customer;FR40303265;80
+Nordic Timber;Supplier;;see invoice
+;Customer;;15
+Harbour Café;Customer;;#REF!
+Westfield Building and Renovation Cooperative;Both;;1000000000`;
+
+test('stock import', async ({ openApp }) => {
+  const admin = await createTestCompany();
+  await createRecord(admin, '/stock/items', {
+    name: 'Packing tape',
+    sku: 'PK-0048',
+    unit: 'rolls',
+    initialQuantity: '4',
+  });
+  await createRecord(admin, '/stock/items', {
+    name: 'Pallet wrap',
+    sku: 'PK-0500',
+    unit: 'rolls',
+    initialQuantity: '18',
+  });
+  const app = await openApp(admin);
+  await openStockImport(app);
+  await app.waitForText('Bring in your spreadsheet');
+  await capture(app, 'imports-start');
+  await chooseSpreadsheet(app, {
+    name: 'Warehouse stock list, January (final).csv',
+    content: STOCK_FILE,
+  });
+  await app.waitForText('First rows');
+  await capture(app, 'imports-preview');
+  await app.press(/^Quantity/);
+  await capture(app, 'imports-column');
+  await app.press(/^On hand/);
+  await app.press('Import 3 items');
+  await app.waitForText('Import complete');
+  await capture(app, 'imports-complete');
+});
+
+test('account import', async ({ openApp }) => {
+  const app = await openApp(await createTestCompany());
+  await openAccountImport(app);
+  await chooseSpreadsheet(app, {
+    name: 'Accounts.csv',
+    content: Buffer.from(ACCOUNTS_FILE, 'latin1'),
+  });
+  await app.waitForText('Choose');
+  await capture(app, 'imports-unmatched');
+  await app.press(/^Name/);
+  await app.press(/^Kunde/);
+  await app.waitForText('Exactly 1250');
+  await capture(app, 'imports-questions');
+  await app.press('Exactly 1250');
+  await app.waitForText('5 rows to fix');
+  await app.press('See all');
+  await capture(app, 'imports-faults');
+});
