@@ -10,7 +10,6 @@ import type { Importer } from './importer.ts';
 import { planImport, type ImportPlan } from './importPlan.ts';
 import { lockImports } from './imports.queries.ts';
 import {
-  ENCODINGS,
   MAX_IMPORT_BYTES,
   type ImportedRow,
   type ImportQuery,
@@ -112,7 +111,6 @@ export async function importFile<Values extends object, Stored extends Values>(
   try {
     const table = await readTable(bytes, {
       headerKeys: importer.fields.flatMap(({ headers }) => headers.map(buildHeaderKey)),
-      possibleEncodings: [...ENCODINGS, 'utf-16', 'utf-16-le', 'utf-16-be'],
       encoding: query.encoding,
       sheetIndex: query.sheetIndex,
     });

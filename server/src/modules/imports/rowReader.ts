@@ -88,9 +88,13 @@ export class RowReader {
     if (typeof cell !== 'string') {
       return typeof cell === 'number' ? cell : this.addFault(field, 'date_cell');
     }
-    return FORMULA_ERROR.test(cell)
-      ? this.addFault(field, 'formula_error')
-      : this.getText(field) || undefined;
+    if (FORMULA_ERROR.test(cell)) {
+      return this.addFault(field, 'formula_error');
+    }
+    if (ROUNDED_NUMBER.test(cell)) {
+      return this.addFault(field, 'digits_lost');
+    }
+    return this.getText(field) || undefined;
   }
 
   isNumberCell(field: ImportField): boolean {
@@ -102,11 +106,7 @@ export class RowReader {
     if (cell === undefined) {
       return undefined;
     }
-    if (
-      typeof cell === 'number'
-        ? Math.abs(cell) >= 10 ** SPREADSHEET_PRECISION
-        : ROUNDED_NUMBER.test(cell)
-    ) {
+    if (typeof cell === 'number' && Math.abs(cell) >= 10 ** SPREADSHEET_PRECISION) {
       return this.addFault(field, 'digits_lost');
     }
     const text = formatCell(cell);

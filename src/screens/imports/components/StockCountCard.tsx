@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { SwitchRow } from '../../../components/forms/SwitchField';
+import { SwitchRow } from '../../../components/forms/SwitchRow';
 import { Card } from '../../../components/ui/Card';
 import type { PreviewProps } from '../hooks/useImport';
 

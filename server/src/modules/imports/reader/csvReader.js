@@ -3,6 +3,21 @@ import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { findHeader, HEADER_SEARCH_ROW_COUNT } from './headerRow.js';
 
+const DETECT_OPTIONS = {
+  // Each further code page makes wrong guesses on short files more frequent.
+  includeEncodings: [
+    'utf-8',
+    'utf-16-le',
+    'utf-16-be',
+    'windows-1250',
+    'windows-1251',
+    'windows-1252',
+    'windows-1253',
+    'windows-1254',
+  ],
+  maxBytes: Number.MAX_SAFE_INTEGER,
+};
+
 /**
  * Takes the header's delimiter, because titles and decimal commas suggest others.
  * @param {string} text
@@ -26,9 +41,8 @@ function findDelimiter(text, headerKeys) {
  * @returns {import('./tableReader.ts').RawSheet}
  */
 export function readCsv(bytes, { headerKeys, ...options }) {
-  const detectOptions = { includeEncodings: options.possibleEncodings, maxBytes: bytes.length };
   const encoding =
-    options.encoding ?? String(chardet.detect(bytes, detectOptions).encoding).toLowerCase();
+    options.encoding ?? String(chardet.detect(bytes, DETECT_OPTIONS).encoding).toLowerCase();
   // A spreadsheet does not count the `sep=;` line as a row.
   const text = iconv
     .decode(bytes, encoding)

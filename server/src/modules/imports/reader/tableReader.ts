@@ -38,8 +38,6 @@ export interface RawSheet {
 export interface ReadOptions {
   /** The known headers, by which the sheet and its header row are found. */
   headerKeys: string[];
-  possibleEncodings: string[];
-  /** Replaces the detection among `possibleEncodings`. */
   encoding?: string;
   sheetIndex?: number;
 }
