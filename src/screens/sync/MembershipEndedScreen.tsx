@@ -18,7 +18,7 @@ export function MembershipEndedScreen(): ReactElement {
   const { sharing } = useServices();
   const { endedCompany } = useSession();
   const writes = useAppSelector(selectQueuedWrites);
-  const sections = useMemo(() => [{ title: 'Never sent', items: writes }], [writes]);
+  const sections = useMemo(() => [{ title: 'Not synced', items: writes }], [writes]);
   const hasWrites = writes.length > 0;
   const leave = useAction(
     'Couldn’t clear the company’s data.',

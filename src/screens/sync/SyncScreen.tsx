@@ -1,10 +1,10 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useAction } from '../../components/feedback/useAction';
+
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { CardList } from '../../components/lists/CardList';
 import type { ListSection } from '../../components/lists/listEntries';
-import { ConfirmDialog } from '../../components/modals/ConfirmDialog';
+
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { LOCAL_STATE } from '../../state/api/loadState';
@@ -12,6 +12,7 @@ import { useAppSelector, useWorkspace } from '../../state/hooks';
 import type { QueuedWrite } from '../../state/offlineQueue/queuedWrite';
 import { selectQueuedWrites } from '../../state/offlineQueue/queueSlice';
 import { formatCount } from '../../utils/text';
+import { DiscardWriteDialog } from './components/DiscardWriteDialog';
 import { PendingWriteRow } from './components/PendingWriteRow';
 import { StoppedWriteRow } from './components/StoppedWriteRow';
 
@@ -31,10 +32,6 @@ export function SyncScreen(): ReactElement {
     ],
     [writes],
   );
-  const discard = useAction('Couldn’t discard the change.', async (write: QueuedWrite) => {
-    await queue.discard(write);
-    setWriteToDiscard(undefined);
-  });
 
   return (
     <ScreenLayout
@@ -77,14 +74,7 @@ export function SyncScreen(): ReactElement {
         }}
       />
       {writeToDiscard && (
-        <ConfirmDialog
-          title="Discard this change?"
-          message={`“${writeToDiscard.summary.title}: ${writeToDiscard.summary.detail}” will be removed from this phone and never sent.`}
-          confirmLabel="Discard change"
-          isLoading={discard.isRunning}
-          onConfirm={() => discard.run(writeToDiscard)}
-          onCancel={() => setWriteToDiscard(undefined)}
-        />
+        <DiscardWriteDialog write={writeToDiscard} onClose={() => setWriteToDiscard(undefined)} />
       )}
     </ScreenLayout>
   );

@@ -86,6 +86,23 @@ it('asks before it closes with an unsent comment', async () => {
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
 });
 
+it('does not duplicate an applied comment whose replay was rejected and then edited', async () => {
+  const { device, getStoredComments } = await openTask();
+  Object.assign(device.faults, {
+    dropsResponse: true,
+    appliesTo: ({ body }) => body?.text === 'Halfway',
+  });
+  await sendComment('Halfway');
+  device.faults.status = 403;
+  await advanceTime(2000);
+
+  await press('View');
+  await press('Edit');
+  await sendComment('Half done');
+
+  expect(getStoredComments()).toHaveLength(1);
+});
+
 it('replaces a rejected comment with its edited version', async () => {
   const { device, getStoredComments } = await openTask();
   await applyChange(() => device.setOnline(false));

@@ -1,5 +1,9 @@
 import { v4 as generateUuid } from 'uuid';
-import type { CreateTaskInput, UpdateTaskInput } from '../../state/api/generated/endpoints';
+import type {
+  CreateTaskCommentInput,
+  CreateTaskInput,
+  UpdateTaskInput,
+} from '../../state/api/generated/endpoints';
 import type { NewWrite } from '../../state/offlineQueue/queuedWrite';
 import type { LocalTask } from '../../state/workingSet/tasks';
 import { joinDetails } from '../../utils/text';
@@ -18,8 +22,14 @@ export function buildUpdateTaskWrite(task: LocalTask, changes: UpdateTaskInput):
   return { kind: 'updateTask', recordId: task.id, payload, summary };
 }
 
-export function buildCommentWrite(task: LocalTask, text: string): NewWrite {
-  const payload = { id: generateUuid(), text, at: new Date().toISOString() };
+/** A correction keeps the id and time of `rejectedComment`, so that it cannot duplicate it. */
+export function buildCommentWrite(
+  task: LocalTask,
+  text: string,
+  rejectedComment?: CreateTaskCommentInput,
+): NewWrite {
+  const { id = generateUuid(), at = new Date().toISOString() } = rejectedComment ?? {};
+  const payload = { id, text, at };
   const summary = { title: task.title, detail: joinDetails('Comment', text) };
   return { kind: 'createTaskComment', recordId: task.id, payload, summary };
 }

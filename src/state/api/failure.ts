@@ -1,7 +1,7 @@
 import { FailureError, type ClientFailureCode } from '../../services/failure';
 import type { ErrorCode, ErrorResponse } from './generated/endpoints';
 
-export type FailureCode = ErrorCode | ClientFailureCode;
+export type FailureCode = ErrorCode | ClientFailureCode | 'write_not_rejected';
 
 /** Why a request or a local write did not succeed. */
 export interface Failure extends Omit<ErrorResponse, 'code' | 'requestId'> {

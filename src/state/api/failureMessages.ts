@@ -7,6 +7,7 @@ const MESSAGES: Record<FailureCode, string | ((failure: Failure) => string)> = {
   invalid_response: 'Can’t reach the server. This network may need a sign-in.',
   storage_error: 'This phone’s storage is full or unavailable.',
   unexpected_error: 'Something went wrong.',
+  write_not_rejected: 'This change was already retried or discarded.',
 
   malformed_request: 'Something went wrong. Check for an app update.',
   unauthenticated: 'Sign in again to continue.',

@@ -3,7 +3,9 @@ import { createTestItem } from '../../../dev/testing/factories/stock';
 import { createTestCompany } from '../../../dev/testing/testCompany';
 import { createTestDevice } from '../../../dev/testing/testServices';
 import { openTestWorkspace } from '../../../dev/testing/testWorkspace';
+import { buildUploadWrite } from '../../screens/archive/documentWrites';
 import { buildMovementWrite } from '../../screens/stock/stockWrites';
+import { buildCreateTaskWrite } from '../../screens/tasks/taskWrites';
 import { getStoragePath } from '../persistence/storagePaths';
 import { selectStockItem } from '../workingSet/stockItems';
 import { selectQueuedWrites } from './queueSlice';
@@ -78,6 +80,35 @@ it('sends other records past a write that keeps failing', async () => {
   await reconnect(device);
 
   expect(getServerQuantity(otherItem)).toBe('8');
+});
+
+it('sends other uploads past attachments whose task cannot be created', async () => {
+  const { admin, device, workspace } = await setUpQueue();
+  const attachTo = { recordType: 'task', recordId: generateUuid() };
+  Object.assign(device.faults, { status: 500, appliesTo: ({ url }) => url === '/tasks' });
+  await workspace.queue.submit(buildCreateTaskWrite({ id: attachTo.recordId, title: 'Count' }));
+
+  for (const values of [{ title: 'A', attachTo }, { title: 'B', attachTo }, { title: 'C' }]) {
+    const file = { path: values.title, name: 'a.pdf', mimeType: 'application/pdf', sizeBytes: 1 };
+    await device.services.fileStorage.writeBytes(file.path, new Uint8Array(1));
+    const input = { id: generateUuid(), folder: 'Invoices', fileName: file.name, ...values };
+    await workspace.queue.submit(buildUploadWrite({ input, files: [file] }));
+  }
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(admin.call('listDocuments').items).toMatchObject([{ title: 'C' }]);
+});
+
+it('sends a stored movement although the store has become full', async () => {
+  const { device, submitMovement, getServerQuantity } = await setUpQueue();
+  device.setOnline(false);
+  await submitMovement('issue', '1');
+  await submitMovement('issue', '2');
+  jest.spyOn(device.services.keyValueStorage, 'setItem').mockRejectedValue(new Error('disk full'));
+
+  await reconnect(device);
+
+  expect(getServerQuantity()).toBe('7');
 });
 
 it('takes a write out of the queue when its form receives the rejection', async () => {

@@ -1,9 +1,17 @@
+import difference from 'lodash/difference';
 import { v4 as generateUuid } from 'uuid';
 import { FailureError } from '../../services/failure';
 import { isRejection, type Failure } from '../api/failure';
 import type { NewWrite, QueuedWrite } from './queuedWrite';
 import { createQueueSender, removeFiles, type QueueDependencies } from './queueSender';
-import { selectQueuedWrites, selectRecordWrites } from './queueSlice';
+import {
+  selectDependentWrites,
+  selectQueuedWrites,
+  selectRecordWrites,
+  selectStoppedWrites,
+  writeSubmitted,
+  writeWithdrawn,
+} from './queueSlice';
 import { getFilePaths, isUpload } from './writeHandlers';
 
 export interface SubmitResult {
@@ -15,11 +23,17 @@ export interface SubmitResult {
 export interface OfflineQueue {
   /**
    * Stores `newWrite`, then sends it. While online it waits for the first attempt, except for an
-   * upload. It rejects if the write cannot be stored, or if that attempt is rejected; a new write
-   * has then left the queue. `rejectedWrite` is the queued write that `newWrite` corrects.
+   * upload. It rejects if the write cannot be stored, or if that attempt is rejected while
+   * `isFormOpen` holds; a new write has then left the queue. `rejectedWrite` is the queued write
+   * that `newWrite` corrects.
    */
-  submit(newWrite: NewWrite, rejectedWrite?: QueuedWrite): Promise<SubmitResult>;
+  submit(
+    newWrite: NewWrite,
+    rejectedWrite?: QueuedWrite,
+    isFormOpen?: () => boolean,
+  ): Promise<SubmitResult>;
   retry(write: QueuedWrite): Promise<void>;
+  /** Removes `write` and its dependent writes. */
   discard(write: QueuedWrite): Promise<void>;
   /** Sends every pending write without waiting for its backoff. */
   flush(): void;
@@ -49,25 +63,37 @@ export async function openOfflineQueue(dependencies: QueueDependencies): Promise
     return state.network.isOnline && isFirstOfRecord && !isUpload(write);
   }
 
+  async function replaceWrite(rejectedWrite: QueuedWrite, write: QueuedWrite) {
+    // A write that was retried while its form was open may have been applied.
+    const isStillRejected = selectStoppedWrites(store.getState()).some(
+      ({ id, status }) => id === rejectedWrite.id && status === 'rejected',
+    );
+    if (!isStillRejected) {
+      const message = `writeId ${rejectedWrite.id} is no longer rejected`;
+      throw new FailureError({ code: 'write_not_rejected', message });
+    }
+    await storage.save(write);
+    void removeFiles(fileStorage, difference(getFilePaths(rejectedWrite), getFilePaths(write)));
+  }
+
   return {
-    async submit(newWrite, rejectedWrite) {
+    async submit(newWrite, rejectedWrite, isFormOpen = () => true) {
       const write = buildQueuedWrite(newWrite, rejectedWrite);
-      await storage.save(write);
       if (rejectedWrite) {
-        const keptPaths = getFilePaths(write);
-        void removeFiles(
-          fileStorage,
-          getFilePaths(rejectedWrite).filter(path => !keptPaths.includes(path)),
-        );
+        await replaceWrite(rejectedWrite, write);
+      } else {
+        await storage.save(write);
+        store.dispatch(writeSubmitted(write));
       }
       if (!shouldAwaitAttempt(write)) {
         sender.flush();
         return { isSent: false };
       }
       const failure = await sender.send(write);
-      if (failure && isRejection(failure)) {
+      if (failure && isRejection(failure) && isFormOpen()) {
         if (!rejectedWrite) {
           await storage.remove(write);
+          store.dispatch(writeWithdrawn(write));
           sender.sendDueWrites();
         }
         throw new FailureError(failure);
@@ -75,10 +101,12 @@ export async function openOfflineQueue(dependencies: QueueDependencies): Promise
       return { isSent: !failure, failure };
     },
     async retry(write) {
-      await storage.save({ ...write, status: 'pending', failure: undefined });
+      await storage.save({ ...write, status: 'pending', failure: undefined, hasPrediction: false });
       sender.flush();
     },
     async discard(write) {
+      // `write` holds up its dependents, so it is removed last.
+      await Promise.all(selectDependentWrites(store.getState(), write).map(storage.remove));
       await storage.remove(write);
       await removeFiles(fileStorage, getFilePaths(write));
       sender.sendDueWrites();

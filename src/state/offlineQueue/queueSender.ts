@@ -30,7 +30,7 @@ export interface QueueSender {
   stop(): void;
 }
 
-/** A file that cannot be removed takes space until sign-out, but affects nothing else. */
+/** A file that cannot be removed now is removed when the workspace next opens. */
 export async function removeFiles(fileStorage: FileStorage, paths: string[]): Promise<void> {
   await Promise.allSettled(paths.map(path => fileStorage.remove(path)));
 }
@@ -68,9 +68,22 @@ export function createQueueSender({
     }
   }
 
+  async function addPrediction(write: QueuedWrite): Promise<QueuedWrite> {
+    const handler = getWriteHandler(write);
+    if (!handler.predictResult || write.hasPrediction) {
+      return write;
+    }
+    const payload = handler.predictResult(write.payload, store.getState(), write.recordId);
+    const predictedWrite = { ...write, payload, hasPrediction: true } as QueuedWrite;
+    // A full store must not keep a stored write from being sent.
+    await storage.save(predictedWrite).catch(() => {});
+    return predictedWrite;
+  }
+
   async function attemptWrite(queuedWrite: QueuedWrite): Promise<Failure | undefined> {
     let write = queuedWrite;
     try {
+      write = await addPrediction(write);
       await getWriteHandler(write).send(write.payload, {
         recordId: write.recordId,
         store,
@@ -84,7 +97,7 @@ export function createQueueSender({
         },
       });
       await storage.remove(write);
-      schedule.recordAnswer(write.id);
+      schedule.recordSuccess(write.id);
       await removeFiles(fileStorage, getFilePaths(write));
     } catch (error) {
       const failure = convertToFailure(error);

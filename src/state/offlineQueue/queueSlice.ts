@@ -1,4 +1,4 @@
-import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { QueuedWrite } from './queuedWrite';
 
 /** Mirrors the queue on disk: a write enters this state only after it is stored. */
@@ -66,6 +66,12 @@ export const queueSlice = createSlice({
 export const { queueLoaded, writeSaved, writeRemoved, uploadProgressed, attemptEnded } =
   queueSlice.actions;
 
+/** A form's new write has been stored. Its first attempt may still be in flight. */
+export const writeSubmitted = createAction<QueuedWrite>('queue/writeSubmitted');
+
+/** A new write has left the queue, because its form shows the rejection. */
+export const writeWithdrawn = createAction<QueuedWrite>('queue/writeWithdrawn');
+
 export function selectWritesByRecordId(state: {
   queue: QueueState;
 }): QueueState['writesByRecordId'] {
@@ -86,11 +92,40 @@ export const selectStoppedWrites = createSelector([selectQueuedWrites], writes =
   writes.filter(write => write.status !== 'pending'),
 );
 
-/** The pending writes that no earlier write of their record holds up. */
+/** Whether `write` creates a record that other writes can refer to. */
+function isParentCreation({ kind }: QueuedWrite): boolean {
+  return kind === 'createTask' || kind === 'createStockItem';
+}
+
+/** The later writes of the record that `write` would create. None can be applied without it. */
+export function selectDependentWrites(
+  state: { queue: QueueState },
+  write: QueuedWrite,
+): QueuedWrite[] {
+  // After an id conflict, the record exists on the server.
+  return isParentCreation(write) && write.failure?.code !== 'id_conflict'
+    ? getOtherWrites(state.queue, write)
+    : NO_WRITES;
+}
+
+/** A document can be attached to a task or an item whose own creation is still pending. */
+function hasPendingParent(
+  write: QueuedWrite,
+  writesByRecordId: QueueState['writesByRecordId'],
+): boolean {
+  const target = write.kind === 'createDocument' ? write.payload.input.attachTo : undefined;
+  const targetWrite = target && writesByRecordId[target.recordId]?.[0];
+  return targetWrite?.status === 'pending' && isParentCreation(targetWrite);
+}
+
+/** The pending writes that no other write holds up. */
 export const selectSendableWrites = createSelector(
   [selectQueuedWrites, selectWritesByRecordId],
   (writes, writesByRecordId) =>
     writes.filter(
-      write => write.status === 'pending' && writesByRecordId[write.recordId]?.[0] === write,
+      write =>
+        write.status === 'pending' &&
+        writesByRecordId[write.recordId]?.[0] === write &&
+        !hasPendingParent(write, writesByRecordId),
     ),
 );

@@ -1,7 +1,7 @@
 import type { Api } from '../../services/api';
 import type { FileStorage } from '../../services/files';
 import type { Failure } from '../api/failure';
-import type { AppStore } from '../store';
+import type { AppStore, RootState } from '../store';
 import type { WritePayloads } from './writeHandlers';
 
 export type WriteKind = keyof WritePayloads;
@@ -29,6 +29,8 @@ export type QueuedWrite<Kind extends WriteKind = WriteKind> = NewWrite<Kind> & {
    */
   status: 'pending' | 'rejected' | 'failed';
   failure?: Failure;
+  /** Whether `payload` holds the result of its handler's `predictResult`. */
+  hasPrediction?: boolean;
 };
 
 export interface SendContext<Payload> {
@@ -44,6 +46,11 @@ export interface SendContext<Payload> {
 export interface WriteHandler<Payload> {
   /** Sends the write and puts the result in the store. It is repeated after an unknown outcome. */
   send(payload: Payload, context: SendContext<Payload>): Promise<void>;
+  /**
+   * Adds to `payload` the total that the write will produce. It runs before the first attempt, and
+   * the record then shows that total, so an event that overtakes the response cannot count it twice.
+   */
+  predictResult?(payload: Payload, state: RootState, recordId: string): Payload;
   /** The paths in `FileStorage` that the write uploads. The queue removes them with the write. */
   getFilePaths?(payload: Payload): string[];
 }

@@ -5,8 +5,7 @@ import type { Failure } from '../api/failure';
 export interface RetrySchedule {
   getRetryTime(writeId: string): number;
   recordFailure(writeId: string, failure: Failure): void;
-  /** Records that the server applied or rejected the write. */
-  recordAnswer(writeId: string): void;
+  recordSuccess(writeId: string): void;
   reset(): void;
 }
 
@@ -39,7 +38,7 @@ export function createRetrySchedule(): RetrySchedule {
         retryTime: Math.max(Date.now(), pauseEndTime) + delayMs,
       });
     },
-    recordAnswer(writeId) {
+    recordSuccess(writeId) {
       retries.delete(writeId);
       endPause();
     },

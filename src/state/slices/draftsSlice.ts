@@ -1,6 +1,7 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { FormVersion } from '../api/generated/endpoints';
 import type { StoredFile } from '../files/useFileIntake';
+import { writeSubmitted, writeWithdrawn } from '../offlineQueue/queueSlice';
 
 /** An answer as its control holds it. A number is the text that was typed. */
 export type AnswerInput = string | boolean | StoredFile | null;
@@ -12,7 +13,11 @@ export interface FormDraft {
 }
 
 interface DraftsState {
-  formDraftsByTemplateId: Record<string, FormDraft>;
+  /**
+   * A draft `isSubmitted` once its submission is queued. It is then no longer offered, so killing
+   * the app during the first attempt cannot lead to a second submission.
+   */
+  formDraftsByTemplateId: Record<string, FormDraft & { isSubmitted?: boolean }>;
 }
 
 const initialState: DraftsState = { formDraftsByTemplateId: {} };
@@ -28,6 +33,18 @@ export const draftsSlice = createSlice({
       delete state.formDraftsByTemplateId[templateId];
     },
   },
+  extraReducers: builder =>
+    builder.addMatcher(
+      isAnyOf(writeSubmitted, writeWithdrawn),
+      (state, { type, payload: write }) => {
+        const draft =
+          write.kind === 'createFormSubmission' &&
+          state.formDraftsByTemplateId[write.payload.templateId];
+        if (draft) {
+          draft.isSubmitted = type === writeSubmitted.type;
+        }
+      },
+    ),
 });
 
 export const { formDraftSaved, formDraftRemoved } = draftsSlice.actions;
@@ -36,7 +53,8 @@ export function selectFormDraft(
   state: { drafts: DraftsState },
   templateId: string,
 ): FormDraft | undefined {
-  return state.drafts.formDraftsByTemplateId[templateId];
+  const draft = state.drafts.formDraftsByTemplateId[templateId];
+  return draft?.isSubmitted ? undefined : draft;
 }
 
 export function selectHasFormDraft(state: { drafts: DraftsState }, templateId: string): boolean {

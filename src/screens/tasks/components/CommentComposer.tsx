@@ -31,7 +31,7 @@ export function CommentComposer({
 
   const send = useAction('Couldn’t send the comment.', async () => {
     Keyboard.dismiss();
-    await submitWrite(buildCommentWrite(task, trimmedText), rejectedWrite);
+    await submitWrite(buildCommentWrite(task, trimmedText, rejectedWrite?.payload), rejectedWrite);
     setText('');
     onSaved();
   });

@@ -8,28 +8,9 @@ import { prependToPages } from '../../api/prependToPages';
 import { getPayloadFilePaths, sendWithFiles, type FilesPayload } from '../../files/sendWithFiles';
 import type { AppStore } from '../../store';
 import type { WriteHandlers } from '../queuedWrite';
-import { selectRecordWrites } from '../queueSlice';
 
 export interface ArchiveWritePayloads {
   createDocument: FilesPayload & { input: Omit<CreateDocumentInput, 'fileRef'> };
-}
-
-/** A document can be attached to a task or an item whose own creation is still in the queue. */
-function waitForRecordCreation(store: AppStore, recordId: string): Promise<void> {
-  return new Promise(resolve => {
-    const unsubscribe = store.subscribe(checkQueue);
-    function checkQueue() {
-      const isPending = selectRecordWrites(store.getState(), recordId).some(
-        ({ kind, status }) =>
-          status === 'pending' && (kind === 'createTask' || kind === 'createStockItem'),
-      );
-      if (!isPending) {
-        unsubscribe();
-        resolve();
-      }
-    }
-    checkQueue();
-  });
 }
 
 function addToCachedLists(store: AppStore, document: ArchiveDocument, recordId?: string): void {
@@ -54,9 +35,6 @@ export const archiveWriteHandlers: WriteHandlers<ArchiveWritePayloads> = {
     async send(payload, context) {
       const { store } = context;
       const { input } = payload;
-      if (input.attachTo) {
-        await waitForRecordCreation(store, input.attachTo.recordId);
-      }
       const document = await sendWithFiles(payload, context, ([fileRef = '']) => {
         // The result stays in the store under the document's id, which marks its row as done.
         const request = generatedApi.endpoints.createDocument.initiate(

@@ -15,10 +15,7 @@ export interface StockWritePayloads {
   updateStockItem: UpdateStockItemInput & { mutationId: string };
   createStockMovement: {
     input: CreateStockMovementInput;
-    /**
-     * Fixed before the first attempt. From then on the item shows this quantity, so that an event
-     * that overtakes the response cannot count the movement twice.
-     */
+    /** Set by `predictResult`. */
     resultingQuantity?: string;
   };
 }
@@ -47,14 +44,11 @@ export const stockWriteHandlers: WriteHandlers<StockWritePayloads> = {
   },
 
   createStockMovement: {
-    async send({ input, resultingQuantity }, { store, recordId: id, savePayload }) {
-      const storedItem = store.getState().stockItems.entities[id];
-      if (storedItem && resultingQuantity === undefined) {
-        await savePayload({
-          input,
-          resultingQuantity: calculateResultingQuantity(storedItem.quantity, input),
-        });
-      }
+    predictResult({ input }, state, itemId) {
+      const item = state.stockItems.entities[itemId];
+      return { input, resultingQuantity: item && calculateResultingQuantity(item.quantity, input) };
+    },
+    async send({ input }, { store, recordId: id }) {
       const args = { id, createStockMovementInput: input };
       const request = endpoints.createStockMovement.initiate(args, { track: false });
       const { item, ...movement } = await store.dispatch(request).unwrap();

@@ -1,3 +1,4 @@
+import omit from 'lodash/omit';
 import {
   generatedApi,
   type CreateTaskCommentInput,
@@ -13,10 +14,7 @@ export interface TaskWritePayloads {
   createTask: { input: CreateTaskInput; createdBy: string };
   updateTask: UpdateTaskInput & { mutationId: string };
   createTaskComment: CreateTaskCommentInput & {
-    /**
-     * The task's comment count with this comment. It is fixed before the first attempt, so that an
-     * event that overtakes the response cannot count the comment twice.
-     */
+    /** The task's comment count with this comment. Set by `predictResult`. */
     resultingCount?: number;
   };
 }
@@ -39,12 +37,12 @@ export const taskWriteHandlers: WriteHandlers<TaskWritePayloads> = {
   },
 
   createTaskComment: {
-    async send({ resultingCount, ...input }, { store, recordId: id, savePayload }) {
-      const storedTask = store.getState().tasks.entities[id];
-      if (storedTask && resultingCount === undefined) {
-        await savePayload({ ...input, resultingCount: storedTask.commentCount + 1 });
-      }
-      const args = { id, createTaskCommentInput: input };
+    predictResult(payload, state, taskId) {
+      const task = state.tasks.entities[taskId];
+      return { ...payload, resultingCount: task && task.commentCount + 1 };
+    },
+    async send(payload, { store, recordId: id }) {
+      const args = { id, createTaskCommentInput: omit(payload, 'resultingCount') };
       const request = endpoints.createTaskComment.initiate(args, { track: false });
       const { task, ...comment } = await store.dispatch(request).unwrap();
       store.dispatch(taskSet.receive([task]));
