@@ -1,9 +1,10 @@
 import debounce from 'lodash/debounce';
 import { AppState } from 'react-native';
-import type { NetworkStatus } from '../services/services';
+import type { Services } from '../services/services';
 import { addTagTypes, generatedApi, type StockItem, type Task } from './api/generated/endpoints';
+import { createDocumentRevalidator } from './persistence/documentRevalidator';
 import { connectivityChanged } from './slices/networkSlice';
-import type { AppStore, AppThunk } from './store';
+import type { AppThunk } from './store';
 import { stockItemSet } from './workingSet/stockItems';
 import { taskSet } from './workingSet/tasks';
 import { WORKING_SET } from './workingSet/workingSet';
@@ -19,30 +20,34 @@ type RealtimeEvent =
   | { name: 'task.created' | 'task.updated'; payload: Task }
   | { name: 'refetch'; payload: { tag: Tag } };
 
-function refetchTags(store: AppStore, tags: readonly Tag[]): void {
-  store.dispatch(generatedApi.util.invalidateTags([...tags]));
-  for (const recordSet of WORKING_SET.filter(({ tag }) => tags.includes(tag as Tag))) {
-    const refresh: AppThunk<unknown> = recordSet.refresh();
-    store.dispatch(refresh);
-  }
-}
-
 /**
  * Keeps a workspace current: it applies live events, and sends the queue and refetches at start,
  * on reconnect and on return to the foreground. Returns a function that stops it.
  */
 export function startSync(
   { scope, store, api, queue, refreshUser }: Omit<Workspace, 'close'>,
-  networkStatus: NetworkStatus,
+  { networkStatus, fileStorage }: Services,
 ): () => void {
   const isMember = scope.role !== null;
+  const documentRevalidator = createDocumentRevalidator(fileStorage, scope, store);
+
+  function refetchTags(tags: readonly Tag[]) {
+    store.dispatch(generatedApi.util.invalidateTags([...tags]));
+    for (const recordSet of WORKING_SET.filter(({ tag }) => tags.includes(tag as Tag))) {
+      const refresh: AppThunk<unknown> = recordSet.refresh();
+      store.dispatch(refresh);
+    }
+    if (tags.includes('Archive')) {
+      documentRevalidator.schedule();
+    }
+  }
 
   function refreshUserInBackground() {
     // After a failure the stored user stays in use until the next refresh.
     refreshUser().catch(() => {});
   }
 
-  const scheduleRefresh = debounce(() => refetchTags(store, addTagTypes), SOCKET_WAIT_MS);
+  const scheduleRefresh = debounce(() => refetchTags(addTagTypes), SOCKET_WAIT_MS);
 
   function synchronize() {
     if (scope.userId) {
@@ -60,7 +65,7 @@ export function startSync(
     } else if (event.name === 'task.created' || event.name === 'task.updated') {
       store.dispatch(taskSet.receive([event.payload]));
     } else if (event.name === 'refetch') {
-      refetchTags(store, [event.payload.tag]);
+      refetchTags([event.payload.tag]);
       if (event.payload.tag === 'Company') {
         refreshUserInBackground();
       }
@@ -93,6 +98,7 @@ export function startSync(
 
   return () => {
     scheduleRefresh.cancel();
+    documentRevalidator.stop();
     unsubscribeNetwork();
     unsubscribeEvents?.();
     appStateSubscription.remove();

@@ -3,6 +3,7 @@ import type { Api } from '../services/api';
 import type { Services } from '../services/services';
 import type { Role, User } from './api/generated/endpoints';
 import type { DeviceState, DeviceStore } from './deviceStore';
+import { removeUnreferencedUploads } from './files/removeUnreferencedFiles';
 import { openOfflineQueue, type OfflineQueue } from './offlineQueue/offlineQueue';
 import { createQueueStorage } from './offlineQueue/queueStorage';
 import { persistCache, restoreCache } from './persistence/cachePersistence';
@@ -55,6 +56,7 @@ async function startPersistence(services: Services, scope: WorkspaceScope, store
   // Whatever cannot be restored is fetched again.
   await restoreCache(services, scope, store).catch(() => {});
   const draftsPersistor = await rehydrateDrafts(store);
+  await removeUnreferencedUploads(services.fileStorage, scope, store);
   const stopCachePersistence = persistCache(services, scope, store);
   return async () => {
     draftsPersistor.pause();
@@ -93,7 +95,7 @@ export async function openWorkspace(
   }
 
   const workspace = { scope, store, api, queue, refreshUser };
-  const stopSync = startSync(workspace, services.networkStatus);
+  const stopSync = startSync(workspace, services);
   return {
     ...workspace,
     async close() {

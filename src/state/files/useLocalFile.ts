@@ -3,7 +3,7 @@ import { useServices } from '../../services/services';
 import { convertToFailure, type Failure } from '../api/failure';
 import type { LoadState } from '../api/loadState';
 import { useIsOnline, useWorkspace } from '../hooks';
-import { getStoragePath, type StorageOwner } from '../persistence/storagePaths';
+import { getDownloadsPath, type StorageOwner } from '../persistence/storagePaths';
 import { getFileExtension } from './fileTypes';
 import { getLocalUri, type FileLocation } from './getLocalUri';
 
@@ -34,7 +34,7 @@ function locateFile(
   if (!source || !('fileRef' in source)) {
     return source ?? {};
   }
-  const path = `${getStoragePath(owner, 'cache')}/files/${source.fileRef}`;
+  const path = `${getDownloadsPath(owner)}/${source.fileRef}`;
   const url = `/archive/files/${source.fileRef}`;
   return variant === 'thumbnail'
     ? { path: `${path}-thumbnail.jpg`, url: `${url}/thumbnail` }

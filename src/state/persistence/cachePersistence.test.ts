@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import { createMemoryKeyValueStorage } from '../../../dev/fakeServices/memoryStorage';
 import { createTestItem } from '../../../dev/testing/factories/stock';
 import { createTestCompany } from '../../../dev/testing/testCompany';
@@ -58,6 +59,23 @@ it('refetches an unreadable cache', async () => {
   );
 
   expect(selectStockItems(await restart())).toMatchObject([{ name: 'Packing tape' }]);
+});
+
+describe('in the background', () => {
+  beforeEach(() => Object.assign(AppState, { currentState: 'background' }));
+  afterEach(() => Object.assign(AppState, { currentState: 'active' }));
+
+  it('saves a change without waiting for a timer', async () => {
+    const { backend, admin } = createTestCompany();
+    const device = createTestDevice(backend);
+    await openTestWorkspace(device, admin);
+
+    createTestItem(admin);
+    await jest.advanceTimersByTimeAsync(50);
+
+    const path = `${getStoragePath(admin, 'cache')}/stockItems`;
+    expect(await readChunkedValue(device.services.keyValueStorage, path)).toHaveLength(1);
+  });
 });
 
 describe('a large value', () => {

@@ -92,7 +92,13 @@ export function persistCache(
     SAVE_INTERVAL_MS,
     { leading: false },
   );
-  const unsubscribe = store.subscribe(scheduleSave);
+  const unsubscribe = store.subscribe(() => {
+    scheduleSave();
+    // Timers stop in the background, and a write that is sent there has already left the queue.
+    if (AppState.currentState === 'background') {
+      scheduleSave.flush();
+    }
+  });
   const appStateSubscription = AppState.addEventListener('change', () => scheduleSave.flush());
 
   return () => {

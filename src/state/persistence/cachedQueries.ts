@@ -1,5 +1,6 @@
-import type { Middleware } from '@reduxjs/toolkit';
-import { QueryStatus } from '@reduxjs/toolkit/query';
+import { isRejectedWithValue, type Middleware } from '@reduxjs/toolkit';
+import { QueryStatus, type QueryCacheKey } from '@reduxjs/toolkit/query';
+import difference from 'lodash/difference';
 import { baseApi } from '../api/baseApi';
 import { convertToFailure, isRejection } from '../api/failure';
 
@@ -8,12 +9,42 @@ type QueryEntry = ApiState['queries'][string];
 
 const MAX_STORED_QUERY_COUNT = 200;
 
-/** Search results, and data that the server has since refused, are not kept for offline use. */
+/** Each of these costs a request whenever the cached documents are revalidated. */
+const MAX_STORED_DOCUMENT_QUERY_COUNT = 50;
+const DOCUMENT_ENDPOINT_NAMES = [
+  'getDocument',
+  'listAttachmentsPages',
+  'listDocumentsPages',
+  'listFolders',
+  'listTags',
+];
+
+/** Search results are not kept for offline use. */
 function isKeptOffline(entry: QueryEntry): boolean {
   const args = (entry?.originalArgs ?? {}) as { search?: string; query?: string };
-  const isRefused = entry?.error !== undefined && isRejection(convertToFailure(entry.error));
-  return entry?.data !== undefined && !args.search && !args.query && !isRefused;
+  return entry?.data !== undefined && !args.search && !args.query;
 }
+
+export function isCachedDocumentQuery(entry: QueryEntry): boolean {
+  return isKeptOffline(entry) && DOCUMENT_ENDPOINT_NAMES.includes(entry?.endpointName ?? '');
+}
+
+/** RTK Query keeps an entry's data through any failure. This drops what the server has refused. */
+export const dropRefusedData: Middleware = store => next => action => {
+  const result = next(action);
+  if (isRejectedWithValue(action) && isRejection(convertToFailure(action.payload))) {
+    const { queryCacheKey } = action.meta.arg as { queryCacheKey?: QueryCacheKey };
+    if (queryCacheKey) {
+      store.dispatch(
+        baseApi.internalActions.queryResultPatched({
+          queryCacheKey,
+          patches: [{ op: 'replace', path: [], value: undefined }],
+        }),
+      );
+    }
+  }
+  return result;
+};
 
 /**
  * RTK Query drops an entry that no screen shows once it is invalidated or unused. This keeps it for
@@ -37,11 +68,15 @@ function keepFirstPage(data: unknown): unknown {
 
 /** Builds the state that RTK Query is rehydrated from: first pages of the most recent queries. */
 export function buildStoredApiState(queries: ApiState['queries']): object {
-  const entries = Object.entries(queries)
+  const keptEntries = Object.entries(queries)
     .filter(([, entry]) => isKeptOffline(entry))
     .sort(
       ([, left], [, right]) => (right?.fulfilledTimeStamp ?? 0) - (left?.fulfilledTimeStamp ?? 0),
-    )
+    );
+  const excessEntries = keptEntries
+    .filter(([, entry]) => isCachedDocumentQuery(entry))
+    .slice(MAX_STORED_DOCUMENT_QUERY_COUNT);
+  const entries = difference(keptEntries, excessEntries)
     .slice(0, MAX_STORED_QUERY_COUNT)
     .map(([key, entry]) => [
       key,

@@ -16,7 +16,8 @@ export async function removeRevokedCaches(
     const role = memberships.find(({ companyId }) => companyId === stored.companyId)?.role;
     const path = getStoragePath(stored, 'cache');
     const header = await services.keyValueStorage.getItem(`${path}/header`);
-    if (header !== null && header !== buildCacheHeader(role ?? null)) {
+    // Without a header, files may remain from an interrupted removal or a late download.
+    if (header !== buildCacheHeader(role ?? null)) {
       await removeStoredData(services, path);
     }
   }

@@ -16,6 +16,11 @@ export function getStoragePath({ userId, companyId }: StorageOwner, area?: Stora
   return area ? `${userId}/${companyId}/${area}` : `${userId}/${companyId}`;
 }
 
+/** The directory of downloaded documents, photos and thumbnails. Each name starts with a fileRef. */
+export function getDownloadsPath(owner: StorageOwner): string {
+  return `${getStoragePath(owner, 'cache')}/files`;
+}
+
 export async function listKeys(storage: KeyValueStorage, path: string): Promise<string[]> {
   return (await storage.getAllKeys()).filter(key => key.startsWith(`${path}/`));
 }

@@ -12,6 +12,7 @@ import {
 import type { Api, ApiRequest } from '../../services/api';
 import type { Page } from '../api/definePagedQuery';
 import { convertToFailure, type Failure } from '../api/failure';
+import { selectWritesByRecordId, type QueueState } from '../offlineQueue/queueSlice';
 import { cacheRestored } from '../persistence/cacheRestored';
 
 const PAGE_SIZE = 1000;
@@ -20,6 +21,8 @@ export interface RecordSetState<Item> extends EntityState<Item, string> {
   /** Whether the whole set has been fetched, now or before the last restart. */
   isLoaded: boolean;
   failure?: Failure;
+  /** The index of the latest refresh that has been applied. */
+  refreshIndex: number;
 }
 
 type StateWith<Name extends string, Item> = Record<Name, RecordSetState<Item>>;
@@ -44,7 +47,7 @@ export interface RecordSet<Name extends string, Item> {
   /** Fetches every page. Resolves with the failure, if there was one. */
   refresh(): ThunkAction<
     Promise<Failure | undefined>,
-    StateWith<Name, Item>,
+    StateWith<Name, Item> & { queue: QueueState },
     { api: Api },
     UnknownAction
   >;
@@ -72,7 +75,8 @@ export function createRecordSet<Name extends string, Item>({
 }: RecordSetOptions<Name, Item>): RecordSet<Name, Item> {
   type State = RecordSetState<Item>;
   const adapter = createEntityAdapter<Item, string>({ selectId: getId });
-  const initialState: State = adapter.getInitialState({ isLoaded: false });
+  const initialState: State = adapter.getInitialState({ isLoaded: false, refreshIndex: 0 });
+  let refreshCount = 0;
 
   function keepNewerItems(state: State, items: Item[]) {
     // Reading through the draft would create a proxy for every record.
@@ -91,11 +95,15 @@ export function createRecordSet<Name extends string, Item>({
       received(state, { payload }: PayloadAction<Item[]>) {
         keepNewerItems(state as State, payload);
       },
-      refreshed(state, { payload }: PayloadAction<{ items: Item[]; removedIds: string[] }>) {
+      refreshed(
+        state,
+        { payload }: PayloadAction<{ items: Item[]; removedIds: string[]; refreshIndex: number }>,
+      ) {
         keepNewerItems(state as State, payload.items);
         adapter.removeMany(state as State, payload.removedIds);
         state.isLoaded = true;
         state.failure = undefined;
+        state.refreshIndex = payload.refreshIndex;
       },
       refreshFailed(state, { payload }: PayloadAction<Failure>) {
         state.failure = payload;
@@ -120,17 +128,27 @@ export function createRecordSet<Name extends string, Item>({
       () =>
       async (dispatch, getState, { api }) => {
         const entitiesBefore = getState()[name].entities;
+        const refreshIndex = ++refreshCount;
+        // An older response would restore the records that a later refresh has removed.
+        const isSuperseded = () => getState()[name].refreshIndex > refreshIndex;
         try {
           const items = await fetchAllPages<Item>(api, request);
+          if (isSuperseded()) {
+            return undefined;
+          }
+          const writesByRecordId = selectWritesByRecordId(getState());
           const listedIds = new Set(items.map(getId));
           const { ids, entities } = getState()[name];
           // A record that changed during the refresh may be missing from pages that were read earlier.
           const removedIds = ids.filter(
-            id => !listedIds.has(id) && entities[id] === entitiesBefore[id],
+            id =>
+              !listedIds.has(id) && entities[id] === entitiesBefore[id] && !writesByRecordId[id],
           );
-          dispatch(actions.refreshed({ items, removedIds }));
+          dispatch(actions.refreshed({ items, removedIds, refreshIndex }));
         } catch (error) {
-          return dispatch(actions.refreshFailed(convertToFailure(error))).payload;
+          return isSuperseded()
+            ? undefined
+            : dispatch(actions.refreshFailed(convertToFailure(error))).payload;
         }
       },
   };

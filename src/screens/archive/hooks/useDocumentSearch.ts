@@ -8,7 +8,7 @@ import { createSearchTextGetter, filterBySearch } from '../../../utils/search';
 import { useDebouncedValue } from '../../../utils/useDebouncedValue';
 import { buildNameKey } from '../nameSuggestions';
 
-const selectCachedDocuments = createCachedItemsSelector('listDocumentsPages');
+export const selectCachedDocuments = createCachedItemsSelector('listDocumentsPages');
 export const getDocumentSearchText = createSearchTextGetter(({ title, tags }: ArchiveDocument) => [
   title,
   ...tags,

@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import uniqBy from 'lodash/uniqBy';
 import { useMemo } from 'react';
 import { createCachedItemsSelector } from '../../../state/api/createCachedItemsSelector';
-import type { ArchiveDocument, SearchResults } from '../../../state/api/generated/endpoints';
+import type { SearchResults } from '../../../state/api/generated/endpoints';
 import { LIMITS } from '../../../state/api/generated/limits';
 import { useAppSelector } from '../../../state/hooks';
 import {
@@ -21,7 +21,11 @@ import {
   selectTasks,
   type LocalTask,
 } from '../../../state/workingSet/tasks';
-import { createSearchTextGetter, filterBySearch } from '../../../utils/search';
+import { filterBySearch } from '../../../utils/search';
+import {
+  getDocumentSearchText,
+  selectCachedDocuments,
+} from '../../archive/hooks/useDocumentSearch';
 import { getAccountSearchText } from '../../finance/hooks/useAccountList';
 
 export const MAX_GROUP_SIZE = LIMITS.SearchResults.tasks.maxItems;
@@ -40,16 +44,10 @@ const NO_RESULTS: SearchResults = {
 };
 
 const selectCachedAccounts = createCachedItemsSelector('listCurrentAccountsPages');
-const selectCachedDocuments = createCachedItemsSelector('listDocumentsPages');
 const selectLocalTasks = createSelector(
   [selectOpenTasks, selectTasks, selectCachedClosedTasks],
   (...taskLists) => uniqBy(taskLists.flat(), 'id'),
 );
-
-const getDocumentSearchText = createSearchTextGetter((document: ArchiveDocument) => [
-  document.title,
-  ...document.tags,
-]);
 
 /**
  * Matches `query` against the records on the phone, which include queued writes, and the server's

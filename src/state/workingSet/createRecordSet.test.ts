@@ -1,0 +1,42 @@
+import { createTestTask, finishTestTask } from '../../../dev/testing/factories/tasks';
+import { createTestCompany } from '../../../dev/testing/testCompany';
+import { createTestDevice } from '../../../dev/testing/testServices';
+import { openTestWorkspace } from '../../../dev/testing/testWorkspace';
+import { buildUpdateTaskWrite } from '../../screens/tasks/taskWrites';
+import { selectOpenTasks, taskSet } from './tasks';
+
+afterEach(() => jest.clearAllTimers());
+
+async function setUpTask() {
+  const { backend, admin } = createTestCompany();
+  const task = createTestTask(admin);
+  const device = createTestDevice(backend);
+  return { admin, task, device, ...(await openTestWorkspace(device, admin)) };
+}
+
+it('ignores a refresh that ends after a later one', async () => {
+  const { admin, task, api, store } = await setUpTask();
+  const stalePage = { items: [{ ...task }], nextCursor: null };
+  jest
+    .spyOn(api, 'request')
+    .mockReturnValueOnce(new Promise(resolve => setTimeout(resolve, 5000, stalePage)));
+  void store.dispatch(taskSet.refresh());
+  finishTestTask(admin, task);
+  await jest.advanceTimersByTimeAsync(0);
+  await store.dispatch(taskSet.refresh());
+
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(selectOpenTasks(store.getState())).toEqual([]);
+});
+
+it('keeps a task through a refresh while its reopening is pending', async () => {
+  const { admin, task, device, queue, store } = await setUpTask();
+  finishTestTask(admin, task);
+  Object.assign(device.faults, { status: 503, appliesTo: ({ url }) => url.includes(task.id) });
+  await queue.submit(buildUpdateTaskWrite(task, { status: 'todo' }));
+
+  await store.dispatch(taskSet.refresh());
+
+  expect(selectOpenTasks(store.getState())).toMatchObject([{ id: task.id, syncStatus: 'pending' }]);
+});
