@@ -5,6 +5,7 @@ export const COLORS = {
   inset: '#F3F4F6',
   primary: '#15803D',
   primaryDark: '#14532D',
+  primaryLight: '#16A34A',
   primaryTint: '#DCFCE7',
   onPrimary: '#FFFFFF',
   error: '#B91C1C',

@@ -15,7 +15,7 @@ function formatCell(cell: Cell, decimalCount: number | undefined, decimalMark: s
 /** Writes UTF-8 with the decimal mark and delimiter that spreadsheets expect in `locale`. */
 export async function* streamCsv(
   { columns, rowPages }: Table,
-  locale: string,
+  locale = 'en',
 ): AsyncGenerator<Buffer> {
   const hasDecimalComma = new Intl.NumberFormat(locale).format(0.5).includes(',');
   const [decimalMark, delimiter] = hasDecimalComma ? [',', ';'] : ['.', ','];

@@ -17,7 +17,7 @@ interface SpreadsheetOptions {
 /** Sends `table` as a workbook of limited size, or streams it as CSV of any size. */
 export async function createSpreadsheetResponse(
   table: Table,
-  { format, locale = 'en' }: SpreadsheetOptions,
+  { format, locale }: SpreadsheetOptions,
 ): Promise<Response> {
   return createFileResponse({
     fileName: `${table.name}.${format}`,

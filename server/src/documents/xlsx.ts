@@ -31,7 +31,7 @@ export async function buildWorkbook({ name, columns, rowPages }: Table): Promise
     characterCount += sumBy(page.flat(), cell => (typeof cell === 'string' ? cell.length : 0));
     if (rows.length > maxRowCount || characterCount > MAX_CHARACTER_COUNT) {
       throw new ApiError(
-        'payload_too_large',
+        'export_too_large',
         `format xlsx holds at most ${maxRowCount} rows and ${MAX_CHARACTER_COUNT} characters; use format csv`,
       );
     }

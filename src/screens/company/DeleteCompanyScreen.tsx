@@ -17,6 +17,7 @@ import {
 import { useCurrentMember } from '../../state/session/sessionContext';
 import { useSessionActions } from '../../state/session/useSessionActions';
 import { ReauthenticationSheet } from '../account/components/ReauthenticationSheet';
+import { CompanyExportRow } from '../exports/components/CompanyExportRow';
 
 const DELETED_DATA = [
   { icon: 'cube-outline', title: 'Stock, tasks and leave', detail: 'With their whole history.' },
@@ -61,6 +62,10 @@ export function DeleteCompanyScreen(): ReactElement {
           icon="warning"
           message={`This deletes ${company.name} for every member. It can’t be undone.`}
         />
+        <SectionTitle title="Keep a copy first" />
+        <RowGroup>
+          <CompanyExportRow />
+        </RowGroup>
         <SectionTitle title="What is deleted" />
         <RowGroup>
           {DELETED_DATA.map(({ icon, ...text }) => (

@@ -5,6 +5,7 @@ import { Sheet } from '../../components/modals/Sheet';
 import { useSheet } from '../../components/modals/useSheet';
 import { Button } from '../../components/ui/Button';
 import { ExportProgress } from './components/ExportProgress';
+import { FilePreview } from './components/FilePreview';
 import { FormatField } from './components/FormatField';
 import { PeriodFields } from './components/PeriodFields';
 import type { ExportDefinition } from './exportDefinitions';
@@ -40,8 +41,10 @@ export function ExportSheet({ definition, onClose }: ExportSheetProps): ReactEle
         </>
       }
     >
-      {definition.formats.length > 1 && (
+      {definition.formats.length > 1 ? (
         <FormatField control={form.control} formats={definition.formats} />
+      ) : (
+        <FilePreview fileName={definition.fileName} format={definition.formats[0]} />
       )}
       {definition.initialPeriod && <PeriodFields control={form.control} />}
     </Sheet>

@@ -1,4 +1,11 @@
-import type { StockItem } from '../../state/api/generated/endpoints';
+import type {
+  Company,
+  CurrentAccount,
+  FinanceEntryDetail,
+  FormSubmissionDetail,
+  FormTemplate,
+  StockItem,
+} from '../../state/api/generated/endpoints';
 import { ALL_DATES, type StatementPeriod } from '../finance/statementPeriods';
 import type { ExportFormat } from './exportFormats';
 
@@ -60,5 +67,87 @@ export function defineSearchLabelsExport(search: string): ExportDefinition {
     ...LABELS_EXPORT,
     description: `One label for ${subject}. Print them at actual size.`,
     params: { search },
+  };
+}
+
+export const BALANCES_EXPORT: ExportDefinition = {
+  title: 'Export balances',
+  description: 'Every account with its balance. What you owe is negative.',
+  url: '/exports/accounts',
+  fileName: 'Balances',
+  formats: ['xlsx', 'csv'],
+};
+
+export function defineStatementExport(
+  { id, name }: CurrentAccount,
+  initialPeriod: StatementPeriod,
+): ExportDefinition {
+  return {
+    title: 'Share statement',
+    description: name,
+    url: `/exports/accounts/${id}/statement`,
+    fileName: `Statement ${name}`,
+    formats: ['pdf', 'xlsx', 'csv'],
+    initialPeriod,
+    pdfLimitMessage: 'A PDF holds up to 2,000 entries. Choose a shorter period, or CSV.',
+  };
+}
+
+export function defineReceiptExport({ id, type, account }: FinanceEntryDetail): ExportDefinition {
+  return {
+    title: 'Share receipt',
+    description: `Confirms the amount, date and method of this ${type}.`,
+    url: `/exports/entries/${id}/receipt`,
+    fileName: `Receipt ${account.name}`,
+    formats: ['pdf'],
+  };
+}
+
+export function defineSubmissionListExport(
+  { id, name, everyoneSeesSubmissions }: FormTemplate,
+  isAdmin: boolean,
+): ExportDefinition {
+  return {
+    title: 'Export submissions',
+    description: `${isAdmin || everyoneSeesSubmissions ? 'Everyone’s' : 'Your'} submissions, with a column for each field.`,
+    url: `/exports/templates/${id}/submissions`,
+    fileName: name,
+    formats: ['xlsx', 'csv'],
+    initialPeriod: ALL_DATES,
+  };
+}
+
+export function defineSubmissionExport({
+  id,
+  templateName,
+}: Pick<FormSubmissionDetail, 'id' | 'templateName'>): ExportDefinition {
+  return {
+    title: 'Share submission',
+    description: 'Every answer, with its photos.',
+    url: `/exports/submissions/${id}`,
+    fileName: templateName,
+    formats: ['pdf'],
+  };
+}
+
+export function defineLeaveExport(isAdmin: boolean): ExportDefinition {
+  return {
+    title: 'Export leave',
+    description: `${isAdmin ? 'Everyone’s' : 'Your'} requests, with their working days and status.`,
+    url: '/exports/leave',
+    fileName: 'Leave',
+    formats: ['xlsx', 'csv'],
+    initialPeriod: ALL_DATES,
+  };
+}
+
+export function defineCompanyExport({ name }: Company): ExportDefinition {
+  return {
+    title: 'Export company',
+    description:
+      'Every record, document and photo, finance included. It can be large, so use Wi-Fi, and keep it somewhere safe.',
+    url: '/exports/company',
+    fileName: name,
+    formats: ['zip'],
   };
 }

@@ -9,6 +9,8 @@ import { useGetFinanceEntryQuery } from '../../state/api/generated/endpoints';
 import { getQueryState } from '../../state/api/loadState';
 import type { ScreenProps } from '../../types/navigation';
 import { AttachmentsSection } from '../archive/components/AttachmentsSection';
+import { defineReceiptExport } from '../exports/exportDefinitions';
+import { ExportSheet } from '../exports/ExportSheet';
 import { AccountRow } from './components/AccountRow';
 import { EntryDetails } from './components/EntryDetails';
 import { HeaderAmount } from './components/HeaderAmount';
@@ -19,12 +21,14 @@ export function EntryScreen({ route }: ScreenProps<'Entry'>): ReactElement {
   const { data: entry, ...state } = getQueryState(
     useGetFinanceEntryQuery({ id: route.params.entryId }),
   );
-  const [isVoiding, setIsVoiding] = useState(false);
+  const [openModal, setOpenModal] = useState<'void' | 'receipt'>();
+  const closeModal = () => setOpenModal(undefined);
 
   if (!entry) {
     return <MissingRecordScreen title="Entry" state={state} />;
   }
   const { title, detail } = ENTRY_LABELS[entry.type];
+  const hasReceipt = !entry.voided && (entry.type === 'payment' || entry.type === 'collection');
   return (
     <ScreenLayout
       header={
@@ -35,6 +39,15 @@ export function EntryScreen({ route }: ScreenProps<'Entry'>): ReactElement {
             isStruckThrough={entry.voided}
           />
         </ScreenHeader>
+      }
+      footer={
+        hasReceipt && (
+          <Button
+            label="Share receipt"
+            icon="share-outline"
+            onPress={() => setOpenModal('receipt')}
+          />
+        )
       }
     >
       <ScreenScrollView onRefresh={state.refresh}>
@@ -49,11 +62,14 @@ export function EntryScreen({ route }: ScreenProps<'Entry'>): ReactElement {
             icon="close-circle-outline"
             variant="tinted"
             tone="error"
-            onPress={() => setIsVoiding(true)}
+            onPress={() => setOpenModal('void')}
           />
         )}
       </ScreenScrollView>
-      {isVoiding && <VoidEntrySheet entryId={entry.id} onClose={() => setIsVoiding(false)} />}
+      {openModal === 'void' && <VoidEntrySheet entryId={entry.id} onClose={closeModal} />}
+      {openModal === 'receipt' && (
+        <ExportSheet definition={defineReceiptExport(entry)} onClose={closeModal} />
+      )}
     </ScreenLayout>
   );
 }

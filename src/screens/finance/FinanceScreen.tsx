@@ -11,7 +11,10 @@ import { getQueryState } from '../../state/api/loadState';
 import { useCurrentMember } from '../../state/session/sessionContext';
 import type { TabScreenProps } from '../../types/navigation';
 import { formatMoney, type Currency } from '../../utils/money';
+import { BALANCES_EXPORT } from '../exports/exportDefinitions';
+import { ExportSheet } from '../exports/ExportSheet';
 import { AccountsView, type AccountFilter } from './components/AccountsView';
+import { FinanceMenu } from './components/FinanceMenu';
 import { InsightsView } from './components/InsightsView';
 
 const VIEWS = [
@@ -34,6 +37,8 @@ export function FinanceScreen({ navigation, route }: TabScreenProps<'Finance'>):
   const { data: insights, ...insightsState } = getQueryState(useGetFinanceInsightsQuery());
   const [filter, setFilter] = useState<AccountFilter>('all');
   const [search, setSearch] = useState<string>();
+  const [openModal, setOpenModal] = useState<'menu' | 'export'>();
+  const closeModal = () => setOpenModal(undefined);
   const isSearching = search !== undefined;
 
   function showOverdueAccounts() {
@@ -54,6 +59,11 @@ export function FinanceScreen({ navigation, route }: TabScreenProps<'Finance'>):
               icon: isSearching ? 'close' : 'search-outline',
               label: isSearching ? 'Close search' : 'Search accounts',
               onPress: () => setSearch(isSearching ? undefined : ''),
+            },
+            {
+              icon: 'ellipsis-horizontal',
+              label: 'Finance options',
+              onPress: () => setOpenModal('menu'),
             },
           ]}
         >
@@ -89,6 +99,10 @@ export function FinanceScreen({ navigation, route }: TabScreenProps<'Finance'>):
           onShowOverdue={showOverdueAccounts}
         />
       )}
+      {openModal === 'menu' && (
+        <FinanceMenu onExport={() => setOpenModal('export')} onClose={closeModal} />
+      )}
+      {openModal === 'export' && <ExportSheet definition={BALANCES_EXPORT} onClose={closeModal} />}
     </ScreenLayout>
   );
 }

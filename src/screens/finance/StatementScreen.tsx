@@ -6,6 +6,8 @@ import { useGetCurrentAccountQuery } from '../../state/api/generated/endpoints';
 import { getQueryState } from '../../state/api/loadState';
 import type { ScreenProps } from '../../types/navigation';
 import { joinDetails } from '../../utils/text';
+import { defineStatementExport } from '../exports/exportDefinitions';
+import { ExportSheet } from '../exports/ExportSheet';
 import { AccountMenu } from './components/AccountMenu';
 import { EntryButtons } from './components/EntryButtons';
 import { HeaderAmount } from './components/HeaderAmount';
@@ -20,7 +22,7 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>): ReactEleme
     useGetCurrentAccountQuery({ id: route.params.accountId }),
   );
   const [period, setPeriod] = useState(ALL_DATES);
-  const [openModal, setOpenModal] = useState<'menu' | 'period' | 'remove'>();
+  const [openModal, setOpenModal] = useState<'menu' | 'period' | 'remove' | 'export'>();
   const closeModal = () => setOpenModal(undefined);
 
   if (!account) {
@@ -33,6 +35,11 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>): ReactEleme
           title={account.name}
           subtitle={joinDetails(KIND_LABELS[account.kind], account.taxId)}
           actions={[
+            {
+              icon: 'share-outline',
+              label: 'Share statement',
+              onPress: () => setOpenModal('export'),
+            },
             {
               icon: 'ellipsis-horizontal',
               label: 'Account options',
@@ -65,6 +72,9 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>): ReactEleme
         <StatementPeriodSheet period={period} onChange={setPeriod} onClose={closeModal} />
       )}
       {openModal === 'remove' && <RemoveAccountDialog account={account} onClose={closeModal} />}
+      {openModal === 'export' && (
+        <ExportSheet definition={defineStatementExport(account, period)} onClose={closeModal} />
+      )}
     </ScreenLayout>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { SyncBadge } from '../../components/feedback/SyncBadge';
 import { MissingRecordScreen } from '../../components/layout/MissingRecordScreen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -13,6 +13,8 @@ import { useCurrentMember } from '../../state/session/sessionContext';
 import { useMemberNames } from '../../state/workingSet/members';
 import type { ScreenProps } from '../../types/navigation';
 import { formatFullTimestamp } from '../../utils/dates';
+import { defineSubmissionExport } from '../exports/exportDefinitions';
+import { ExportSheet } from '../exports/ExportSheet';
 import { getAnswer } from './answers';
 import { AnswerRow } from './components/AnswerRow';
 import { useSubmissionDetail } from './hooks/useSubmissionDetail';
@@ -24,6 +26,7 @@ export function FormSubmissionScreen({
   const { company } = useCurrentMember();
   const getMemberName = useMemberNames();
   const { state, submission } = useSubmissionDetail(route.params.submissionId);
+  const [isExporting, setIsExporting] = useState(false);
   if (!submission) {
     return <MissingRecordScreen title="Submission" state={state} />;
   }
@@ -32,7 +35,17 @@ export function FormSubmissionScreen({
   return (
     <ScreenLayout
       header={
-        <ScreenHeader title={templateName} subtitle={`Submission · version ${templateVersion}`} />
+        <ScreenHeader
+          title={templateName}
+          subtitle={`Submission · version ${templateVersion}`}
+          actions={[
+            !syncStatus && {
+              icon: 'share-outline',
+              label: 'Share submission',
+              onPress: () => setIsExporting(true),
+            },
+          ]}
+        />
       }
     >
       <ScreenScrollView onRefresh={state.refresh}>
@@ -59,6 +72,12 @@ export function FormSubmissionScreen({
           ))}
         </RowGroup>
       </ScreenScrollView>
+      {isExporting && (
+        <ExportSheet
+          definition={defineSubmissionExport(submission)}
+          onClose={() => setIsExporting(false)}
+        />
+      )}
     </ScreenLayout>
   );
 }

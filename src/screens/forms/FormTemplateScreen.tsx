@@ -11,6 +11,8 @@ import { selectHasFormDraft } from '../../state/slices/draftsSlice';
 import { formTemplateSet, selectFormTemplate } from '../../state/workingSet/formTemplates';
 import { useRecordSetState } from '../../state/workingSet/useRecordSetState';
 import type { ScreenProps } from '../../types/navigation';
+import { defineSubmissionListExport } from '../exports/exportDefinitions';
+import { ExportSheet } from '../exports/ExportSheet';
 import { SubmissionRow } from './components/SubmissionRow';
 import { TemplateMenu } from './components/TemplateMenu';
 import { TemplateStatusNotice } from './components/TemplateStatusNotice';
@@ -24,6 +26,7 @@ function TemplateDetail({
 }: ScreenProps<'FormTemplate'> & { template: FormTemplate }): ReactElement {
   const { isAdmin } = useCurrentMember();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [isExporting, setIsExporting] = useState(false);
   const hasAnswers = useAppSelector(state => selectHasFormDraft(state, template.id));
   const { state, sections, empty } = useSubmissionList(template);
   const hasNotice = template.status !== 'published';
@@ -34,6 +37,11 @@ function TemplateDetail({
           title={template.name}
           subtitle={describeVersion(template)}
           actions={[
+            {
+              icon: 'share-outline',
+              label: 'Export submissions',
+              onPress: () => setIsExporting(true),
+            },
             isAdmin && {
               icon: 'ellipsis-horizontal',
               label: 'Manage form',
@@ -72,6 +80,12 @@ function TemplateDetail({
           template={template}
           isOpen={isMenuOpen}
           onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+      {isExporting && (
+        <ExportSheet
+          definition={defineSubmissionListExport(template, isAdmin)}
+          onClose={() => setIsExporting(false)}
         />
       )}
     </ScreenLayout>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { Button } from '../../components/ui/Button';
@@ -9,6 +9,8 @@ import { useCurrentMember } from '../../state/session/sessionContext';
 import type { ScreenProps } from '../../types/navigation';
 import { formatNumber } from '../../utils/numbers';
 import { joinDetails } from '../../utils/text';
+import { defineLeaveExport } from '../exports/exportDefinitions';
+import { ExportSheet } from '../exports/ExportSheet';
 import { ApprovalList } from './components/ApprovalList';
 import { LeaveHistory } from './components/LeaveHistory';
 import { TeamBalanceList } from './components/TeamBalanceList';
@@ -18,6 +20,7 @@ export function LeaveScreen({ navigation, route }: ScreenProps<'Leave'>): ReactE
   const { user, isAdmin } = useCurrentMember();
   const view = (isAdmin && route.params?.view) || 'mine';
   const leaveYear = useLeaveYear();
+  const [isExporting, setIsExporting] = useState(false);
   const approvalsQuery = useListLeaveApprovalsPagesInfiniteQuery({}, { skip: !isAdmin });
   const approvals = usePagedList(approvalsQuery);
   const pendingCount = approvalsQuery.data?.pages[0]?.totalCount ?? 0;
@@ -35,6 +38,7 @@ export function LeaveScreen({ navigation, route }: ScreenProps<'Leave'>): ReactE
           title="Leave"
           subtitle={view === 'approvals' ? 'Earliest start first' : leaveYear.rangeLabel}
           actions={[
+            { icon: 'share-outline', label: 'Export leave', onPress: () => setIsExporting(true) },
             isAdmin && {
               icon: 'calendar-outline',
               label: 'Who’s away',
@@ -63,6 +67,12 @@ export function LeaveScreen({ navigation, route }: ScreenProps<'Leave'>): ReactE
       {view === 'mine' && <LeaveHistory userId={user.id} leaveYear={leaveYear} />}
       {view === 'approvals' && <ApprovalList list={approvals} />}
       {view === 'team' && <TeamBalanceList leaveYear={leaveYear} />}
+      {isExporting && (
+        <ExportSheet
+          definition={defineLeaveExport(isAdmin)}
+          onClose={() => setIsExporting(false)}
+        />
+      )}
     </ScreenLayout>
   );
 }

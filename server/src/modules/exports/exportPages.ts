@@ -1,8 +1,11 @@
 import type { MemberContext } from '../../context.ts';
 import type { Page, PageQuery } from '../../http/pagination.ts';
+import type { Member } from '../members/members.schemas.ts';
 import { listMembers } from '../members/members.service.ts';
 
-const PAGE_SIZE = 1000;
+export const PAGE_SIZE = 1000;
+/** One submission can hold 100,000 characters. */
+export const SUBMISSION_PAGE_SIZE = 100;
 
 /** Reads a list one page at a time, as the consumer asks for it, and converts each record. */
 export async function* mapPages<Item, Result>(
@@ -17,13 +20,17 @@ export async function* mapPages<Item, Result>(
   } while (cursor);
 }
 
+export function readMembers(context: MemberContext): AsyncGenerator<Member[]> {
+  return mapPages(
+    query => listMembers(context, query),
+    member => member,
+  );
+}
+
 /** Returns a function that names present and former members. */
 export async function loadMemberNames(context: MemberContext): Promise<(userId: string) => string> {
   const namesByUserId = new Map<string, string>();
-  for await (const members of mapPages(
-    query => listMembers(context, query),
-    member => member,
-  )) {
+  for await (const members of readMembers(context)) {
     members.forEach(({ userId, displayName }) => namesByUserId.set(userId, displayName));
   }
   return userId => namesByUserId.get(userId) ?? 'Former member';

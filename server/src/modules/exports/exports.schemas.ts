@@ -30,6 +30,11 @@ const periodOrderCheck = z.refine<Period>(({ from, to }) => !from || !to || from
 export const PeriodSpreadsheetQuerySchema =
   SpreadsheetQuerySchema.extend(periodFields).check(periodOrderCheck);
 
+export const StatementExportQuerySchema = DocumentQuerySchema.extend({
+  format: z.enum(['pdf', 'xlsx', 'csv']).default('pdf'),
+  ...periodFields,
+}).check(periodOrderCheck);
+
 export const LabelQuerySchema = DocumentQuerySchema.extend({
   itemId: IdSchema.optional().describe('Fills one sheet with the label of this item.'),
   search: SearchSchema.describe('Without itemId, each matching item gets one label.'),

@@ -1,7 +1,7 @@
 import type { MemberContext } from '../../context.ts';
 import type { Period } from '../../db/period.ts';
+import { createLocalTimeConverter } from '../../documents/formats.ts';
 import { countLabelsPerSheet, drawLabelSheets, type Label } from '../../documents/labelSheet.ts';
-import { createLocalTimeConverter } from '../../documents/localTime.ts';
 import { createPdfResponse, getPaperSize } from '../../documents/pdf.ts';
 import type { Table } from '../../documents/table.ts';
 import { ApiError } from '../../http/apiError.ts';
@@ -86,7 +86,7 @@ async function listLabels(
   }
   const { items, nextCursor } = await findItemPage(context, { search, limit: MAX_LABEL_COUNT });
   if (nextCursor) {
-    throw new ApiError('payload_too_large', `search matches more than ${MAX_LABEL_COUNT} items`);
+    throw new ApiError('export_too_large', `search matches more than ${MAX_LABEL_COUNT} items`);
   }
   return items.map(buildLabel);
 }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
-import type { CompanyScope } from '../../context.ts';
+import type { CompanyScope, MemberContext } from '../../context.ts';
+import { matchPeriod, type Period } from '../../db/period.ts';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.ts';
 import { IdSchema, TimestampSchema } from '../../http/schemas.ts';
 import {
@@ -38,18 +39,21 @@ function selectWithAccess(scope: CompanyScope) {
 
 /** Lists the submissions that match `filter`, the newest first. */
 export async function findSubmissionPage(
-  scope: CompanyScope,
+  context: MemberContext,
   filter: { templateId: string; submittedBy?: string },
-  query: PageQuery,
+  query: PageQuery & Period,
 ): Promise<Page<FormSubmission>> {
   const lastKey = decodeCursor(query.cursor, CursorSchema);
-  let select = selectSubmissions(scope)
+  let select = selectSubmissions(context)
     .select(SUBMISSION_COLUMNS)
     .$narrowType<Pick<FormSubmission, 'values'>>()
     .where(builder => builder.and(filter))
     .orderBy('at', 'desc')
     .orderBy('id', 'desc')
     .limit(query.limit + 1);
+  if (query.from ?? query.to) {
+    select = select.where(matchPeriod('at', query, context.company.timeZone));
+  }
   if (lastKey) {
     select = select.where(sql<boolean>`(at, id) < (${sql.join(lastKey)})`);
   }

@@ -68,6 +68,11 @@ export function validateValues(fields: FormField[], values: FormValues): FormVal
   return Object.fromEntries(answers);
 }
 
+/** A key such as `constructor` must not find an inherited property. */
+export function getAnswer(values: FormValues, key: string): FormAnswer {
+  return Object.hasOwn(values, key) ? (values[key] ?? null) : null;
+}
+
 /** Lists the photos of `values`, which `validateValues` returned. */
 export function listPhotoAnswers(
   fields: FormField[],

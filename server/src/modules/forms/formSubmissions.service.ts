@@ -1,6 +1,7 @@
 import { capTimestamp } from '../../clock.ts';
 import type { MemberContext } from '../../context.ts';
 import { runIdempotentWrite, type WriteResult } from '../../db/idempotency.ts';
+import type { Period } from '../../db/period.ts';
 import { requireFound } from '../../http/apiError.ts';
 import type { Page, PageQuery } from '../../http/pagination.ts';
 import { getMemberRooms, getRoleRooms } from '../../realtime/realtime.ts';
@@ -63,7 +64,7 @@ async function claimPhotos(
 export async function listSubmissions(
   context: MemberContext,
   templateId: string,
-  query: PageQuery,
+  query: PageQuery & Period,
 ): Promise<Page<FormSubmission>> {
   const template = await getVisibleState(context, templateId);
   const filter = canReadAllSubmissions(context.role, template)

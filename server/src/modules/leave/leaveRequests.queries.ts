@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { CompanyScope } from '../../context.ts';
+import type { Period } from '../../db/period.ts';
 import { buildPage, decodeCursor, type Page } from '../../http/pagination.ts';
 import { DateSchema, IdSchema } from '../../http/schemas.ts';
 import { BOOKED_STATUSES, type DateRange, type LeaveDay } from './leave.rules.ts';
@@ -23,7 +24,7 @@ function selectRequests({ db, companyId }: CompanyScope) {
 
 export async function findRequestPage(
   scope: CompanyScope,
-  { userId, status, cursor, limit }: LeaveRequestQuery,
+  { userId, status, from, to, cursor, limit }: LeaveRequestQuery & Period,
   direction: 'asc' | 'desc',
 ): Promise<Page<LeaveRequest>> {
   const lastKey = decodeCursor(cursor, CursorSchema);
@@ -32,6 +33,12 @@ export async function findRequestPage(
     .orderBy('start', direction)
     .orderBy('id', direction)
     .limit(limit + 1);
+  if (from) {
+    select = select.where('end', '>=', from);
+  }
+  if (to) {
+    select = select.where('start', '<=', to);
+  }
   if (lastKey) {
     select = select.where(
       sql`(start, id)`,

@@ -1,6 +1,7 @@
 import { groupBy, uniqBy } from 'es-toolkit';
 import { getToday } from '../../clock.ts';
 import type { MemberContext } from '../../context.ts';
+import type { Period } from '../../db/period.ts';
 import type { Page, PageQuery } from '../../http/pagination.ts';
 import { isCancellable, listBalanceYears } from './leave.rules.ts';
 import { findOtherAbsences } from './leaveAbsences.queries.ts';
@@ -48,7 +49,7 @@ async function loadDetails(
 /** Lists requests from the latest start to the earliest. */
 export function listLeaveRequests(
   context: MemberContext,
-  query: LeaveRequestQuery,
+  query: LeaveRequestQuery & Period,
 ): Promise<Page<LeaveRequest>> {
   const userId = context.role === 'admin' ? query.userId : resolveUserId(context, query.userId);
   return findRequestPage(context, { ...query, userId }, 'desc');

@@ -4,6 +4,7 @@ import { NO_MATCHES, type StatusViewProps } from '../../../components/feedback/S
 import { CardList } from '../../../components/lists/CardList';
 import { AddButton } from '../../../components/ui/AddButton';
 import { FilterChips } from '../../../components/ui/FilterChips';
+import { TextButton } from '../../../components/ui/TextButton';
 import type {
   FinanceInsights,
   ListCurrentAccountsApiArg,
@@ -86,6 +87,15 @@ export function AccountsView({
     icon: 'add',
     onPress: () => navigation.navigate('AccountEditor'),
   } as const;
+  const firstSteps = {
+    action: addAction,
+    children: (
+      <TextButton
+        label="Import accounts"
+        onPress={() => navigation.navigate('Import', { kind: 'accounts' })}
+      />
+    ),
+  };
 
   function refresh() {
     onRefresh();
@@ -101,9 +111,7 @@ export function AccountsView({
         renderRow={account => <AccountRow account={account} />}
         scrollResetKey={`${filter} ${sentSearch}`}
         empty={
-          sentSearch
-            ? NO_MATCHES
-            : { ...EMPTY_STATUSES[filter], action: hasNoAccounts ? addAction : undefined }
+          sentSearch ? NO_MATCHES : { ...EMPTY_STATUSES[filter], ...(hasNoAccounts && firstSteps) }
         }
         header={
           (!hasNoAccounts || insights?.hasEntries) && (

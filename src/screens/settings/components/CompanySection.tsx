@@ -4,6 +4,7 @@ import { MenuRow } from '../../../components/lists/MenuRow';
 import { useCurrentMember } from '../../../state/session/sessionContext';
 import { joinDetails } from '../../../utils/text';
 import { InvitationsRow } from '../../company/components/InvitationsRow';
+import { CompanyExportRow } from '../../exports/components/CompanyExportRow';
 import { MembersRow } from './MembersRow';
 import { SettingsGroup } from './SettingsGroup';
 
@@ -22,6 +23,7 @@ export function CompanySection(): ReactElement {
       )}
       <MembersRow />
       {isAdmin && <InvitationsRow />}
+      {isAdmin && <CompanyExportRow />}
     </SettingsGroup>
   );
 }
