@@ -1,0 +1,69 @@
+import { createRecord, createTestCompany, runQuery, signInSeededUser } from '../support/backend';
+import { test } from '../support/fixtures';
+import { openTemplate } from '../support/forms';
+import { capture } from './capture';
+
+test('finance exports', async ({ openApp }) => {
+  const app = await openApp(await signInSeededUser('finance'));
+  await app.openTab('Finance');
+  await app.press('Finance options');
+  await capture(app, 'exports-finance-menu');
+  await app.press(/^Export balances/);
+  await app.waitForText('Format');
+  await capture(app, 'exports-balances');
+  await app.page.keyboard.press('Escape');
+  await app.press(/Cedar Workshop/);
+  await app.press('Share statement');
+  await app.press('Last 3 months', 'radio');
+  await capture(app, 'exports-statement');
+  await app.page.keyboard.press('Escape');
+  await app
+    .getByRole('button', /Collection.+/)
+    .first()
+    .click();
+  await app.press('Share receipt');
+  await capture(app, 'exports-receipt');
+});
+
+test('exporting offline', async ({ openApp }) => {
+  const app = await openApp(await signInSeededUser('admin'));
+  await openTemplate(app, /Vehicle check/);
+  await app.press('Export submissions');
+  await app.setOnline(false);
+  await app.waitForText('Exporting needs a connection.');
+  await capture(app, 'exports-offline');
+});
+
+test('company export', async ({ openApp }) => {
+  const app = await openApp(await signInSeededUser('admin'));
+  await app.openTab('More');
+  await app.press(/^Settings/);
+  await app.press('Delete company');
+  await capture(app, 'exports-before-deletion');
+  await app.press(/^Export company/);
+  // The request is never answered, so the sheet stays in its running state.
+  await app.page.route('**/exports/company*', () => {});
+  await app.press('Share ZIP file');
+  await capture(app, 'exports-company-running');
+});
+
+test('a statement beyond the limit', async ({ openApp }) => {
+  const admin = await createTestCompany();
+  const { id } = await createRecord(admin, '/finance/accounts', {
+    name: 'Northern Lights Marine Engineering and Shipyard Supplies Cooperative',
+    kind: 'customer',
+  });
+  await runQuery(
+    `insert into finance_entries (id, company_id, account_id, type, amount_minor, date, user_id, created_at)
+     select gen_random_uuid(), $1, $2, 'sale', 50000000, current_date, $3, now() from generate_series(1, 2001)`,
+    [admin.companyId, id, admin.userId],
+  );
+  const app = await openApp(admin);
+  await app.openTab('Finance');
+  await app.press(/Northern Lights/);
+  await app.press('Share statement');
+  await app.press('Custom', 'radio');
+  await app.press('Share PDF file');
+  await app.waitForText(/Choose a shorter period/);
+  await capture(app, 'exports-too-large');
+});
