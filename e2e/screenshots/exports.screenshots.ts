@@ -55,7 +55,7 @@ test('a statement beyond the limit', async ({ openApp }) => {
   });
   await runQuery(
     `insert into finance_entries (id, company_id, account_id, type, amount_minor, date, user_id, created_at)
-     select gen_random_uuid(), $1, $2, 'sale', 50000000, current_date, $3, now() from generate_series(1, 2001)`,
+     select gen_random_uuid(), $1, $2, 'sale', 100000000, current_date, $3, now() from generate_series(1, 1001)`,
     [admin.companyId, id, admin.userId],
   );
   const app = await openApp(admin);

@@ -27,6 +27,10 @@ it('uses semicolons and decimal commas for a German phone', async () => {
   expect(await formatRow(['Tape', 1234.5], { locale: 'de-DE' })).toBe('Tape;1234,5');
 });
 
+it('writes 1.125 so that it cannot be read as 1125', async () => {
+  expect(await formatRow([1.125])).toBe('1.1250');
+});
+
 it('writes the largest balance exactly', async () => {
   expect(await formatRow([999_999_999_999_999 / 100], { decimalCount: 2 })).toBe(
     '9999999999999.99',

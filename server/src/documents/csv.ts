@@ -7,7 +7,8 @@ const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
 function formatCell(cell: Cell, decimalCount: number | undefined, decimalMark: string): string {
   if (typeof cell === 'number') {
     const digits = decimalCount === undefined ? String(cell) : cell.toFixed(decimalCount);
-    return digits.replace('.', decimalMark);
+    // A trailing zero keeps 1.125 from being read as a thousand with a group separator.
+    return digits.replace(/^-?[1-9]\d{0,2}\.\d{3}$/, '$&0').replace('.', decimalMark);
   }
   return cell && FORMULA_PATTERN.test(cell) ? `'${cell}` : (cell ?? '');
 }

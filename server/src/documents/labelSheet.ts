@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { drawBarcode, encodeBarcode, type Box } from './barcodes.ts';
 import { applyTextStyle, type PaperSize, type Pdf } from './pdf.ts';
-import { collapseWhitespace } from './pdfLayout.ts';
+import { flattenText } from './pdfLayout.ts';
 
 export interface Label {
   title: string;
@@ -25,8 +25,8 @@ export function countLabelsPerSheet(paperSize: PaperSize): number {
 
 function drawLabel(pdf: Pdf, label: Label, { x, y, width, height }: Box): void {
   const symbol = encodeBarcode(label.code);
-  const title = collapseWhitespace(label.title);
-  const caption = collapseWhitespace(label.caption);
+  const title = flattenText(label.title);
+  const caption = flattenText(label.caption);
   if (symbol.kind === 'linear') {
     const options = { width, align: 'center', ellipsis: true } as const;
     const maxTitleHeight = LINE_HEIGHT * (height > 70 ? 2 : 1);

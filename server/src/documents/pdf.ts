@@ -2,8 +2,8 @@ import { buffer } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 import PDFDocument from 'pdfkit';
 import { createFileResponse } from '../http/fileResponse.ts';
+import { createBuildQueue } from './buildQueue.ts';
 import { COLORS } from './colors.ts';
-import { runInDocumentQueue } from './documentQueue.ts';
 
 export const PDF_MIME_TYPE = 'application/pdf';
 export const PAGE_MARGIN = 48;
@@ -26,6 +26,8 @@ function getFontPath(weight: string): string {
 const REGULAR_FONT_PATH = getFontPath('Regular');
 const BOLD_FONT_PATH = getFontPath('SemiBold');
 
+const runBuild = createBuildQueue(3);
+
 export function getPaperSize(locale: string): PaperSize {
   return LETTER_PAPER_REGIONS.includes(new Intl.Locale(locale).region ?? '') ? 'LETTER' : 'A4';
 }
@@ -42,7 +44,7 @@ export async function createPdfResponse(
   { title, locale }: { title: string; locale: string },
   draw: (pdf: Pdf) => Promise<void> | void,
 ): Promise<Response> {
-  const content = await runInDocumentQueue(async () => {
+  const content = await runBuild(async () => {
     const pdf = new PDFDocument({
       size: getPaperSize(locale),
       margins: {
@@ -52,6 +54,8 @@ export async function createPdfResponse(
         bottom: PAGE_MARGIN + FOOTER_HEIGHT,
       },
       font: REGULAR_FONT_PATH,
+      // The cache keeps the glyphs of every distinct word, which can take hundreds of MiB.
+      fontLayoutCache: false,
       bufferPages: true,
       info: { Title: title, Creator: 'Firmhand' },
     });

@@ -12,8 +12,14 @@ export function getContentWidth(pdf: Pdf): number {
   return pdf.page.width - 2 * PAGE_MARGIN;
 }
 
-export function collapseWhitespace(text: string): string {
-  return text.replace(/[ \p{Control}\u2028\u2029]+/gu, ' ');
+/** Adds zero-width spaces, because PDFKit takes quadratic time to split a word wider than a line. */
+function splitLongWords(text: string): string {
+  return text.replace(/[^ \n]{40,}/gu, word => word.replace(/.{16}/gu, '$&\u200B'));
+}
+
+/** Prepares users' text for a place where it wraps but keeps no line breaks of its own. */
+export function flattenText(text: string): string {
+  return splitLongWords(text.replace(/[ \p{Control}\u2028\u2029]+/gu, ' '));
 }
 
 /** Starts a new page unless `height` fits on the current one. Returns whether it did. */
@@ -33,15 +39,15 @@ export function drawRule(pdf: Pdf): void {
 export function drawParagraph(pdf: Pdf, text: string, style: TextStyle, gapAbove = 0): void {
   pdf.y += gapAbove;
   applyTextStyle(pdf, style).text(
-    text.replaceAll('\t', ' ').replaceAll('\r', ''),
+    splitLongWords(text.replaceAll('\t', ' ').replaceAll('\r', '')),
     PAGE_MARGIN,
     pdf.y,
     { width: getContentWidth(pdf), lineGap: 1.5 },
   );
 }
 
-/** Draws a figure or a date on one line, in smaller type if it would not fit. */
-export function drawFigure(
+/** Draws short text, such as a figure, on one line, in smaller type if it would not fit. */
+export function drawFittedLine(
   pdf: Pdf,
   text: string,
   style: TextStyle & { size: number },
@@ -49,7 +55,7 @@ export function drawFigure(
 ): void {
   const options: PDFKit.Mixins.TextOptions = {
     lineBreak: false,
-    features: align === 'right' ? ['tnum'] : undefined,
+    features: align === 'right' ? ['tnum'] : [],
   };
   const naturalWidth = applyTextStyle(pdf, style).widthOfString(text, options);
   const scale = Math.min(1, width / naturalWidth);
@@ -87,7 +93,7 @@ export function drawLetterhead(
     size: companyName.length > 50 ? 12 : 17,
     isBold: true,
     color: 'primary',
-  }).text(collapseWhitespace(companyName), PAGE_MARGIN, PAGE_MARGIN, { width });
+  }).text(flattenText(companyName), PAGE_MARGIN, PAGE_MARGIN, { width });
   pdf.y = Math.max(pdf.y, subtitleBottom) + 18;
   drawRule(pdf);
   pdf.y += 20;
@@ -102,7 +108,7 @@ export function drawFooters(pdf: Pdf, text: string): void {
   for (let index = 0; index < count; index++) {
     pdf.switchToPage(index);
     applyTextStyle(pdf, style)
-      .text(collapseWhitespace(text), PAGE_MARGIN, y, {
+      .text(flattenText(text), PAGE_MARGIN, y, {
         width: width - 90,
         height: 10,
         ellipsis: true,

@@ -5,8 +5,8 @@ import { describeAccount, METHOD_LABELS } from './financeLabels.ts';
 import type { Formats } from './formats.ts';
 import { applyTextStyle, PAGE_MARGIN, type Pdf } from './pdf.ts';
 import {
-  collapseWhitespace,
-  drawFigure,
+  flattenText,
+  drawFittedLine,
   drawFooters,
   drawLetterhead,
   drawRule,
@@ -31,13 +31,13 @@ function drawAmountPanel(pdf: Pdf, entry: FinanceEntryDetail, { formatMoney }: F
   pdf
     .roundedRect(PAGE_MARGIN, top, getContentWidth(pdf), AMOUNT_PANEL_HEIGHT, 8)
     .fill(entry.voided ? COLORS.errorTint : COLORS.primaryTint);
-  drawFigure(
+  drawFittedLine(
     pdf,
     entry.voided ? 'Voided. This receipt is not valid.' : label,
     { size: 10, color, isBold: entry.voided },
     { ...position, y: top + 17 },
   );
-  drawFigure(
+  drawFittedLine(
     pdf,
     formatMoney(entry.amountMinor),
     { size: 28, isBold: true, color },
@@ -51,9 +51,9 @@ function drawDetail(pdf: Pdf, label: string, value: string, note = ''): void {
   const x = PAGE_MARGIN + LABEL_WIDTH;
   const options = { width: getContentWidth(pdf) - LABEL_WIDTH, lineGap: 2 };
   applyTextStyle(pdf, { size: 10.5, color: 'textSecondary' }).text(label, PAGE_MARGIN, top);
-  applyTextStyle(pdf, { size: 10.5 }).text(collapseWhitespace(value), x, top, options);
+  applyTextStyle(pdf, { size: 10.5 }).text(flattenText(value), x, top, options);
   applyTextStyle(pdf, { size: 9, color: 'textSecondary' }).text(
-    collapseWhitespace(note),
+    flattenText(note),
     x,
     pdf.y,
     options,

@@ -1,6 +1,6 @@
 import { createFileResponse } from '../http/fileResponse.ts';
+import { createBuildQueue } from './buildQueue.ts';
 import { streamCsv } from './csv.ts';
-import { runInDocumentQueue } from './documentQueue.ts';
 import type { Table } from './table.ts';
 import { buildWorkbook } from './xlsx.ts';
 
@@ -8,6 +8,8 @@ export const SPREADSHEET_MIME_TYPES = {
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
   csv: 'text/csv; charset=utf-8',
 } as const;
+
+const runBuild = createBuildQueue(1);
 
 interface SpreadsheetOptions {
   format: keyof typeof SPREADSHEET_MIME_TYPES;
@@ -23,8 +25,6 @@ export async function createSpreadsheetResponse(
     fileName: `${table.name}.${format}`,
     mimeType: SPREADSHEET_MIME_TYPES[format],
     content:
-      format === 'csv'
-        ? streamCsv(table, locale)
-        : await runInDocumentQueue(() => buildWorkbook(table)),
+      format === 'csv' ? streamCsv(table, locale) : await runBuild(() => buildWorkbook(table)),
   });
 }

@@ -8,8 +8,8 @@ import { describeAccount, ENTRY_LABELS, METHOD_LABELS } from './financeLabels.ts
 import type { Formats } from './formats.ts';
 import { PAGE_MARGIN, type Pdf } from './pdf.ts';
 import {
-  collapseWhitespace,
-  drawFigure,
+  flattenText,
+  drawFittedLine,
   drawFooters,
   drawLetterhead,
   drawParagraph,
@@ -58,8 +58,8 @@ function drawTiles(pdf: Pdf, tiles: [label: string, figure: string][]): void {
     pdf
       .roundedRect(left, top, width, TILE_HEIGHT, 6)
       .fill(isLast ? COLORS.primaryTint : COLORS.inset);
-    drawFigure(pdf, label, { size: 8, color: 'textSecondary' }, { ...position, y: top + 10 });
-    drawFigure(
+    drawFittedLine(pdf, label, { size: 8, color: 'textSecondary' }, { ...position, y: top + 10 });
+    drawFittedLine(
       pdf,
       figure,
       { size: 13, isBold: true, color: isLast ? 'primaryDark' : 'text' },
@@ -101,7 +101,7 @@ export async function drawStatement(
   const closingMinor = entries.at(-1)?.runningBalanceMinor ?? broughtForwardMinor;
 
   drawLetterhead(pdf, company.name, 'Statement of account', describePeriod(statement, formats));
-  drawParagraph(pdf, collapseWhitespace(account.name), { size: 14, isBold: true });
+  drawParagraph(pdf, flattenText(account.name), { size: 14, isBold: true });
   drawParagraph(
     pdf,
     compact([describeAccount(account), `Amounts in ${company.currency}`]).join(' · '),
@@ -130,11 +130,6 @@ export async function drawStatement(
     },
   ]);
   reserveHeight(pdf, 30);
-  drawParagraph(
-    pdf,
-    collapseWhitespace(describeClosingBalance(statement, closingMinor, formats)),
-    {},
-    14,
-  );
+  drawParagraph(pdf, flattenText(describeClosingBalance(statement, closingMinor, formats)), {}, 14);
   drawFooters(pdf, `Issued ${formatDate(today)} · ${company.name} · ${account.name}`);
 }

@@ -2,8 +2,8 @@ import { setImmediate } from 'node:timers/promises';
 import { COLORS } from './colors.ts';
 import { applyTextStyle, PAGE_MARGIN, type Pdf, type TextStyle } from './pdf.ts';
 import {
-  collapseWhitespace,
-  drawFigure,
+  flattenText,
+  drawFittedLine,
   drawRule,
   getContentWidth,
   reserveHeight,
@@ -18,6 +18,7 @@ export interface StatementRow {
 }
 
 const PADDING = 6;
+const LINE_HEIGHT = 11;
 const DATE_WIDTH = 76;
 const FIGURE_WIDTH = 76;
 const DETAIL_STYLE = { size: 8, color: 'textSecondary' } as const;
@@ -40,14 +41,13 @@ const HEADER_ROW: StatementRow = {
 
 function drawRow(pdf: Pdf, row: StatementRow): void {
   const { text: style, background } = ROW_STYLES[row.kind];
-  const detail = collapseWhitespace(row.detail ?? '');
+  const detail = flattenText(row.detail ?? '');
   const textX = PAGE_MARGIN + PADDING + DATE_WIDTH;
   const width = getContentWidth(pdf) - 2 * PADDING - DATE_WIDTH - 3 * FIGURE_WIDTH;
-  const titleHeight = applyTextStyle(pdf, style).heightOfString(row.title, { width });
   const detailHeight = detail
     ? applyTextStyle(pdf, DETAIL_STYLE).heightOfString(detail, { width }) + 1
     : 0;
-  const height = titleHeight + detailHeight + 2 * PADDING;
+  const height = LINE_HEIGHT + detailHeight + 2 * PADDING;
   if (reserveHeight(pdf, height)) {
     drawRow(pdf, HEADER_ROW);
   }
@@ -57,12 +57,16 @@ function drawRow(pdf: Pdf, row: StatementRow): void {
   if (background) {
     pdf.rect(PAGE_MARGIN, top, getContentWidth(pdf), height).fill(background);
   }
-  drawFigure(pdf, row.date, style, { x: PAGE_MARGIN + PADDING, y, width: DATE_WIDTH - PADDING });
-  applyTextStyle(pdf, style).text(row.title, textX, y, { width, height });
-  applyTextStyle(pdf, DETAIL_STYLE).text(detail, textX, y + titleHeight + 1, { width, height });
+  drawFittedLine(pdf, row.date, style, {
+    x: PAGE_MARGIN + PADDING,
+    y,
+    width: DATE_WIDTH - PADDING,
+  });
+  drawFittedLine(pdf, row.title, style, { x: textX, y, width });
+  applyTextStyle(pdf, DETAIL_STYLE).text(detail, textX, y + LINE_HEIGHT + 1, { width, height });
   row.figures.forEach((figure, index) => {
     const x = textX + width + index * FIGURE_WIDTH + PADDING;
-    drawFigure(pdf, figure, style, { x, y, width: FIGURE_WIDTH - PADDING, align: 'right' });
+    drawFittedLine(pdf, figure, style, { x, y, width: FIGURE_WIDTH - PADDING, align: 'right' });
   });
   pdf.y = top + height;
   if (!background) {

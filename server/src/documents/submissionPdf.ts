@@ -9,7 +9,7 @@ import { getAnswer } from '../modules/forms/formSubmissions.rules.ts';
 import type { Formats } from './formats.ts';
 import { PAGE_MARGIN, type Pdf } from './pdf.ts';
 import {
-  collapseWhitespace,
+  flattenText,
   drawFooters,
   drawLetterhead,
   drawParagraph,
@@ -56,7 +56,7 @@ export async function drawSubmission(
   formats: Formats,
 ): Promise<void> {
   drawLetterhead(pdf, company.name, 'Form submission', formats.formatTimestamp(submission.at));
-  drawParagraph(pdf, collapseWhitespace(submission.templateName), { size: 14, isBold: true });
+  drawParagraph(pdf, flattenText(submission.templateName), { size: 14, isBold: true });
   drawParagraph(
     pdf,
     `Filled in by ${submitterName} · Version ${submission.templateVersion}`,
@@ -69,12 +69,7 @@ export async function drawSubmission(
     const answer = getAnswer(submission.values, field.key);
     const photo = field.type === 'photo' && answer ? await loadPhoto(String(answer)) : undefined;
     reserveHeight(pdf, MIN_FIELD_HEIGHT + (photo ? PHOTO_HEIGHT : 0));
-    drawParagraph(
-      pdf,
-      collapseWhitespace(field.label),
-      { size: 9, isBold: true, color: 'primary' },
-      10,
-    );
+    drawParagraph(pdf, flattenText(field.label), { size: 9, isBold: true, color: 'primary' }, 10);
     pdf.y += 2;
     if (photo) {
       const top = pdf.y + 2;

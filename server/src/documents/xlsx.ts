@@ -5,7 +5,7 @@ import { COLORS } from './colors.ts';
 import type { Cell, Table, TableColumn } from './table.ts';
 
 const MAX_ROW_COUNT = 20_000;
-const MAX_CELL_COUNT = 200_000;
+const MAX_CELL_COUNT = 120_000;
 const MAX_CHARACTER_COUNT = 5_000_000;
 const DEFAULT_COLUMN_WIDTH = 16;
 

@@ -85,7 +85,7 @@ it('ignores invalid custom dates once a preset is chosen', async () => {
 it('says what to do when the statement is too long', async () => {
   const { handler } = await openSheet();
   handler.mockImplementation(() => {
-    throw new ApiError('export_too_large', 'format pdf holds at most 2000 entries');
+    throw new ApiError('export_too_large', 'format pdf holds at most 1000 entries');
   });
 
   await press('Share PDF file');

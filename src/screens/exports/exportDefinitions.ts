@@ -6,7 +6,7 @@ import type {
   FormTemplate,
   StockItem,
 } from '../../state/api/generated/endpoints';
-import { ALL_DATES, type StatementPeriod } from '../finance/statementPeriods';
+import { ALL_DATES, type Period } from '../../utils/periods';
 import type { ExportFormat } from './exportFormats';
 
 /** A file that the server can produce, and how `ExportSheet` offers it. */
@@ -20,7 +20,7 @@ export interface ExportDefinition {
   /** The first is preselected. */
   formats: [ExportFormat, ...ExportFormat[]];
   /** Makes the sheet offer a choice of period. */
-  initialPeriod?: StatementPeriod;
+  initialPeriod?: Period;
   /** What to do when the server refuses a PDF for its size. */
   pdfLimitMessage?: string;
 }
@@ -80,7 +80,7 @@ export const BALANCES_EXPORT: ExportDefinition = {
 
 export function defineStatementExport(
   { id, name }: CurrentAccount,
-  initialPeriod: StatementPeriod,
+  initialPeriod: Period,
 ): ExportDefinition {
   return {
     title: 'Share statement',
@@ -89,7 +89,8 @@ export function defineStatementExport(
     fileName: `Statement ${name}`,
     formats: ['pdf', 'xlsx', 'csv'],
     initialPeriod,
-    pdfLimitMessage: 'A PDF holds up to 2,000 entries. Choose a shorter period, or CSV.',
+    pdfLimitMessage:
+      'A PDF holds up to 1,000 entries, fewer with long descriptions. Choose a shorter period, or CSV.',
   };
 }
 

@@ -5,6 +5,7 @@ import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { useGetCurrentAccountQuery } from '../../state/api/generated/endpoints';
 import { getQueryState } from '../../state/api/loadState';
 import type { ScreenProps } from '../../types/navigation';
+import { ALL_DATES } from '../../utils/periods';
 import { joinDetails } from '../../utils/text';
 import { defineStatementExport } from '../exports/exportDefinitions';
 import { ExportSheet } from '../exports/ExportSheet';
@@ -15,7 +16,6 @@ import { RemoveAccountDialog } from './components/RemoveAccountDialog';
 import { StatementList } from './components/StatementList';
 import { StatementPeriodSheet } from './components/StatementPeriodSheet';
 import { getBalanceDirection, KIND_LABELS } from './financeLabels';
-import { ALL_DATES } from './statementPeriods';
 
 export function StatementScreen({ route }: ScreenProps<'Statement'>): ReactElement {
   const { data: account, ...state } = getQueryState(

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { getToday } from '../../clock.ts';
 import type { MemberContext } from '../../context.ts';
 import type { Period } from '../../db/period.ts';
@@ -14,7 +15,8 @@ import { findAccountPage, getFinanceEntry } from '../finance/finance.service.ts'
 import { findLedgerPage, getBalanceBroughtForward } from '../finance/financeLedger.queries.ts';
 import { loadMemberNames, mapPages } from './exportPages.ts';
 
-const MAX_PDF_ENTRY_COUNT = 2000;
+const MAX_PDF_ENTRY_COUNT = 1000;
+const MAX_PDF_CHARACTER_COUNT = 100_000;
 const KIND_LABELS = { customer: 'Customer', supplier: 'Supplier', both: 'Both' };
 
 function buildAmountColumn({ company }: MemberContext, header: string): TableColumn {
@@ -125,10 +127,11 @@ export function exportStatementPdf(
       broughtForwardMinor,
       { ...period, limit: MAX_PDF_ENTRY_COUNT },
     );
-    if (nextCursor) {
+    const characterCount = sumBy(entries, entry => entry.description?.length ?? 0);
+    if (nextCursor !== null || characterCount > MAX_PDF_CHARACTER_COUNT) {
       throw new ApiError(
         'export_too_large',
-        `format pdf holds at most ${MAX_PDF_ENTRY_COUNT} entries; narrow from and to, or use format csv`,
+        `format pdf holds at most ${MAX_PDF_ENTRY_COUNT} entries and ${MAX_PDF_CHARACTER_COUNT} description characters; narrow from and to`,
       );
     }
     const today = getToday(clock, company.timeZone);

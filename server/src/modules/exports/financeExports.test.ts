@@ -104,9 +104,9 @@ describe('statement', () => {
     );
   });
 
-  it('refuses a PDF of more than 2,000 entries', async () => {
+  it('refuses a PDF of more than 1,000 entries', async () => {
     const { admin, account, path } = await createStatement();
-    await insertSales(server, admin, account, 2001);
+    await insertSales(server, admin, account, 1001);
 
     expect((await admin.get(`/exports/${path}`)).body.code).toBe('export_too_large');
   });

@@ -85,9 +85,9 @@ describe('movements', () => {
     );
   });
 
-  it('refuses a workbook of more than 20,000 rows', async () => {
+  it('refuses a workbook of more than 120,000 cells', async () => {
     const admin = await createTestCompany(server);
-    await insertMovements(server, admin, await createTestItem(admin), 20_001);
+    await insertMovements(server, admin, await createTestItem(admin), 13_334);
 
     expect((await admin.get('/exports/stock-movements?format=xlsx')).body.code).toBe(
       'export_too_large',

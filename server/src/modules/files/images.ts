@@ -18,14 +18,17 @@ function createUndecodableError(): ApiError {
 }
 
 /** Returns an upright JPEG of the image, in its own proportions. */
-export async function renderThumbnail(imagePath: string): Promise<Buffer> {
+export async function renderThumbnail(
+  imagePath: string,
+  sizePixels = THUMBNAIL_SIZE_PIXELS,
+): Promise<Buffer> {
   try {
     return await sharp(imagePath, {
       autoOrient: true,
       failOn: 'error',
       limitInputPixels: MAX_DECODED_PIXEL_COUNT,
     })
-      .resize(THUMBNAIL_SIZE_PIXELS, THUMBNAIL_SIZE_PIXELS, {
+      .resize(sizePixels, sizePixels, {
         fit: 'inside',
         withoutEnlargement: true,
       })

@@ -4,9 +4,9 @@ import { DateField } from '../../../components/forms/DateField';
 import { FieldFrame } from '../../../components/forms/FieldFrame';
 import { Column, Row } from '../../../components/layout/Stacks';
 import { Chip } from '../../../components/ui/Chip';
+import { ChipRow } from '../../../components/ui/ChipRow';
 import { useSession } from '../../../state/session/sessionContext';
-import { ChipRow } from '../../finance/components/ChipRow';
-import { listPresetPeriods } from '../../finance/statementPeriods';
+import { listPresetPeriods } from '../../../utils/periods';
 import { CUSTOM_PERIOD_LABEL, type ExportValues } from '../hooks/useExportForm';
 
 export function PeriodFields({ control }: { control: Control<ExportValues> }): ReactElement {

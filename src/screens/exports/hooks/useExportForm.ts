@@ -3,7 +3,7 @@ import type { Action } from '../../../components/feedback/useAction';
 import { useSubmit } from '../../../components/forms/useSubmit';
 import { hasFailureCode } from '../../../services/failure';
 import { useSession } from '../../../state/session/sessionContext';
-import { listPresetPeriods } from '../../finance/statementPeriods';
+import { listPresetPeriods } from '../../../utils/periods';
 import type { ExportDefinition } from '../exportDefinitions';
 import type { ExportFormat } from '../exportFormats';
 import { useFileExport } from './useFileExport';

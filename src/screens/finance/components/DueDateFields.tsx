@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { DateField } from '../../../components/forms/DateField';
 import { Chip } from '../../../components/ui/Chip';
+import { ChipRow } from '../../../components/ui/ChipRow';
 import { addDays } from '../../../utils/dates';
 import type { EntryFormValues } from '../hooks/useEntryForm';
-import { ChipRow } from './ChipRow';
 
 const TERM_DAY_COUNTS = [14, 30, 60];
 

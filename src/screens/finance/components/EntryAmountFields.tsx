@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { Chip } from '../../../components/ui/Chip';
+import { ChipRow } from '../../../components/ui/ChipRow';
 import type { FinanceEntryType } from '../../../state/api/generated/endpoints';
 import { useCurrentMember } from '../../../state/session/sessionContext';
 import { formatMoney } from '../../../utils/money';
@@ -14,7 +15,6 @@ import {
 import { describeBalance } from '../financeLabels';
 import type { EntryFormValues } from '../hooks/useEntryForm';
 import { AmountField } from './AmountField';
-import { ChipRow } from './ChipRow';
 import { OpeningSignField } from './OpeningSignField';
 
 interface EntryAmountFieldsProps {

@@ -6,8 +6,8 @@ import {
   type UseControllerProps,
 } from 'react-hook-form';
 import { Chip } from '../../../components/ui/Chip';
+import { ChipRow } from '../../../components/ui/ChipRow';
 import { describeOpeningSign } from '../financeLabels';
-import { ChipRow } from './ChipRow';
 
 /** The value is the sign of an opening balance: 1 or -1. */
 export function OpeningSignField<Values extends FieldValues, Name extends FieldPath<Values>>(

@@ -6,8 +6,8 @@ import { SectionTitle } from '../../../components/ui/SectionTitle';
 import type { CurrentAccountDetail } from '../../../state/api/generated/endpoints';
 import { useListStatementEntriesPagesInfiniteQuery } from '../../../state/api/generated/pagedEndpoints';
 import { usePagedList } from '../../../state/api/loadState';
+import type { Period } from '../../../utils/periods';
 import { formatMonth } from '../financeLabels';
-import type { StatementPeriod } from '../statementPeriods';
 import { ArchivedAccountNotice } from './ArchivedAccountNotice';
 import { EntryRow } from './EntryRow';
 import { OverdueCard } from './OverdueCard';
@@ -27,7 +27,7 @@ const EMPTY_PERIOD: StatusViewProps = {
 
 interface StatementListProps {
   account: CurrentAccountDetail;
-  period: StatementPeriod;
+  period: Period;
   onPeriodPress(): void;
   onRefresh(): void;
 }

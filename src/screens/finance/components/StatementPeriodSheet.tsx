@@ -5,14 +5,14 @@ import { Sheet } from '../../../components/modals/Sheet';
 import { useSheet } from '../../../components/modals/useSheet';
 import { Button } from '../../../components/ui/Button';
 import { Chip } from '../../../components/ui/Chip';
+import { ChipRow } from '../../../components/ui/ChipRow';
 import { useCurrentMember } from '../../../state/session/sessionContext';
 import { formatShortDate } from '../../../utils/dates';
-import { listPresetPeriods, type StatementPeriod } from '../statementPeriods';
-import { ChipRow } from './ChipRow';
+import { listPresetPeriods, type Period } from '../../../utils/periods';
 
 interface StatementPeriodSheetProps {
-  period: StatementPeriod;
-  onChange(period: StatementPeriod): void;
+  period: Period;
+  onChange(period: Period): void;
   onClose(): void;
 }
 
@@ -27,7 +27,7 @@ export function StatementPeriodSheet({
     defaultValues: { from: period.from ?? `${today.slice(0, 7)}-01`, to: period.to ?? today },
   });
 
-  function selectPeriod(selectedPeriod: StatementPeriod) {
+  function selectPeriod(selectedPeriod: Period) {
     onChange(selectedPeriod);
     sheet.close();
   }

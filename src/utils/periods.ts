@@ -1,16 +1,16 @@
 import dayjs from 'dayjs';
-import { DATE_PATTERN } from '../../utils/dates';
+import { DATE_PATTERN } from './dates';
 
 /** Both bounds are inclusive. */
-export interface StatementPeriod {
+export interface Period {
   label: string;
   from?: string;
   to?: string;
 }
 
-export const ALL_DATES: StatementPeriod = { label: 'All dates' };
+export const ALL_DATES: Period = { label: 'All dates' };
 
-export function listPresetPeriods(today: string): StatementPeriod[] {
+export function listPresetPeriods(today: string): Period[] {
   const buildPeriod = (
     label: string,
     unit: 'month' | 'year',

@@ -1,4 +1,4 @@
-import { listPresetPeriods } from './statementPeriods';
+import { listPresetPeriods } from './periods';
 
 it.each([
   ['This month', '2028-03-01', '2028-03-31'],

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { spacing } from '../../../theme';
+import { spacing } from '../../theme';
 
 /** Chips between a form's fields. They wrap onto further lines. */
 export function ChipRow(props: Omit<ViewProps, 'style'>): ReactElement {
