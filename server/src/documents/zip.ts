@@ -6,9 +6,11 @@ import archiver, { type Archiver } from 'archiver';
 export const ZIP_MIME_TYPE = 'application/zip';
 const MAX_SEGMENT_LENGTH = 50;
 
+type Sequence<Item> = AsyncIterable<Item> | Iterable<Item>;
+
 export interface ZipEntry {
   name: string;
-  content: AsyncIterable<Buffer> | Iterable<Buffer>;
+  content: Sequence<Buffer | string>;
 }
 
 /** Converts users' text to one path segment that every file system accepts. */
@@ -24,7 +26,7 @@ export function sanitizePathSegment(text: string): string {
 /** Appends an entry only once the previous one is written, so one source is open at a time. */
 async function appendEntries(
   archive: Archiver,
-  entries: AsyncIterable<ZipEntry>,
+  entries: Sequence<ZipEntry>,
   signal: AbortSignal,
 ): Promise<void> {
   for await (const { name, content } of entries) {
@@ -36,7 +38,7 @@ async function appendEntries(
 }
 
 /** Reads `entries` as fast as the consumer reads the archive. A failed entry fails the stream. */
-export async function* streamZip(entries: AsyncIterable<ZipEntry>): AsyncGenerator<Buffer> {
+export async function* streamZip(entries: Sequence<ZipEntry>): AsyncGenerator<Buffer> {
   const archive = archiver('zip', { zlib: { level: 1 } });
   const controller = new AbortController();
   appendEntries(archive, entries, controller.signal).catch((error: unknown) =>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { stubDownload } from '../../../dev/testing/factories/exports';
 import { createTestAccount } from '../../../dev/testing/factories/finance';
 import {
@@ -115,7 +115,9 @@ it('retries a failed download', async () => {
 it('opens no share sheet once the user has dismissed a running export', async () => {
   const { faults, handler, shareFile } = await openSheet();
   faults.delayMs = 5000;
-  await press('Share PDF file');
+  await applyChange(
+    () => void fireEvent.press(screen.getByRole('button', { name: 'Share PDF file' })),
+  );
 
   await press('Dismiss');
   await advanceTime(5000);

@@ -42,6 +42,18 @@ export const STOCK_MOVEMENTS_EXPORT: ExportDefinition = {
   initialPeriod: ALL_DATES,
 };
 
+export function defineItemMovementsExport({
+  id,
+  name,
+}: Pick<StockItem, 'id' | 'name'>): ExportDefinition {
+  return {
+    ...STOCK_MOVEMENTS_EXPORT,
+    description: name,
+    params: { itemId: id },
+    fileName: `Movements ${name}`,
+  };
+}
+
 const LABELS_EXPORT = {
   title: 'Barcode labels',
   url: '/exports/stock-labels',

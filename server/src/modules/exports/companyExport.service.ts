@@ -91,12 +91,12 @@ async function* listFileEntries(context: MemberContext): AsyncGenerator<ZipEntry
     }
   }
   if (missingNames.length > 0) {
-    yield { name: 'missing-files.txt', content: [Buffer.from(missingNames.join('\n'))] };
+    yield { name: 'missing-files.txt', content: [missingNames.join('\n')] };
   }
 }
 
 async function* listEntries(context: MemberContext): AsyncGenerator<ZipEntry> {
-  yield { name: 'README.txt', content: [Buffer.from(README)] };
+  yield { name: 'README.txt', content: [README] };
   yield buildRecordEntry('company', CompanySchema.keyof().options, [[context.company]]);
   yield buildRecordEntry(
     'members',

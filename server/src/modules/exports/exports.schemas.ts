@@ -35,6 +35,10 @@ export const StatementExportQuerySchema = DocumentQuerySchema.extend({
   ...periodFields,
 }).check(periodOrderCheck);
 
+export const MovementExportQuerySchema = PeriodSpreadsheetQuerySchema.safeExtend({
+  itemId: IdSchema.optional(),
+});
+
 export const LabelQuerySchema = DocumentQuerySchema.extend({
   itemId: IdSchema.optional().describe('Fills one sheet with the label of this item.'),
   search: SearchSchema.describe('Without itemId, each matching item gets one label.'),

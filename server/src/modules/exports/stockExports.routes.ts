@@ -4,7 +4,7 @@ import { createRouter } from '../../http/router.ts';
 import { PDF_RESPONSES, SPREADSHEET_RESPONSES } from './exportResponses.ts';
 import {
   LabelQuerySchema,
-  PeriodSpreadsheetQuerySchema,
+  MovementExportQuerySchema,
   SpreadsheetQuerySchema,
 } from './exports.schemas.ts';
 import { buildItemTable, buildMovementTable, exportLabels } from './stockExports.service.ts';
@@ -31,7 +31,7 @@ stockExportRoutes.openapi(
     operationId: 'exportStockMovements',
     tags: ['Exports'],
     access: 'member',
-    request: { query: PeriodSpreadsheetQuerySchema },
+    request: { query: MovementExportQuerySchema },
     responses: SPREADSHEET_RESPONSES,
   }),
   async c => {

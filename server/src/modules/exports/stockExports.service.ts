@@ -1,5 +1,4 @@
 import type { MemberContext } from '../../context.ts';
-import type { Period } from '../../db/period.ts';
 import { createLocalTimeConverter } from '../../documents/formats.ts';
 import { countLabelsPerSheet, drawLabelSheets, type Label } from '../../documents/labelSheet.ts';
 import { createPdfResponse, getPaperSize } from '../../documents/pdf.ts';
@@ -7,7 +6,7 @@ import type { Table } from '../../documents/table.ts';
 import { ApiError } from '../../http/apiError.ts';
 import type { StockItem } from '../stock/stock.schemas.ts';
 import { findItemPage, getStockItem } from '../stock/stock.service.ts';
-import { findStockHistoryPage } from '../stock/stockHistory.queries.ts';
+import { findStockHistoryPage, type HistoryFilter } from '../stock/stockHistory.queries.ts';
 import { loadMemberNames, mapPages } from './exportPages.ts';
 import type { LabelQuery } from './exports.schemas.ts';
 
@@ -39,7 +38,10 @@ export function buildItemTable(context: MemberContext): Table {
   };
 }
 
-export async function buildMovementTable(context: MemberContext, period: Period): Promise<Table> {
+export async function buildMovementTable(
+  context: MemberContext,
+  filter: HistoryFilter,
+): Promise<Table> {
   const getMemberName = await loadMemberNames(context);
   const convertToLocalTime = createLocalTimeConverter(context.company.timeZone);
   return {
@@ -56,7 +58,7 @@ export async function buildMovementTable(context: MemberContext, period: Period)
       { header: 'Note', width: 40 },
     ],
     rowPages: mapPages(
-      query => findStockHistoryPage(context, { ...period, ...query }),
+      query => findStockHistoryPage(context, { ...filter, ...query }),
       movement => [
         convertToLocalTime(movement.at),
         movement.name,

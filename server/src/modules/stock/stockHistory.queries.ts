@@ -13,13 +13,17 @@ import type { StockItem, StockMovement } from './stock.schemas.ts';
 
 const HistoryCursorSchema = z.tuple([TextCursorSchema, z.int32()]);
 
+export interface HistoryFilter extends Period {
+  itemId?: string;
+}
+
 type HistoryRow = Omit<StockMovement, 'id'> &
   Pick<StockItem, 'name' | 'sku' | 'unit'> & { searchText: string };
 
 /** Lists the movements of all items, archived ones too: by item name, then as they were applied. */
 export async function findStockHistoryPage(
   { db, companyId, company }: MemberContext,
-  query: PageQuery & Period,
+  query: PageQuery & HistoryFilter,
 ): Promise<Page<HistoryRow>> {
   const [itemKey, lastRevision = 0] = decodeCursor(query.cursor, HistoryCursorSchema) ?? [];
   let select = db
@@ -58,6 +62,9 @@ export async function findStockHistoryPage(
     .orderBy('item.id')
     .orderBy('movement.itemRevision')
     .limit(query.limit + 1);
+  if (query.itemId) {
+    select = select.where('item.id', '=', query.itemId);
+  }
   if (itemKey) {
     select = select.where(sql<boolean>`(item.search_text, item.id) >= (${sql.join(itemKey)})`);
   }
