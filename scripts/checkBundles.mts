@@ -5,7 +5,7 @@ import path from 'node:path';
 
 const OUTPUT_DIRECTORY = 'build/bundles';
 const MAX_BYTECODE_BYTES = 6_500_000;
-const SHIPPED_SOURCE = /^(src\/|node_modules\/|index\.js$|(app|package)\.json$|__prelude__$)/;
+const SHIPPED_SOURCE = /^(src\/|node_modules\/|index\.js$|app\.json$|__prelude__$)/;
 const DEVELOPMENT_SOURCE = /\.test\.tsx?$|^node_modules\/(react-native-web|react-dom)\//;
 const HERMESC_BY_PLATFORM: Record<string, string> = {
   darwin: 'osx-bin/hermesc',

@@ -6,7 +6,7 @@ import path from 'node:path';
 
 const OUTPUT_DIRECTORY = 'build/codegen';
 const MANIFEST_PATH = 'src/main/AndroidManifest.xml';
-const EXPECTED_PERMISSIONS = ['ACCESS_NETWORK_STATE', 'CAMERA', 'INTERNET'];
+const EXPECTED_PERMISSIONS = ['ACCESS_NETWORK_STATE', 'CAMERA', 'INTERNET', 'VIBRATE'];
 
 interface NativeDependency {
   name: string;
@@ -63,6 +63,19 @@ function checkAndroidPermissions(dependencies: NativeDependency[]): void {
   assert.deepEqual([...permissions].sort(), EXPECTED_PERMISSIONS);
 }
 
+/** Gradle and the crash report read the version from app.json, which Xcode cannot. */
+function checkIosVersion(): void {
+  const { version } = JSON.parse(readFileSync('app.json', 'utf8'));
+  const project = readFileSync('ios/Firmhand.xcodeproj/project.pbxproj', 'utf8');
+  const versions = new Set(project.match(/(?<=MARKETING_VERSION = )[^;]+/g));
+  assert.deepEqual(
+    [...versions],
+    [version],
+    `MARKETING_VERSION must be ${version}, as in app.json`,
+  );
+}
+
+checkIosVersion();
 const nativeDependencies = Object.values<NativeDependency>(
   JSON.parse(runReactNative('config')).dependencies,
 );

@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { version as appVersion } from '../../../package.json';
+import { version as appVersion } from '../../../app.json';
 import type { CrashReport } from '../../state/api/generated/endpoints';
 import { LIMITS } from '../../state/api/generated/limits';
 
