@@ -51,6 +51,7 @@ export function createMemoryFileStorage(): FileStorage &
       listPaths()
         .filter(path => path.startsWith(`${directory}/`))
         .map(path => path.slice(directory.length + 1)),
+    removeTemporaryFiles: async () => {},
     remove: async path =>
       listPaths()
         .filter(candidate => `${candidate}/`.startsWith(`${path}/`))

@@ -39,6 +39,7 @@ export function createTestDevice(backend) {
       createCredential: jest.fn(),
       getCredential: jest.fn(),
     },
+    setColorScheme: jest.fn(),
     views: { Gradient: View, DateDialog, PdfView },
   };
 

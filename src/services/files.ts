@@ -14,6 +14,8 @@ export interface FileStorage {
   listNames(directory: string): Promise<string[]>;
   /** Removes a file or a whole directory. A missing path is not an error. */
   remove(path: string): Promise<void>;
+  /** Removes the copies that the pickers, the camera, the resizer and sharing leave elsewhere. */
+  removeTemporaryFiles(): Promise<void>;
 }
 
 /** Each picker resolves with null when the user cancels. */

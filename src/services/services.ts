@@ -23,6 +23,8 @@ export interface Services {
   filePickers: FilePickers;
   imageResizer: ImageResizer;
   sharing: Sharing;
+  /** Sets the theme of the system's dialogs and bars. `unspecified` follows the phone's setting. */
+  setColorScheme(scheme: 'light' | 'dark' | 'unspecified'): void;
   views: PlatformViews;
 }
 

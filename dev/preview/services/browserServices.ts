@@ -48,6 +48,9 @@ export function createBrowserServices(): Services {
     keyValueStorage: createAsyncStorage('firmhand'),
     networkStatus: createNetworkStatus(faults),
     passkeys: browserPasskeys,
+    setColorScheme(scheme) {
+      document.documentElement.style.colorScheme = scheme === 'unspecified' ? 'light dark' : scheme;
+    },
     views: { Gradient, DateDialog, PdfView },
   };
 }

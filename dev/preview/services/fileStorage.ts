@@ -49,6 +49,8 @@ export const browserFileStorage: FileStorage = {
       .filter(({ url }) => url.startsWith(prefix))
       .map(({ url }) => decodeURIComponent(url.slice(prefix.length)));
   },
+  // A browser keeps picked files and pictures in memory only.
+  removeTemporaryFiles: async () => {},
   async remove(path) {
     const cache = await caches.open(CACHE_NAME);
     const requests = (await cache.keys()).filter(({ url }) =>

@@ -1,5 +1,6 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
+import { useServices } from '../../services/services';
 import { useDeviceSelector } from '../../state/hooks';
 import { darkTheme, lightTheme, ThemeContext } from '../../theme';
 
@@ -7,5 +8,9 @@ export function AppearanceProvider({ children }: PropsWithChildren): ReactElemen
   const preference = useDeviceSelector(state => state.settings.themePreference);
   const systemScheme = useColorScheme();
   const scheme = preference === 'system' ? systemScheme : preference;
+  const { setColorScheme } = useServices();
+  useEffect(() => {
+    setColorScheme(preference === 'system' ? 'unspecified' : preference);
+  }, [preference, setColorScheme]);
   return <ThemeContext value={scheme === 'dark' ? darkTheme : lightTheme}>{children}</ThemeContext>;
 }

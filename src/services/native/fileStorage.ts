@@ -1,6 +1,7 @@
 import BlobUtil from 'react-native-blob-util';
 import type { FileStorage } from '../files';
 import { convertPathToUri, copyToPath, removeIfPresent } from './fileSystem';
+import { removeTemporaryFiles } from './temporaryFiles';
 
 /** The system never purges this directory, and both native projects keep it out of backups. */
 export function resolveStoragePath(path: string): string {
@@ -18,4 +19,5 @@ export const nativeFileStorage: FileStorage = {
     return (await BlobUtil.fs.exists(absolutePath)) ? BlobUtil.fs.ls(absolutePath) : [];
   },
   remove: path => removeIfPresent(resolveStoragePath(path)),
+  removeTemporaryFiles,
 };

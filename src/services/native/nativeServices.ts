@@ -1,4 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { Appearance } from 'react-native';
 import { createHttpApi } from '../http/httpApi';
 import type { Services } from '../services';
 import { getApiUrl } from './apiUrl';
@@ -35,5 +36,6 @@ export const nativeServices: Services = {
   filePickers: nativeFilePickers,
   imageResizer: nativeImageResizer,
   sharing: nativeSharing,
+  setColorScheme: Appearance.setColorScheme,
   views: { Gradient, DateDialog, PdfView },
 };

@@ -1,7 +1,7 @@
-import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 import type { Sharing } from '../files';
 import { convertPathToUri, copyToPath, removeIfPresent } from './fileSystem';
+import { getShareDirectory } from './temporaryFiles';
 
 /** Replaces what file systems refuse, and shortens a name that could exceed their 255 bytes. */
 function sanitizeFileName(name: string): string {
@@ -14,9 +14,8 @@ export const nativeSharing: Sharing = {
   },
 
   async shareFile({ uri, name, mimeType }) {
-    // The receiving app sees the name on disk, and on Android the library's FileProvider serves
-    // only the cache directory. The copy stays until the next share, because it is read later.
-    const directory = `${BlobUtil.fs.dirs.CacheDir}/shared`;
+    // The receiving app sees the name on disk. It reads the copy later, so that stays for now.
+    const directory = getShareDirectory();
     const path = `${directory}/${sanitizeFileName(name)}`;
     await removeIfPresent(directory);
     await copyToPath(uri, path);
