@@ -27,3 +27,5 @@ export const textStyles = {
 export type TextVariant = keyof typeof textStyles;
 
 export const MAX_FONT_SCALE = 2;
+/** A header does not scroll, so its text grows less than the content's. */
+export const MAX_HEADER_FONT_SCALE = 1.3;

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -77,15 +78,23 @@ export function ToastHost({
   if (!isActive) {
     return null;
   }
+  // The library avoids the keyboard on iOS only, and Android's edge-to-edge window does not resize.
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      type="app"
-      position={position}
-      topOffset={insets.top + spacing.md}
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
-      keyboardOffset={BOTTOM_OFFSET}
-    />
+    <KeyboardStickyView
+      enabled={position === 'bottom'}
+      offset={{ opened: insets.bottom }}
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}
+    >
+      <Toast
+        config={TOAST_CONFIG}
+        type="app"
+        position={position}
+        topOffset={insets.top + spacing.md}
+        bottomOffset={insets.bottom + BOTTOM_OFFSET}
+        avoidKeyboard={false}
+      />
+    </KeyboardStickyView>
   );
 }
 

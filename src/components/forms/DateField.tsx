@@ -46,7 +46,7 @@ export function DateField<Values extends FieldValues, Name extends FieldPath<Val
   }
 
   return (
-    <FieldFrame {...labelProps} error={fieldState.error?.message}>
+    <FieldFrame {...labelProps} ref={field.ref} error={fieldState.error?.message}>
       <FieldBox isFocused={isOpen} isInvalid={fieldState.invalid}>
         <Touchable
           aria-label={`${labelProps.label}: ${text ?? placeholder}`}

@@ -1,6 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import {
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { AccessibilityInfo, Keyboard, Platform, View, type ViewProps } from 'react-native';
 import { CONTROL_HEIGHT, createStyles, radii, spacing } from '../../theme';
+import { ScrollToViewContext } from '../layout/ScrollContent';
 import { Row } from '../layout/Stacks';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -12,8 +21,21 @@ export interface FieldLabelProps {
   isMarkedRequired?: boolean;
 }
 
+interface FieldFrameProps extends FieldLabelProps {
+  /** Takes `field.ref` for a control that has no text input, so that the form can scroll to it. */
+  ref?: Ref<{ focus(): void }>;
+  error?: string;
+  children: ReactNode;
+}
+
 export function FieldError({ message }: { message: string }): ReactElement {
   const styles = useStyles();
+  useEffect(() => {
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+    }
+  }, [message]);
   return (
     <Row gap="xs" role="alert" aria-live="polite">
       <Icon name="alert-circle" color="error" size={16} />
@@ -26,15 +48,24 @@ export function FieldError({ message }: { message: string }): ReactElement {
 
 /** Puts a label above a control, and its error or hint below. */
 export function FieldFrame({
+  ref,
   label,
   hint,
   isMarkedRequired,
   error,
   children,
-}: FieldLabelProps & { error?: string; children: ReactNode }): ReactElement {
+}: FieldFrameProps): ReactElement {
   const styles = useStyles();
+  const frameRef = useRef<View>(null);
+  const scrollToView = useContext(ScrollToViewContext);
+  useImperativeHandle(ref, () => ({
+    focus() {
+      Keyboard.dismiss();
+      scrollToView(frameRef.current);
+    },
+  }));
   return (
-    <View style={styles.frame}>
+    <View ref={frameRef} style={styles.frame}>
       <Text variant="label" color="textSecondary">
         {label}
         {isMarkedRequired && (

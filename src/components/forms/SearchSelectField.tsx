@@ -35,7 +35,7 @@ export function SearchSelectField<Values extends FieldValues, Name extends Field
   }
 
   return (
-    <FieldFrame {...labelProps} error={fieldState.error?.message}>
+    <FieldFrame {...labelProps} ref={field.ref} error={fieldState.error?.message}>
       <Touchable
         aria-label={`${labelProps.label}: ${selectedLabel ?? placeholder}`}
         onPress={openSheet}

@@ -33,11 +33,11 @@ export function SelectField<Values extends FieldValues, Name extends FieldPath<V
   const selectedIndex = options.findIndex(option => option.value === field.value);
   const selectedLabel = options[selectedIndex]?.label;
   return (
-    <FieldFrame {...labelProps} error={fieldState.error?.message}>
+    <FieldFrame {...labelProps} ref={field.ref} error={fieldState.error?.message}>
       <FieldBox isInvalid={fieldState.invalid}>
         <PickedValue text={selectedLabel} placeholder={placeholder ?? ''} icon="chevron-down" />
         <PickerSelect
-          items={options.map(({ label }, index) => ({ label, value: index, key: index }))}
+          items={options.map(({ label }, index) => ({ label, value: index, key: String(index) }))}
           placeholder={placeholder ? { label: placeholder, value: PLACEHOLDER_INDEX } : {}}
           value={selectedIndex}
           onValueChange={index => field.onChange(options[Number(index)]?.value ?? null)}
@@ -54,6 +54,8 @@ export function SelectField<Values extends FieldValues, Name extends FieldPath<V
             viewContainer: styles.overlay,
             headlessAndroidContainer: styles.overlay,
             inputWeb: styles.unseen,
+            // The arrows above the iOS wheel lead to no other field.
+            chevronContainer: styles.unseen,
           }}
         >
           <View />

@@ -1,6 +1,14 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { CONTROL_HEIGHT, createStyles, fonts, MAX_FONT_SCALE, useTheme } from '../../theme';
+import { useSheetInput } from '../modals/useSheetInput';
 import { Text } from '../ui/Text';
 import { FieldBox } from './FieldFrame';
 
@@ -17,6 +25,7 @@ export interface TextBoxProps extends Omit<TextInputProps, 'defaultValue'> {
 
 /** An outlined text input. Forms use it through `TextField`. */
 export function TextBox({
+  ref,
   isInvalid,
   size,
   suffix,
@@ -28,6 +37,9 @@ export function TextBox({
   const styles = useStyles();
   const { colors, mode } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  const autoFocus = useSheetInput(inputRef, { autoFocus: props.autoFocus, isFocused });
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
   return (
     <FieldBox isFocused={isFocused} isInvalid={isInvalid}>
       <TextInput
@@ -35,6 +47,8 @@ export function TextBox({
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textTertiary}
         {...props}
+        ref={inputRef}
+        autoFocus={autoFocus}
         onFocus={() => setIsFocused(true)}
         onBlur={event => {
           setIsFocused(false);

@@ -2,14 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles, GUTTER, MIN_TARGET_SIZE, radii, spacing } from '../../theme';
+import {
+  createStyles,
+  GUTTER,
+  MAX_HEADER_FONT_SCALE,
+  MIN_TARGET_SIZE,
+  radii,
+  spacing,
+} from '../../theme';
 import { IconButton, type IconButtonProps } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { BrandBackground } from './BrandBackground';
 
 const MAX_BADGE_COUNT = 99;
-/** The header does not scroll, so its text grows less than the content's. */
-const MAX_HEADER_FONT_SCALE = 1.3;
 
 export interface HeaderAction extends Pick<IconButtonProps, 'icon' | 'label' | 'onPress'> {
   badgeCount?: number;

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -6,6 +6,7 @@ import {
 } from 'react-native-keyboard-controller';
 import type { LoadState } from '../../state/api/loadState';
 import { GUTTER, spacing } from '../../theme';
+import { ScrollContent } from './ScrollContent';
 import { useBottomInset } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -13,7 +14,7 @@ import { useRefreshControl } from './useRefreshControl';
 const KEYBOARD_CLEARANCE = 130;
 
 interface ScreenScrollViewProps {
-  ref?: Ref<KeyboardAwareScrollViewRef>;
+  ref?: RefObject<KeyboardAwareScrollViewRef | null>;
   onRefresh?: LoadState['refresh'];
   children: ReactNode;
 }
@@ -24,16 +25,19 @@ export function ScreenScrollView({
   onRefresh,
   children,
 }: ScreenScrollViewProps): ReactElement {
+  const ownRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const scrollViewRef = ref ?? ownRef;
   const paddingBottom = useBottomInset() + spacing.xxl;
   return (
     <KeyboardAwareScrollView
-      ref={ref}
+      ref={scrollViewRef}
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(onRefresh)}
-      contentContainerStyle={[styles.content, { paddingBottom }]}
     >
-      {children}
+      <ScrollContent scrollViewRef={scrollViewRef} style={[styles.content, { paddingBottom }]}>
+        {children}
+      </ScrollContent>
     </KeyboardAwareScrollView>
   );
 }

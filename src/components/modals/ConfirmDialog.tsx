@@ -1,6 +1,8 @@
-import type { ReactElement } from 'react';
-import { Modal, ScrollView } from 'react-native';
-import { createStyles, radii, spacing, type Tone } from '../../theme';
+import { useEffect, type ReactElement } from 'react';
+import { Keyboard, Modal } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ANIMATION_DURATION_MS, createStyles, radii, spacing, type Tone } from '../../theme';
 import { ToastHost } from '../feedback/ToastHost';
 import { Column } from '../layout/Stacks';
 import { Button } from '../ui/Button';
@@ -34,17 +36,38 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps): ReactElement {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const insetStyle = { marginTop: insets.top, marginBottom: insets.bottom };
+  const opacity = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.value }));
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    opacity.set(withTiming(1, { duration: ANIMATION_DURATION_MS }));
+  }, [opacity]);
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // If a sheet is unmounted while its dialog fades out, iOS leaves the sheet's empty modal up.
+      animationType="none"
       aria-label={title}
       onRequestClose={onCancel}
     >
-      <ScrollView bounces={false} contentContainerStyle={styles.backdrop}>
-        <Column gap="xl" style={styles.dialog}>
+      <Animated.ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        style={fadeStyle}
+        contentContainerStyle={styles.backdrop}
+      >
+        <Column
+          gap="xl"
+          collapsable={false}
+          onAccessibilityEscape={onCancel}
+          style={[styles.dialog, insetStyle]}
+        >
           <Column gap="sm" align="center">
             <IconDisc icon={icon} tone={tone} size={52} />
             <Text role="heading" variant="title" align="center">
@@ -59,7 +82,7 @@ export function ConfirmDialog({
             <Button label={cancelLabel} tone="neutral" variant="tinted" onPress={onCancel} />
           </Column>
         </Column>
-      </ScrollView>
+      </Animated.ScrollView>
       <ToastHost position="top" />
     </Modal>
   );

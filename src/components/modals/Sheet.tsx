@@ -1,5 +1,13 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {
   GestureDetector,
   GestureHandlerRootView,
@@ -9,11 +17,20 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-import { createStyles, GUTTER, radii, spacing } from '../../theme';
+import {
+  ANIMATION_DURATION_MS,
+  createStyles,
+  GUTTER,
+  MAX_HEADER_FONT_SCALE,
+  radii,
+  spacing,
+} from '../../theme';
 import { ToastHost } from '../feedback/ToastHost';
+import { ScrollContent } from '../layout/ScrollContent';
 import { Text } from '../ui/Text';
 import { DiscardDialog } from './DiscardDialog';
 import type { SheetController } from './useSheet';
+import { SheetKeyboardContext } from './useSheetInput';
 
 const DISMISS_DRAG_DISTANCE = 80;
 
@@ -43,7 +60,14 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const [isConfirming, setIsConfirming] = useState(false);
+  // Android ignores a request for the keyboard until the modal's window has focus, after `onShow`.
+  const [isKeyboardReady, setIsKeyboardReady] = useState(Platform.OS !== 'android');
+  const scrollViewRef = useRef<ScrollView>(null);
   const { progress } = controller;
+
+  function handleShow() {
+    setTimeout(() => setIsKeyboardReady(true), ANIMATION_DURATION_MS);
+  }
 
   function requestClose() {
     if (hasChanges) {
@@ -86,9 +110,10 @@ export function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      onShow={handleShow}
       onRequestClose={requestClose}
     >
-      <GestureHandlerRootView>
+      <GestureHandlerRootView onAccessibilityEscape={requestClose}>
         <Animated.View style={[styles.backdrop, backdropStyle]}>
           <Pressable
             role="button"
@@ -109,11 +134,20 @@ export function Sheet({
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false} style={styles.header}>
                 <View style={styles.handle} />
-                <Text role="heading" variant="title" numberOfLines={3}>
+                <Text
+                  role="heading"
+                  variant="title"
+                  numberOfLines={3}
+                  maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                >
                   {title}
                 </Text>
                 {subtitle !== undefined && (
-                  <Text variant="detail" color="textTertiary">
+                  <Text
+                    variant="detail"
+                    color="textTertiary"
+                    maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                  >
                     {subtitle}
                   </Text>
                 )}
@@ -122,12 +156,15 @@ export function Sheet({
             {layout === 'list' ? (
               children
             ) : (
-              <ScrollView
-                bounces={false}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={layout === 'padded' && styles.paddedContent}
-              >
-                {children}
+              <ScrollView ref={scrollViewRef} bounces={false} keyboardShouldPersistTaps="handled">
+                <ScrollContent
+                  scrollViewRef={scrollViewRef}
+                  style={layout === 'padded' && styles.paddedContent}
+                >
+                  <SheetKeyboardContext value={isKeyboardReady ? 'ready' : 'pending'}>
+                    {children}
+                  </SheetKeyboardContext>
+                </ScrollContent>
               </ScrollView>
             )}
             {!!footer && <View style={styles.footer}>{footer}</View>}
