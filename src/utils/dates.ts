@@ -1,12 +1,16 @@
 import dayjs from 'dayjs';
 import memoize from 'lodash/memoize';
+import { resolveTimeZone } from './timeZones';
 
 // A date is `YYYY-MM-DD` text, and a timestamp is ISO 8601 text.
 export const DATE_PATTERN = 'YYYY-MM-DD';
 
 const getDateFormat = memoize(
   (options: Intl.DateTimeFormatOptions, locale?: string) =>
-    new Intl.DateTimeFormat(locale, options),
+    new Intl.DateTimeFormat(locale, {
+      ...options,
+      timeZone: options.timeZone && resolveTimeZone(options.timeZone),
+    }),
   (options, locale) => JSON.stringify([options, locale]),
 );
 

@@ -1,3 +1,4 @@
+import { getDateInTimeZone } from './dates';
 import { resolveTimeZone } from './timeZones';
 
 const { DateTimeFormat } = Intl;
@@ -23,6 +24,11 @@ it.each([
 ])('replaces %s with %s on a phone that rejects it', (timeZone, expected) => {
   rejectTimeZone(timeZone);
   expect(resolveTimeZone(timeZone)).toBe(expected);
+});
+
+it('finds the date in a zone that the phone lists under another name', () => {
+  rejectTimeZone('Asia/Kolkata');
+  expect(getDateInTimeZone(new Date('2027-01-11T20:00:00Z'), 'Asia/Kolkata')).toBe('2027-01-12');
 });
 
 it('returns undefined for a zone that is newer than the phone', () => {

@@ -25,7 +25,8 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps): Rea
         )}
       </Column>
       <Switch
-        aria-label={label}
+        // Unlike `View`, `Switch` does not convert `aria-label` to this prop.
+        accessibilityLabel={label}
         hitSlop={spacing.md}
         value={value}
         onValueChange={onChange}

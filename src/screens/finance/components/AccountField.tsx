@@ -17,7 +17,7 @@ export function AccountField({ control }: { control: Control<EntryFormValues> })
   const [accountName, setAccountName] = useState<string>();
   const [isOpen, setIsOpen] = useState(false);
   return (
-    <FieldFrame label="Account" error={fieldState.error?.message}>
+    <FieldFrame ref={field.ref} label="Account" error={fieldState.error?.message}>
       <Touchable
         aria-label={`Account: ${accountName ?? PLACEHOLDER}`}
         onPress={() => {
