@@ -25,6 +25,16 @@ const ITEMS: SeedItem[] = [
   ['Wood screw 4 × 50', 'HW-0450', 'pcs', 500, 3400],
 ];
 
+/** Numbers from the range for use within a company. The other items are scanned by SKU. */
+const BARCODES_BY_SKU: Record<string, string> = {
+  'PK-0110': '2004810001101',
+  'PK-0021': '2004810000210',
+  'SF-0302': '2004810003020',
+  'PK-0048': '2004810000487',
+  'PK-0500': '20005009',
+  'CH-0003': '2004810000036',
+};
+
 /** Gives an item twelve monthly deliveries, the orders between them, and a closing count. */
 async function seedItem(
   team: SeedTeam,
@@ -34,7 +44,14 @@ async function seedItem(
   const getRandomInteger = createRandomGenerator(index + 1);
   const id = randomUUID();
   await requireSuccess(
-    team.admin.post('/stock/items', { id, name, sku, unit, minQuantity: String(minimum) }),
+    team.admin.post('/stock/items', {
+      id,
+      name,
+      sku,
+      barcode: BARCODES_BY_SKU[sku],
+      unit,
+      minQuantity: String(minimum),
+    }),
   );
 
   function recordMovement(

@@ -57,6 +57,14 @@ test('rejects a SKU that differs only in letter case', async ({ admin }) => {
   });
 });
 
+test("rejects the EAN-13 form of another item's UPC-A barcode", async ({ admin }) => {
+  await admin.create('/stock/items', { ...TAPE, barcode: '036000291452' });
+
+  expect(
+    await admin.create('/stock/items', { ...TAPE, sku: 'PK-2', barcode: '0036000291452' }),
+  ).toMatchObject({ status: 409, code: 'barcode_taken' });
+});
+
 test('pages items by name', async ({ admin }) => {
   for (const name of ['zinc', 'Éponge', 'Bolt']) {
     await admin.create('/stock/items', { ...TAPE, name, sku: name });

@@ -6,6 +6,7 @@ import {
   MultiFormatOneDReader,
   QRCodeReader,
   RGBLuminanceSource,
+  type Reader,
 } from '@zxing/library';
 
 const HINTS = new Map([
@@ -15,6 +16,9 @@ const HINTS = new Map([
   ],
 ]);
 
+/** ZXing reads a linear barcode from rows that are 1/32 of the height apart. */
+const SAMPLED_COLUMN_COUNT = 32;
+
 export interface CameraFrame {
   width: number;
   height: number;
@@ -22,19 +26,40 @@ export interface CameraFrame {
   buffer: ArrayBufferLike;
 }
 
+/** Returns a frame whose rows are evenly spaced columns of the given one. */
+function transposeColumns({ width, height, buffer }: CameraFrame): CameraFrame {
+  const pixels = new Int32Array(buffer);
+  const columns = new Int32Array(SAMPLED_COLUMN_COUNT * height).map((_, index) => {
+    const x = Math.floor((Math.floor(index / height) * width) / SAMPLED_COLUMN_COUNT);
+    return pixels[(index % height) * width + x] ?? 0;
+  });
+  return { width: height, height: SAMPLED_COLUMN_COUNT, buffer: columns.buffer };
+}
+
+function createBitmap({ width, height, buffer }: CameraFrame): BinaryBitmap {
+  const source = new RGBLuminanceSource(new Int32Array(buffer), width, height);
+  return new BinaryBitmap(new HybridBinarizer(source));
+}
+
+function decodeBitmap(reader: Reader, bitmap: BinaryBitmap): string | null {
+  try {
+    return reader.decode(bitmap, HINTS).getText();
+  } catch {
+    // A reader throws when it finds no code.
+    return null;
+  }
+}
+
 /**
  * Returns the text of a QR code in `frame`, or of an EAN-13, EAN-8, UPC-A or Code 128 barcode that
- * lies across its middle half. Returns null if there is none.
+ * crosses its middle half horizontally or vertically. Returns null if there is none.
  */
-export function decodeBarcode({ width, height, buffer }: CameraFrame): string | null {
-  const source = new RGBLuminanceSource(new Int32Array(buffer), width, height);
-  const bitmap = new BinaryBitmap(new HybridBinarizer(source));
-  for (const reader of [new MultiFormatOneDReader(HINTS), new QRCodeReader()]) {
-    try {
-      return reader.decode(bitmap, HINTS).getText();
-    } catch {
-      // A reader throws when it finds no code.
-    }
-  }
-  return null;
+export function decodeBarcode(frame: CameraFrame): string | null {
+  const linearReader = new MultiFormatOneDReader(HINTS);
+  const bitmap = createBitmap(frame);
+  return (
+    decodeBitmap(linearReader, bitmap) ??
+    decodeBitmap(linearReader, createBitmap(transposeColumns(frame))) ??
+    decodeBitmap(new QRCodeReader(), bitmap)
+  );
 }

@@ -26,3 +26,24 @@ export function isLowStock(item: { quantity: string; minQuantity: string }): boo
 export function buildSkuKey(sku: string): string {
   return sku.trim().normalize().toUpperCase();
 }
+
+/** UPC-A, EAN-13 and GTIN-14 spell one number with more or fewer leading zeros. */
+export function buildBarcodeKey(barcode: string): string {
+  const text = barcode.trim();
+  return /^\d{12,14}$/.test(text) ? text.padStart(14, '0') : text;
+}
+
+/** Returns the item whose barcode is `code`, or else the one whose SKU is. */
+export function findItemByCode<Item extends { sku: string; barcode: string | null }>(
+  items: Item[],
+  code: string,
+): Item | undefined {
+  const barcodeKey = buildBarcodeKey(code);
+  const skuKey = buildSkuKey(code);
+  return (
+    items.find(({ barcode }) => barcode && buildBarcodeKey(barcode) === barcodeKey) ??
+    items.find(({ sku }) => buildSkuKey(sku) === skuKey) ??
+    // A SKU can itself be a UPC-A number, which iOS reads with a leading zero.
+    items.find(({ sku }) => buildBarcodeKey(sku) === barcodeKey)
+  );
+}

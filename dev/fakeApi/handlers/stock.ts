@@ -2,7 +2,11 @@ import sortBy from 'lodash/sortBy';
 import { v4 as generateUuid } from 'uuid';
 import { createFieldError, requireFound } from '../../../server/src/http/apiError.ts';
 import { ADMIN_ROLES, requireRole } from '../../../server/src/modules/members/roles.ts';
-import { buildSkuKey, calculateMovement } from '../../../server/src/modules/stock/stock.rules.ts';
+import {
+  buildBarcodeKey,
+  buildSkuKey,
+  calculateMovement,
+} from '../../../server/src/modules/stock/stock.rules.ts';
 import type {
   CreateStockMovementInput,
   StockItem,
@@ -20,6 +24,10 @@ export function createStockHandlers(): FakeHandlers {
     const otherItems = listRecords(items, caller).filter(({ id }) => id !== item.id);
     if (otherItems.some(({ sku }) => buildSkuKey(sku) === buildSkuKey(item.sku))) {
       throw createFieldError('sku_taken', 'sku', 'sku belongs to another item');
+    }
+    const barcodeKey = item.barcode && buildBarcodeKey(item.barcode);
+    if (otherItems.some(({ barcode }) => barcode && buildBarcodeKey(barcode) === barcodeKey)) {
+      throw createFieldError('barcode_taken', 'barcode', 'barcode belongs to another item');
     }
     const savedItem = { ...item, revision: item.revision + 1, updatedAt: getTimestamp() };
     items.set(item.id, savedItem);

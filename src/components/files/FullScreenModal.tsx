@@ -1,66 +1,23 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { darkTheme, GUTTER, MIN_TARGET_SIZE, spacing, ThemeContext } from '../../theme';
 import { ToastHost } from '../feedback/ToastHost';
-import { Row } from '../layout/Stacks';
-import { IconButton, type IconButtonProps } from '../ui/IconButton';
-import { Text } from '../ui/Text';
+import { FullScreenFrame, type FullScreenFrameProps } from './FullScreenFrame';
 
-interface FullScreenModalProps {
-  title: string;
-  action?: IconButtonProps;
-  onClose(): void;
-  children: ReactNode;
-}
-
-/** The frame of the camera and the image viewer. It is dark in both themes, and open while mounted. */
-export function FullScreenModal({
-  title,
-  action,
-  onClose,
-  children,
-}: FullScreenModalProps): ReactElement {
-  const insets = useSafeAreaInsets();
+/** The modal is open for as long as it is mounted. */
+export function FullScreenModal(props: FullScreenFrameProps): ReactElement {
   return (
     <Modal
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
+      aria-label={props.title}
+      onRequestClose={props.onClose}
     >
-      <ThemeContext value={darkTheme}>
-        <GestureHandlerRootView
-          style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
-        >
-          <Row style={styles.header}>
-            <IconButton icon="close" label="Close" background="headerButton" onPress={onClose} />
-            <Text
-              role="heading"
-              variant="section"
-              align="center"
-              numberOfLines={1}
-              style={styles.title}
-            >
-              {title}
-            </Text>
-            <View style={styles.action}>
-              {action && <IconButton background="headerButton" {...action} />}
-            </View>
-          </Row>
-          {children}
-        </GestureHandlerRootView>
-        <ToastHost position="top" />
-      </ThemeContext>
+      <GestureHandlerRootView>
+        <FullScreenFrame {...props} />
+      </GestureHandlerRootView>
+      <ToastHost position="top" />
     </Modal>
   );
 }
-
-const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: darkTheme.colors.background },
-  header: { paddingHorizontal: GUTTER, paddingVertical: spacing.md },
-  title: { flex: 1 },
-  action: { width: MIN_TARGET_SIZE },
-});

@@ -8,6 +8,7 @@ import { useCurrentMember } from '../../state/session/sessionContext';
 import type { ScreenProps } from '../../types/navigation';
 import { MAX_QUANTITY, QUANTITY_DECIMALS } from '../../utils/stock';
 import { ArchiveItemButton } from './components/ArchiveItemButton';
+import { BarcodeField } from './components/BarcodeField';
 import { useStockItemForm } from './hooks/useStockItemForm';
 
 const ITEM_LIMITS = LIMITS.CreateStockItemInput;
@@ -24,7 +25,7 @@ export function StockItemFormScreen({
   route,
 }: ScreenProps<'StockItemForm'>): ReactElement {
   const { isAdmin } = useCurrentMember();
-  const { form, submit, editedItem, validateUniqueSku } = useStockItemForm(
+  const { form, submit, editedItem, validateUniqueSku, validateUniqueBarcode } = useStockItemForm(
     route.params,
     navigation.goBack,
   );
@@ -65,8 +66,9 @@ export function StockItemFormScreen({
           autoCapitalize="characters"
           autoCorrect={false}
           enterKeyHint="next"
-          onSubmitEditing={() => setFocus('unit')}
+          onSubmitEditing={() => setFocus('barcode')}
         />
+        <BarcodeField form={form} validate={validateUniqueBarcode} />
         <TextField
           control={control}
           name="unit"

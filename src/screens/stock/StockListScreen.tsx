@@ -5,8 +5,9 @@ import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { CardList } from '../../components/lists/CardList';
 import { AddButton } from '../../components/ui/AddButton';
 import { FilterChips } from '../../components/ui/FilterChips';
-import { SearchField } from '../../components/ui/SearchField';
+import { TextButton } from '../../components/ui/TextButton';
 import { useAppSelector } from '../../state/hooks';
+import { useCurrentMember } from '../../state/session/sessionContext';
 import {
   getItemSearchText,
   selectActiveStockItems,
@@ -20,6 +21,8 @@ import { formatNumber } from '../../utils/numbers';
 import { filterBySearch } from '../../utils/search';
 import { formatCount, joinDetails } from '../../utils/text';
 import { StockItemRow } from './components/StockItemRow';
+import { StockMenu } from './components/StockMenu';
+import { StockSearchField } from './components/StockSearchField';
 
 const EMPTY_STATUSES = {
   all: {
@@ -42,6 +45,8 @@ const EMPTY_STATUSES = {
 
 export function StockListScreen({ navigation, route }: TabScreenProps<'Stock'>): ReactElement {
   const filter = route.params?.filter ?? 'all';
+  const { isAdmin } = useCurrentMember();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [search, setSearch] = useState('');
   const deferredSearch = useDeferredValue(search);
   const state = useRecordSetState(stockItemSet);
@@ -65,12 +70,32 @@ export function StockListScreen({ navigation, route }: TabScreenProps<'Stock'>):
     icon: 'add',
     onPress: () => navigation.navigate('StockItemForm'),
   } as const;
+  const firstItemChoices = {
+    action: addAction,
+    children: isAdmin && (
+      <TextButton
+        label="Import from a spreadsheet"
+        onPress={() => navigation.navigate('Import', { kind: 'stockItems' })}
+      />
+    ),
+  };
 
   return (
     <ScreenLayout
       header={
-        <ScreenHeader variant="tab" title="Stock" subtitle={state.isLoaded ? subtitle : undefined}>
-          <SearchField placeholder="Search name or SKU" value={search} onChangeText={setSearch} />
+        <ScreenHeader
+          variant="tab"
+          title="Stock"
+          subtitle={state.isLoaded ? subtitle : undefined}
+          actions={[
+            {
+              icon: 'ellipsis-horizontal',
+              label: 'More actions',
+              onPress: () => setIsMenuOpen(true),
+            },
+          ]}
+        >
+          <StockSearchField value={search} onChangeText={setSearch} />
         </ScreenHeader>
       }
     >
@@ -83,7 +108,7 @@ export function StockListScreen({ navigation, route }: TabScreenProps<'Stock'>):
         empty={
           filteredItems.length > 0
             ? NO_MATCHES
-            : { ...EMPTY_STATUSES[filter], action: hasItems ? undefined : addAction }
+            : { ...EMPTY_STATUSES[filter], ...(!hasItems && firstItemChoices) }
         }
         header={
           hasItems && (
@@ -100,6 +125,7 @@ export function StockListScreen({ navigation, route }: TabScreenProps<'Stock'>):
         }
       />
       {hasItems && <AddButton {...addAction} />}
+      <StockMenu search={search} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
     </ScreenLayout>
   );
 }

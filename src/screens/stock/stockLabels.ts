@@ -11,6 +11,8 @@ interface MovementLabels {
   tone: Tone;
 }
 
+export const MOVEMENT_TYPES: StockMovementType[] = ['receive', 'issue', 'adjust'];
+
 export const MOVEMENT_LABELS: Record<StockMovementType, MovementLabels> = {
   receive: { action: 'Receive', pastTense: 'Received', icon: 'arrow-down', tone: 'primary' },
   issue: { action: 'Issue', pastTense: 'Issued', icon: 'arrow-up', tone: 'error' },
@@ -19,6 +21,14 @@ export const MOVEMENT_LABELS: Record<StockMovementType, MovementLabels> = {
 
 export function formatQuantity(quantity: string, unit: string): string {
   return `${formatNumber(quantity)} ${unit}`;
+}
+
+/** `quantity` is the entered one, so for a count it is the total and not the difference. */
+export function describeMovement(
+  { type, quantity }: { type: StockMovementType; quantity: string },
+  unit: string,
+): string {
+  return `${MOVEMENT_LABELS[type].pastTense} ${formatQuantity(quantity, unit)}`;
 }
 
 /** Returns the flag of an item at or below its minimum. */

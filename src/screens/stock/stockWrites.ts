@@ -7,7 +7,7 @@ import type {
 import type { NewWrite } from '../../state/offlineQueue/queuedWrite';
 import type { LocalStockItem } from '../../state/workingSet/stockItems';
 import { joinDetails } from '../../utils/text';
-import { formatQuantity, MOVEMENT_LABELS } from './stockLabels';
+import { describeMovement } from './stockLabels';
 
 export function buildCreateItemWrite(input: CreateStockItemInput): NewWrite {
   const summary = { title: input.name, detail: joinDetails('New item', input.sku) };
@@ -33,7 +33,7 @@ export function buildMovementWrite(
   movement: CreateStockMovementInput,
 ): NewWrite {
   const input = { at: new Date().toISOString(), ...movement };
-  const change = `${MOVEMENT_LABELS[input.type].pastTense} ${formatQuantity(input.quantity, item.unit)}`;
+  const change = describeMovement(input, item.unit);
   const summary = { title: item.name, detail: joinDetails(change, input.note) };
   return { kind: 'createStockMovement', recordId: item.id, payload: { input }, summary };
 }

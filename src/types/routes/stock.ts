@@ -5,5 +5,7 @@ export type StockRoutes = {
     movementType?: 'receive' | 'issue' | 'adjust';
     rejectedWriteId?: string;
   };
-  StockItemForm: { itemId?: string; rejectedWriteId?: string } | undefined;
+  /** `barcode` prefills a new item. */
+  StockItemForm: { itemId?: string; rejectedWriteId?: string; barcode?: string } | undefined;
+  Scanner: undefined;
 };

@@ -1,3 +1,4 @@
+import { ScannerScreen } from '../../../screens/scanner/ScannerScreen';
 import { StockItemFormScreen } from '../../../screens/stock/StockItemFormScreen';
 import { StockItemScreen } from '../../../screens/stock/StockItemScreen';
 import { StockListScreen } from '../../../screens/stock/StockListScreen';
@@ -9,6 +10,7 @@ export const stockScreens: ModuleScreens = {
     <>
       <Stack.Screen name="StockItem" component={StockItemScreen} />
       <Stack.Screen name="StockItemForm" component={StockItemFormScreen} options={FORM_OPTIONS} />
+      <Stack.Screen name="Scanner" component={ScannerScreen} options={FORM_OPTIONS} />
     </>
   ),
 };

@@ -40,6 +40,14 @@ export function FirstSteps(): ReactElement | null {
       tone: 'warning',
       onPress: () => navigate('StockItemForm'),
     },
+    isAdmin &&
+      !hasItems && {
+        title: 'Import your items',
+        detail: 'From an Excel or CSV file',
+        icon: 'download-outline',
+        tone: 'warning',
+        onPress: () => navigate('Import', { kind: 'stockItems' }),
+      },
     taskPage?.items.length === 0 && {
       title: 'Create your first task',
       detail: 'Give a job an owner and a date',

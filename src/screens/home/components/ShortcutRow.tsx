@@ -36,6 +36,12 @@ export function ShortcutRow(): ReactElement {
       <SectionTitle title="Quick actions" />
       <Row gap="xs" align="flex-start">
         <Shortcut
+          label="Scan item"
+          icon="barcode-outline"
+          tone="primary"
+          onPress={() => navigate('Scanner')}
+        />
+        <Shortcut
           label="New task"
           icon="add-circle"
           tone="info"

@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 import { Row } from '../../../components/layout/Stacks';
 import { Button } from '../../../components/ui/Button';
 import type { StockMovementType } from '../../../state/api/generated/endpoints';
-import { MOVEMENT_LABELS } from '../stockLabels';
-
-const MOVEMENT_TYPES: StockMovementType[] = ['receive', 'issue', 'adjust'];
+import { MOVEMENT_LABELS, MOVEMENT_TYPES } from '../stockLabels';
 
 export function MovementButtons({
   onSelect,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { TextField } from '../../../components/forms/TextField';
 import { requireDecimal } from '../../../components/forms/validators';
 import { Sheet } from '../../../components/modals/Sheet';
@@ -8,17 +8,33 @@ import { Notice } from '../../../components/ui/Notice';
 import { LIMITS } from '../../../state/api/generated/limits';
 import { parseDecimalInput } from '../../../utils/decimalInput';
 import { MAX_QUANTITY, QUANTITY_DECIMALS } from '../../../utils/stock';
-import { useMovementForm, type MovementFormOptions } from '../hooks/useMovementForm';
+import {
+  useMovementForm,
+  type MovementFormOptions,
+  type SavedMovement,
+} from '../hooks/useMovementForm';
 import { formatQuantity, MOVEMENT_LABELS } from '../stockLabels';
 import { QuantityStepper } from './QuantityStepper';
 
+interface MovementSheetProps extends MovementFormOptions {
+  /** Shown above the quantity, to change `type`. */
+  typeControl?: ReactNode;
+  onSaved?(movement: SavedMovement): void;
+  onClose(): void;
+}
+
 export function MovementSheet({
+  typeControl,
+  onSaved,
   onClose,
   ...options
-}: MovementFormOptions & { onClose(): void }): ReactElement {
+}: MovementSheetProps): ReactElement {
   const { item, type } = options;
   const sheet = useSheet(onClose);
-  const { form, submit, conflictQuantity } = useMovementForm(options, sheet.close);
+  const { form, submit, conflictQuantity } = useMovementForm(options, movement => {
+    onSaved?.(movement);
+    sheet.close();
+  });
   const isCount = type === 'adjust';
   const { action } = MOVEMENT_LABELS[type];
 
@@ -49,7 +65,8 @@ export function MovementSheet({
       hasChanges={form.formState.isDirty}
       footer={<Button label={getSubmitLabel()} isLoading={submit.isRunning} onPress={submit.run} />}
     >
-      {conflictQuantity !== undefined && (
+      {typeControl}
+      {isCount && conflictQuantity !== undefined && (
         <Notice
           tone="warning"
           icon="warning"

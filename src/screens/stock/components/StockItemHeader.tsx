@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
 import type { ReactElement } from 'react';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { Column } from '../../../components/layout/Stacks';
@@ -7,38 +7,48 @@ import { Text } from '../../../components/ui/Text';
 import type { LocalStockItem } from '../../../state/workingSet/stockItems';
 import { formatNumber } from '../../../utils/numbers';
 import { getLowStockFlag } from '../stockLabels';
+import { StockItemMenu } from './StockItemMenu';
 
 export function StockItemHeader({ item }: { item: LocalStockItem }): ReactElement {
   const navigation = useNavigation();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const flag = getLowStockFlag(item);
   const minimum = formatNumber(item.minQuantity);
   return (
-    <ScreenHeader
-      title={item.name}
-      subtitle={item.sku}
-      actions={[
-        {
-          icon: 'create-outline',
-          label: 'Edit item',
-          onPress: () => navigation.navigate('StockItemForm', { itemId: item.id }),
-        },
-      ]}
-    >
-      <Column gap="xs" align="center">
-        <Text variant="hero" color="onHeader" align="center" maxFontSizeMultiplier={1.2}>
-          {formatNumber(item.quantity)}
-          <Text variant="title" weight="medium" color="onHeader">
-            {` ${item.unit}`}
+    <>
+      <ScreenHeader
+        title={item.name}
+        subtitle={item.sku}
+        actions={[
+          {
+            icon: 'create-outline',
+            label: 'Edit item',
+            onPress: () => navigation.navigate('StockItemForm', { itemId: item.id }),
+          },
+          {
+            icon: 'ellipsis-horizontal',
+            label: 'More actions',
+            onPress: () => setIsMenuOpen(true),
+          },
+        ]}
+      >
+        <Column gap="xs" align="center">
+          <Text variant="hero" color="onHeader" align="center" maxFontSizeMultiplier={1.2}>
+            {formatNumber(item.quantity)}
+            <Text variant="title" weight="medium" color="onHeader">
+              {` ${item.unit}`}
+            </Text>
           </Text>
-        </Text>
-        {flag ? (
-          <Badge icon="warning" tone={flag.tone} label={`${flag.label} · minimum ${minimum}`} />
-        ) : (
-          <Text variant="detail" weight="medium" color="onHeaderSecondary">
-            Minimum {minimum}
-          </Text>
-        )}
-      </Column>
-    </ScreenHeader>
+          {flag ? (
+            <Badge icon="warning" tone={flag.tone} label={`${flag.label} · minimum ${minimum}`} />
+          ) : (
+            <Text variant="detail" weight="medium" color="onHeaderSecondary">
+              Minimum {minimum}
+            </Text>
+          )}
+        </Column>
+      </ScreenHeader>
+      <StockItemMenu item={item} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import type { Action } from '../../../components/feedback/useAction';
 import { useQueuedWrite } from '../../../components/feedback/useQueuedWrite';
@@ -22,6 +22,12 @@ export interface MovementFormOptions {
   rejectedWriteId?: string;
 }
 
+export interface SavedMovement {
+  itemId: string;
+  type: StockMovementType;
+  quantity: string;
+}
+
 interface MovementForm {
   form: UseFormReturn<MovementFormValues>;
   submit: Action<[]>;
@@ -35,7 +41,7 @@ function getConflictQuantity(failure: Failure | undefined): string | undefined {
 
 export function useMovementForm(
   { item, type, rejectedWriteId }: MovementFormOptions,
-  onSaved: () => void,
+  onSaved: (movement: SavedMovement) => void,
 ): MovementForm {
   const id = useRecordId();
   const submitWrite = useQueuedWrite();
@@ -52,6 +58,10 @@ export function useMovementForm(
       note: rejectedInput?.note ?? '',
     },
   });
+
+  // An error such as "Not enough stock" belongs to the type that it was raised for.
+  const { clearErrors } = form;
+  useEffect(() => clearErrors(), [clearErrors, type]);
 
   const submit = useSubmit(form, {
     failureTitle: 'Couldn’t save the movement.',
@@ -72,7 +82,7 @@ export function useMovementForm(
         setConflictQuantity(getConflictQuantity(convertToFailure(error)) ?? conflictQuantity);
         throw error;
       }
-      onSaved();
+      onSaved({ itemId: item.id, type, quantity: input.quantity });
     },
   });
 

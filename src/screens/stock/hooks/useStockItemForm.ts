@@ -15,10 +15,13 @@ import {
 import type { StockRoutes } from '../../../types/routes/stock';
 import { formatDecimalInput, getDecimalValue } from '../../../utils/decimalInput';
 import { pickChanges } from '../../../utils/pickChanges';
-import { buildSkuKey } from '../../../utils/stock';
+import { buildBarcodeKey, buildSkuKey } from '../../../utils/stock';
 import { buildCreateItemWrite, buildUpdateItemWrite } from '../stockWrites';
 
-type ItemFormValues = Record<'name' | 'sku' | 'unit' | 'minQuantity' | 'initialQuantity', string>;
+export type ItemFormValues = Record<
+  'name' | 'sku' | 'barcode' | 'unit' | 'minQuantity' | 'initialQuantity',
+  string
+>;
 
 interface StockItemForm {
   form: UseFormReturn<ItemFormValues>;
@@ -26,12 +29,14 @@ interface StockItemForm {
   /** The item as it was when the form opened. It is undefined for a new item. */
   editedItem?: LocalStockItem;
   validateUniqueSku(sku: string): true | string;
+  validateUniqueBarcode(barcode: string): true | string;
 }
 
 function buildFormValues(item: Partial<CreateStockItemInput>): ItemFormValues {
   return {
     name: item.name ?? '',
     sku: item.sku ?? '',
+    barcode: item.barcode ?? '',
     unit: item.unit ?? 'pcs',
     minQuantity: formatDecimalInput(item.minQuantity ?? ''),
     initialQuantity: formatDecimalInput(item.initialQuantity ?? ''),
@@ -54,15 +59,20 @@ export function useStockItemForm(
     rejectedWrite?.kind === 'createStockItem' ? undefined : selectStockItem(store.getState(), id),
   );
   const form = useForm({
-    defaultValues: buildFormValues({ ...editedItem, ...rejectedWrite?.payload }),
+    defaultValues: buildFormValues({
+      barcode: params?.barcode,
+      ...editedItem,
+      ...rejectedWrite?.payload,
+    }),
   });
 
   const submit = useSubmit(form, {
     failureTitle: 'Couldn’t save the item.',
-    async save({ name, sku, unit, minQuantity, initialQuantity }) {
+    async save({ name, sku, barcode, unit, minQuantity, initialQuantity }) {
       const fields = {
         name: name.trim(),
         sku: sku.trim(),
+        barcode: barcode.trim() || null,
         unit: unit.trim(),
         minQuantity: getDecimalValue(minQuantity),
       };
@@ -78,13 +88,23 @@ export function useStockItemForm(
     },
   });
 
+  function findOtherItem(isMatch: (item: LocalStockItem) => boolean) {
+    return selectStockItems(store.getState()).find(item => item.id !== id && isMatch(item));
+  }
+
   function validateUniqueSku(sku: string) {
     const skuKey = buildSkuKey(sku);
-    const otherItem = selectStockItems(store.getState()).find(
-      item => item.id !== id && buildSkuKey(item.sku) === skuKey,
-    );
+    const otherItem = findOtherItem(item => buildSkuKey(item.sku) === skuKey);
     return otherItem ? `${otherItem.name} already has this SKU` : true;
   }
 
-  return { form, submit, editedItem, validateUniqueSku };
+  function validateUniqueBarcode(barcode: string) {
+    const barcodeKey = buildBarcodeKey(barcode);
+    const otherItem = findOtherItem(
+      item => !!item.barcode && buildBarcodeKey(item.barcode) === barcodeKey,
+    );
+    return otherItem ? `${otherItem.name} already has this barcode` : true;
+  }
+
+  return { form, submit, editedItem, validateUniqueSku, validateUniqueBarcode };
 }
