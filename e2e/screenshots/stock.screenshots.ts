@@ -34,6 +34,17 @@ test('stock item', async ({ openApp }) => {
   await capture(app, 'stock-item-edit');
 });
 
+test('stock menus', async ({ openApp }) => {
+  const app = await openApp(await signInSeededUser('admin'));
+  await app.openTab('Stock');
+  await app.press('Stock options');
+  await capture(app, 'stock-menu');
+  await app.page.keyboard.press('Escape');
+  await app.press(/Packing tape/);
+  await app.press('Item options');
+  await capture(app, 'stock-item-menu');
+});
+
 test('empty stock', async ({ openApp }) => {
   const app = await openApp(await createTestCompany());
   await app.openTab('Stock');

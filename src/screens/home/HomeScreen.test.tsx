@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { createTestAccount } from '../../../dev/testing/factories/finance';
+import { createTestLeave } from '../../../dev/testing/factories/leave';
 import { createTestItem } from '../../../dev/testing/factories/stock';
 import { createTestTask, finishTestTask } from '../../../dev/testing/factories/tasks';
 import {
@@ -95,4 +97,71 @@ it('lists only the first steps that a new company has not taken', async () => {
 
   expect(screen.getByText('Add your first item')).toBeOnTheScreen();
   expect(screen.queryByText('Create your first task')).toBeNull();
+});
+
+it('opens the approvals from the tile that counts pending leave', async () => {
+  const { admin, staff } = createTestCompany();
+  createTestLeave(staff);
+  await renderApp(admin);
+
+  await press(/^Leave to approve, 1, next starts (Jan 18|18 Jan)$/);
+
+  expect(screen.getByRole('tab', { name: /^Approvals/ })).toBeSelected();
+});
+
+it('says that a pending leave has already started', async () => {
+  const { backend, admin } = createTestCompany();
+  backend.handlers.getHomeSummary = () => ({
+    ...SUMMARY,
+    pendingLeaveCount: 2,
+    nextPendingLeaveStart: '2027-01-08',
+  });
+
+  await renderApp(admin);
+
+  expect(
+    screen.getByRole('button', { name: /^Leave to approve, 2, one started/ }),
+  ).toBeOnTheScreen();
+});
+
+it('opens the accounts from the tile that sums their balances', async () => {
+  const { finance } = createTestCompany();
+  createTestAccount(finance, { openingBalanceMinor: 10_000 });
+  createTestAccount(finance, { name: 'Birch Timber', openingBalanceMinor: -2500 });
+  await renderApp(finance);
+
+  await press('Net balance, €75.00, owed to you');
+
+  expect(screen.getByText('Cedar Workshop')).toBeOnTheScreen();
+});
+
+it.each([
+  ['staff', ['Scan item', 'New task', 'Book leave', 'Scan paper']],
+  ['finance', ['Scan item', 'New task', 'Collection', 'Scan paper']],
+])('shows the shortcuts of role %s', async (role, expectedLabels) => {
+  await renderApp(createTestCompany()[role]);
+
+  const labels = screen.getAllByText(/^(Scan item|New task|Book leave|Collection|Scan paper)$/);
+  expect(labels.map(label => label.props.children)).toEqual(expectedLabels);
+});
+
+it.each([
+  ['Collection', 'finance', 'Collection'],
+  ['Book leave', 'staff', 'Request leave'],
+  ['Scan paper', 'staff', 'Scan a document'],
+])('opens the screen of shortcut %s', async (label, role, expectedTitle) => {
+  await renderApp(createTestCompany()[role]);
+
+  await press(label);
+
+  expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+});
+
+it.each([
+  ['admin', 1],
+  ['staff', 0],
+])('offers role %s of a new company the import %i times', async (role, expectedCount) => {
+  await renderApp(createTestCompany()[role]);
+
+  expect(screen.queryAllByText('Import your items')).toHaveLength(expectedCount);
 });

@@ -3,8 +3,8 @@ import { createTestItem } from '../../../dev/testing/factories/stock';
 import { applyChange, fillField, press, renderApp } from '../../../dev/testing/renderApp';
 import { createTestCompany } from '../../../dev/testing/testCompany';
 
-async function openEditForm(member) {
-  const { id } = createTestItem(member);
+async function openEditForm(member, itemValues?) {
+  const { id } = createTestItem(member, itemValues);
   await renderApp(member, 'Stock');
   await press(/Packing tape/);
   await press('Edit item');
@@ -72,4 +72,38 @@ it('adds an item while offline', async () => {
   await press('Save item');
 
   expect(screen.getByRole('button', { name: /Duct tape/ })).toHaveTextContent(/pending sync/);
+});
+
+it("marks the EAN-13 form of another item's UPC-A barcode while offline", async () => {
+  const { staff } = createTestCompany();
+  createTestItem(staff, { barcode: '036000291452' });
+  const device = await renderApp(staff, 'Stock');
+  await applyChange(() => device.setOnline(false));
+  await press('Add item');
+  await fillField('Barcode (optional)', '0036000291452');
+
+  await press('Save item');
+
+  expect(screen.getByText('Packing tape already has this barcode')).toBeOnTheScreen();
+});
+
+it('fills the barcode from the camera', async () => {
+  const device = await renderApp(createTestCompany().staff, 'Stock');
+  device.services.camera.readBarcode.mockResolvedValue('20005009');
+  await press('Add item');
+
+  await press('Scan barcode');
+
+  expect(await screen.findByDisplayValue('20005009')).toBeOnTheScreen();
+  expect(screen.queryByTestId('camera')).toBeNull();
+});
+
+it('removes the barcode when its field is emptied', async () => {
+  const { staff } = createTestCompany();
+  const id = await openEditForm(staff, { barcode: '20005009' });
+  await fillField('Barcode (optional)', '');
+
+  await press('Save item');
+
+  expect(staff.call('getStockItem', { id }).barcode).toBeNull();
 });

@@ -90,7 +90,7 @@ export function StockListScreen({ navigation, route }: TabScreenProps<'Stock'>):
           actions={[
             {
               icon: 'ellipsis-horizontal',
-              label: 'More actions',
+              label: 'Stock options',
               onPress: () => setIsMenuOpen(true),
             },
           ]}

@@ -1,5 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import type { ReactElement } from 'react';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { Column } from '../../../components/layout/Stacks';
 import { Badge } from '../../../components/ui/Badge';
@@ -27,7 +27,7 @@ export function StockItemHeader({ item }: { item: LocalStockItem }): ReactElemen
           },
           {
             icon: 'ellipsis-horizontal',
-            label: 'More actions',
+            label: 'Item options',
             onPress: () => setIsMenuOpen(true),
           },
         ]}
