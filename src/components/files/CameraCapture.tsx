@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { LocalFile } from '../../services/files';
 import { useServices } from '../../services/services';
 import { LIMITS } from '../../state/api/generated/limits';
-import { darkTheme, GUTTER, radii, spacing } from '../../theme';
+import { ANIMATION_DURATION_MS, darkTheme, GUTTER, radii, spacing } from '../../theme';
 import { formatCount } from '../../utils/text';
 import { useAction } from '../feedback/useAction';
 import { Row } from '../layout/Stacks';
@@ -61,6 +61,12 @@ export function CameraCapture({
   function retakePage() {
     setPages(pages.slice(0, -1));
     setIsReviewing(false);
+  }
+
+  /** If the dialog and its modal unmount in one commit, iOS dismisses only the dialog. */
+  function discardScan() {
+    setIsConfirmingClose(false);
+    setTimeout(onClose, ANIMATION_DURATION_MS);
   }
 
   return (
@@ -129,7 +135,7 @@ export function CameraCapture({
           message={`The ${formatCount(pages.length, 'page')} you scanned won’t be saved.`}
           confirmLabel="Discard"
           cancelLabel="Keep scanning"
-          onConfirm={onClose}
+          onConfirm={discardScan}
           onCancel={() => setIsConfirmingClose(false)}
         />
       )}

@@ -10,7 +10,8 @@ export function FullScreenModal(props: FullScreenFrameProps): ReactElement {
     <Modal
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS never presents a sheet that is opened while this modal is fading out.
+      animationType="none"
       aria-label={props.title}
       onRequestClose={props.onClose}
     >
