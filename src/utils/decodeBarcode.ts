@@ -9,12 +9,15 @@ import {
   type Reader,
 } from '@zxing/library';
 
-const HINTS = new Map([
+const LINEAR_HINTS = new Map([
   [
     DecodeHintType.POSSIBLE_FORMATS,
     [BarcodeFormat.EAN_13, BarcodeFormat.EAN_8, BarcodeFormat.UPC_A, BarcodeFormat.CODE_128],
   ],
 ]);
+
+/** By default, ZXing skips so many rows that it can miss a small QR code. */
+const QR_HINTS = new Map([[DecodeHintType.TRY_HARDER, true]]);
 
 /** ZXing reads a linear barcode from rows that are 1/32 of the height apart. */
 const SAMPLED_COLUMN_COUNT = 32;
@@ -41,9 +44,13 @@ function createBitmap({ width, height, buffer }: CameraFrame): BinaryBitmap {
   return new BinaryBitmap(new HybridBinarizer(source));
 }
 
-function decodeBitmap(reader: Reader, bitmap: BinaryBitmap): string | null {
+function decodeBitmap(
+  reader: Reader,
+  bitmap: BinaryBitmap,
+  hints: Map<DecodeHintType, unknown>,
+): string | null {
   try {
-    return reader.decode(bitmap, HINTS).getText();
+    return reader.decode(bitmap, hints).getText();
   } catch {
     // A reader throws when it finds no code.
     return null;
@@ -55,11 +62,11 @@ function decodeBitmap(reader: Reader, bitmap: BinaryBitmap): string | null {
  * crosses its middle half horizontally or vertically. Returns null if there is none.
  */
 export function decodeBarcode(frame: CameraFrame): string | null {
-  const linearReader = new MultiFormatOneDReader(HINTS);
+  const linearReader = new MultiFormatOneDReader(LINEAR_HINTS);
   const bitmap = createBitmap(frame);
   return (
-    decodeBitmap(linearReader, bitmap) ??
-    decodeBitmap(linearReader, createBitmap(transposeColumns(frame))) ??
-    decodeBitmap(new QRCodeReader(), bitmap)
+    decodeBitmap(linearReader, bitmap, LINEAR_HINTS) ??
+    decodeBitmap(linearReader, createBitmap(transposeColumns(frame)), LINEAR_HINTS) ??
+    decodeBitmap(new QRCodeReader(), bitmap, QR_HINTS)
   );
 }
