@@ -48,6 +48,7 @@ it('asks before discarding scanned pages', async () => {
   await pressButtons('Take picture', 'Close');
   expect(onClose).not.toHaveBeenCalled();
   await pressButtons('Discard');
+  await act(() => jest.runOnlyPendingTimersAsync());
   expect(onClose).toHaveBeenCalled();
 });
 
