@@ -54,6 +54,17 @@ it('returns 413 for a JSON body over 1 MiB', async () => {
   expect(response.status).toBe(413);
 });
 
+it('returns 413 for a chunked JSON body over 1 MiB', async () => {
+  const response = await fetch(`${server.url}/auth/signin`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: new Blob([JSON.stringify({ email: 'x'.repeat(2 ** 20) })]).stream(),
+    duplex: 'half',
+  });
+
+  expect(response.status).toBe(413);
+});
+
 it.each(['a\u0000b', 'a\ud800b'])('returns 422 at the field for the text %j', async title => {
   const admin = await createTestCompany(server);
 

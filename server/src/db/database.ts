@@ -2,10 +2,13 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { DB } from './generated/schema.ts';
+import { enablePreparedStatements } from './preparedStatements.ts';
 
 export type Database = Kysely<DB>;
 
 const CONNECTION_TIMEOUT_MS = 5_000;
+/** Frees the row locks of a process that vanished without closing its connections. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 function createTypeParsers(): pg.CustomTypesConfig {
   const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
@@ -21,9 +24,11 @@ export function createPool(databaseUrl: string, size: number, logger: Logger): p
     connectionString: databaseUrl,
     max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
-    // JIT compilation costs more than it saves on queries of this size.
-    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+    // JIT compilation costs more than it saves on queries of this size. The default
+    // random_page_cost assumes rotating disks, and makes joins scan every company's rows.
+    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off -c random_page_cost=1.1',
     types: createTypeParsers(),
   });
   // An 'error' event without a listener ends the process; idle and checked-out clients emit one.
@@ -35,7 +40,7 @@ export function createPool(databaseUrl: string, size: number, logger: Logger): p
 
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

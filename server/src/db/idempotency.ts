@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import type { CompanyScope, UserContext } from '../context.ts';
 import { ApiError } from '../http/apiError.ts';
+import { PREPARED } from './preparedStatements.ts';
 import { runInTransaction } from './transaction.ts';
 
 export interface WriteResult<Record> {
@@ -25,6 +26,7 @@ async function claimKey(scope: CompanyScope, id: string, fingerprint: Buffer): P
     .insertInto('idempotencyKeys')
     .values({ id, companyId: scope.companyId, fingerprint })
     .onConflict(conflict => conflict.doNothing())
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
   return result.numInsertedOrUpdatedRows === 1n;
 }

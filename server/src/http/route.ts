@@ -1,17 +1,7 @@
 import type { RouteConfig, z } from '@hono/zod-openapi';
-import { bodyLimit } from 'hono/body-limit';
 import { requireAccess, type Access } from './access.ts';
-import { ApiError } from './apiError.ts';
+import { limitJsonBody } from './bodyLimit.ts';
 import { ErrorResponseSchema } from './schemas.ts';
-
-const MAX_JSON_BODY_BYTES = 1024 * 1024;
-
-const limitJsonBody = bodyLimit({
-  maxSize: MAX_JSON_BODY_BYTES,
-  onError: () => {
-    throw new ApiError('payload_too_large', `body exceeds ${MAX_JSON_BODY_BYTES} bytes`);
-  },
-});
 
 interface JsonContent<Schema> {
   content: { 'application/json': { schema: Schema } };

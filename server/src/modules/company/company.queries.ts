@@ -24,6 +24,12 @@ export async function updateCompanyRow(db: Database, { id, ...values }: Company)
   await db.updateTable('companies').set(values).where('id', '=', id).execute();
 }
 
+/** Invitations go first: that waits for an acceptance in progress, whose membership then goes too. */
+export async function deleteInvitesAndMemberships({ db, companyId }: CompanyScope): Promise<void> {
+  await db.deleteFrom('invites').where('companyId', '=', companyId).execute();
+  await db.deleteFrom('memberships').where('companyId', '=', companyId).execute();
+}
+
 /** Every company table cascades from this row. */
 export async function deleteCompanyRow({ db, companyId }: CompanyScope): Promise<void> {
   await db.deleteFrom('companies').where('id', '=', companyId).execute();

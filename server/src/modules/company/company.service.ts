@@ -4,14 +4,14 @@ import { runIdempotentWrite, type WriteResult } from '../../db/idempotency.ts';
 import { createFieldError, requireFound } from '../../http/apiError.ts';
 import { enqueueJob } from '../../jobs/job.ts';
 import { getCompanyRooms } from '../../realtime/realtime.ts';
-import { removeFilesJob } from '../../storage/storage.jobs.ts';
 import type { Reauthentication } from '../auth/auth.schemas.ts';
 import { requireReauthentication } from '../auth/reauthentication.service.ts';
 import { hasFinanceEntries } from '../finance/finance.service.ts';
 import { applyLeaveSettingsChange } from '../leave/leave.service.ts';
 import { admitMember, runAsAdmin } from '../members/members.service.ts';
+import { eraseCompanyJob } from './company.jobs.ts';
 import {
-  deleteCompanyRow,
+  deleteInvitesAndMemberships,
   findCompany,
   insertCompany,
   lockCompany,
@@ -74,14 +74,15 @@ export function updateCompany(context: MemberContext, input: UpdateCompanyInput)
   });
 }
 
+/** Ends all access at once. A job erases the records, which can take longer than a request may. */
 export async function deleteCompany(
   context: MemberContext,
   input: Reauthentication,
 ): Promise<void> {
   await requireReauthentication(context, input);
   await runAsAdmin(context, async transaction => {
-    await deleteCompanyRow(transaction);
-    await enqueueJob(transaction, removeFilesJob, { keys: [context.companyId] });
+    await deleteInvitesAndMemberships(transaction);
+    await enqueueJob(transaction, eraseCompanyJob, { companyId: context.companyId });
     transaction.realtime.disconnect(getCompanyRooms(context.companyId));
   });
 }

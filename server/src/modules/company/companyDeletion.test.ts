@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
@@ -62,8 +63,32 @@ it('removes every row of the company', async () => {
   );
 
   await deleteCompany(admin);
+  await server.runJobs();
 
   expect(await findReferencingTables(admin)).toEqual([]);
+});
+
+it('refuses members before the rows are erased', async () => {
+  const admin = await createTestCompany(server);
+  const staff = await addTestMember(server, admin, 'staff');
+
+  await deleteCompany(admin);
+
+  expect((await staff.get('/stock/items')).body.code).toBe('not_a_member');
+});
+
+it('refuses a pending invitation before the rows are erased', async () => {
+  const admin = await createTestCompany(server);
+  const invitee = await createTestCompany(server);
+  const { email } = await requireSuccess(invitee.get('/me'));
+  const invite = await requireSuccess(
+    admin.post('/invites', { id: randomUUID(), email, role: 'admin' }),
+  );
+  const { code } = await requireSuccess(admin.post(`/invites/${invite.id}/code`));
+
+  await deleteCompany(admin);
+
+  expect((await invitee.post('/invites/accept', { code })).body.code).toBe('invalid_code');
 });
 
 it('has a chain of cascading foreign keys to every table with a company_id', async () => {

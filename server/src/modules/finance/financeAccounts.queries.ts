@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { CompanyScope } from '../../context.ts';
+import { PREPARED } from '../../db/preparedStatements.ts';
 import { matchSearch } from '../../db/search.ts';
 import { buildPage, decodeCursor, TextCursorSchema, type Page } from '../../http/pagination.ts';
 import { buildSearchText } from '../../text/searchText.ts';
@@ -98,7 +99,11 @@ export function lockAccount(
   scope: CompanyScope,
   accountId: string,
 ): Promise<CurrentAccount | undefined> {
-  return selectAccounts(scope).where('id', '=', accountId).forNoKeyUpdate().executeTakeFirst();
+  return selectAccounts(scope)
+    .where('id', '=', accountId)
+    .forNoKeyUpdate()
+    .modifyEnd(PREPARED)
+    .executeTakeFirst();
 }
 
 export function insertAccount(

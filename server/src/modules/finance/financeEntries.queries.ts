@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import type { CompanyScope } from '../../context.ts';
 import { isConstraintViolation } from '../../db/databaseErrors.ts';
+import { PREPARED } from '../../db/preparedStatements.ts';
 import { ApiError } from '../../http/apiError.ts';
 import { buildPage, decodeCursor, type Page } from '../../http/pagination.ts';
 import { DateSchema } from '../../http/schemas.ts';
@@ -88,6 +89,7 @@ export async function lockCurrency({ db, companyId }: CompanyScope): Promise<str
     .select('currency')
     .where('id', '=', companyId)
     .forKeyShare()
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
   return company?.currency;
 }
@@ -100,6 +102,7 @@ export function insertEntry(
     .insertInto('financeEntries')
     .values({ ...values, companyId })
     .returning(ENTRY_COLUMNS)
+    .modifyEnd(PREPARED)
     .executeTakeFirstOrThrow()
     .catch((error: unknown) => {
       if (isConstraintViolation(error, 'finance_entries_opening_unique')) {

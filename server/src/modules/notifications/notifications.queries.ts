@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import type { CompanyScope, MemberContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
+import { PREPARED } from '../../db/preparedStatements.ts';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.ts';
 import { ADMIN_ROLES, FINANCE_ROLES, type Role } from '../members/roles.ts';
 import type { Notification } from './notifications.schemas.ts';
@@ -32,8 +33,7 @@ export async function insertNotifications(
       and user_id is distinct from ${actorId}
       and (user_id = any(${recipients.userIds ?? []}) or role = any(${recipients.roles ?? []}))
     on conflict do nothing
-    returning user_id
-  `.execute(db);
+    returning user_id ${PREPARED}`.execute(db);
   return rows.map(row => row.userId);
 }
 

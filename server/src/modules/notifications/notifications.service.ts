@@ -14,13 +14,14 @@ function emitNotificationsChanged(context: AppContext & CompanyScope, userIds: s
   });
 }
 
-/** Call it in the transaction that causes the notification. */
+/** Call it in the transaction that causes the notification. Returns the notified users' ids. */
 export async function notifyMembers(
   context: AppContext & CompanyScope,
   notification: NewNotification,
-): Promise<void> {
+): Promise<string[]> {
   const userIds = await insertNotifications(context, notification, getTimestamp(context.clock));
   emitNotificationsChanged(context, userIds);
+  return userIds;
 }
 
 export async function markNotificationsRead(

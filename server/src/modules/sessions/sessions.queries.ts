@@ -1,8 +1,12 @@
 import type { Insertable, Selectable } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import type { SessionTokens } from '../../db/generated/schema.ts';
-import type { Company } from '../company/company.schemas.ts';
+import { PREPARED } from '../../db/preparedStatements.ts';
+import { CompanySchema, type Company } from '../company/company.schemas.ts';
 import type { Role } from '../members/roles.ts';
+
+// A prepared `select *` would start to fail when a migration adds a column.
+const COMPANY_COLUMNS = CompanySchema.keyof().options.map(column => `companies.${column}` as const);
 
 export interface Caller {
   userId: string;
@@ -22,10 +26,10 @@ export async function findCaller(
       join.onRef('memberships.userId', '=', 'sessionTokens.userId').on('status', '=', 'active'),
     )
     .leftJoin('companies', 'companies.id', 'memberships.companyId')
-    .select(['sessionTokens.userId', 'sessionId', 'role'])
-    .selectAll('companies')
+    .select(['sessionTokens.userId', 'sessionId', 'role', ...COMPANY_COLUMNS])
     .where('accessTokenHash', '=', accessTokenHash)
     .where('accessExpiresAt', '>', now)
+    .modifyEnd(PREPARED)
     .execute();
   const memberships = rows.flatMap(({ userId, sessionId, role, ...company }) =>
     role ? [{ role, company: company as Company }] : [],

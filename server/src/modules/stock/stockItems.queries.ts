@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { CompanyScope } from '../../context.ts';
 import { isConstraintViolation } from '../../db/databaseErrors.ts';
+import { PREPARED } from '../../db/preparedStatements.ts';
 import { matchSearch } from '../../db/search.ts';
 import { createFieldError } from '../../http/apiError.ts';
 import { buildPage, decodeCursor, TextCursorSchema, type Page } from '../../http/pagination.ts';
@@ -67,7 +68,11 @@ export function findItem(scope: CompanyScope, itemId: string): Promise<StockItem
 }
 
 export function lockItem(scope: CompanyScope, itemId: string): Promise<StockItem | undefined> {
-  return selectItems(scope).where('id', '=', itemId).forNoKeyUpdate().executeTakeFirst();
+  return selectItems(scope)
+    .where('id', '=', itemId)
+    .forNoKeyUpdate()
+    .modifyEnd(PREPARED)
+    .executeTakeFirst();
 }
 
 export async function countLowStockItems({ db, companyId }: CompanyScope): Promise<number> {
@@ -119,5 +124,5 @@ export function updateItemQuantity(
   itemId: string,
   values: Pick<StockItem, 'quantity' | 'updatedAt'>,
 ): Promise<StockItem> {
-  return buildItemUpdate(scope, itemId).set(values).executeTakeFirstOrThrow();
+  return buildItemUpdate(scope, itemId).set(values).modifyEnd(PREPARED).executeTakeFirstOrThrow();
 }

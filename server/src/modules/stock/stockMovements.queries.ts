@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { CompanyScope } from '../../context.ts';
+import { PREPARED } from '../../db/preparedStatements.ts';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.ts';
 import { StockMovementSchema, type StockMovement } from './stock.schemas.ts';
 
@@ -40,5 +41,6 @@ export async function insertMovement(
   await db
     .insertInto('stockMovements')
     .values({ ...movement, companyId })
+    .modifyEnd(PREPARED)
     .execute();
 }

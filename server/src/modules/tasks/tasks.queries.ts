@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import type { CompanyScope } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
+import { PREPARED } from '../../db/preparedStatements.ts';
 import { matchSearch } from '../../db/search.ts';
 import { buildPage, decodeCursor, type Page } from '../../http/pagination.ts';
 import { TimestampSchema } from '../../http/schemas.ts';
@@ -96,6 +97,7 @@ export function insertTask(
     .insertInto('tasks')
     .values({ id, companyId, ...values, searchText })
     .returning(TASK_COLUMNS)
+    .modifyEnd(PREPARED)
     .executeTakeFirstOrThrow();
 }
 

@@ -26,7 +26,7 @@ export function emitTaskEvent(
   realtime.emit(getCompanyRooms(companyId), { name, payload: task });
 }
 
-function notifyAssignee(transaction: MemberContext, task: Task): Promise<void> {
+function notifyAssignee(transaction: MemberContext, task: Task): Promise<string[]> {
   return notifyMembers(transaction, {
     type: 'task_assigned',
     recordId: task.id,
@@ -39,8 +39,11 @@ function notifyAssignee(transaction: MemberContext, task: Task): Promise<void> {
 /** Checks and notifies the new assignee of `task`. The caller is known to be an active member. */
 async function handleAssignment(transaction: MemberContext, task: Task): Promise<void> {
   if (task.assigneeId && task.assigneeId !== transaction.userId) {
-    await requireActiveMember(transaction, task.assigneeId, 'assigneeId');
-    await notifyAssignee(transaction, task);
+    // Only active members are notified, so a notified assignee needs no further query.
+    const notifiedUserIds = await notifyAssignee(transaction, task);
+    if (notifiedUserIds.length === 0) {
+      await requireActiveMember(transaction, task.assigneeId, 'assigneeId');
+    }
   }
 }
 
