@@ -18,7 +18,8 @@ async function openPreview(reportValues = {}, fileValues = {}) {
       ...fileValues,
     }),
   );
-  await press(/^Import/);
+  await press('Stock options');
+  await press(/^Import.+CSV/);
   await press('Choose a file');
   return importItems;
 }

@@ -1,4 +1,5 @@
 import type { CompanyScope } from '../../context.ts';
+import { writeInBatches } from '../../db/batches.ts';
 import type { EntryValues } from './finance.rules.ts';
 import type { CurrentAccount, FinanceEntry } from './finance.schemas.ts';
 import { ACCOUNT_COLUMNS, buildAccountSearchText } from './financeAccounts.queries.ts';
@@ -18,24 +19,26 @@ export async function upsertAccounts(
   { db }: CompanyScope,
   accounts: CurrentAccount[],
 ): Promise<void> {
-  await db
-    .insertInto('financeAccounts')
-    .values(
-      accounts.map(({ balanceMinor, ...account }) => ({
-        ...account,
-        searchText: buildAccountSearchText(account),
-      })),
-    )
-    .onConflict(conflict =>
-      conflict.column('id').doUpdateSet(builder => ({
-        name: builder.ref('excluded.name'),
-        kind: builder.ref('excluded.kind'),
-        taxId: builder.ref('excluded.taxId'),
-        phone: builder.ref('excluded.phone'),
-        searchText: builder.ref('excluded.searchText'),
-      })),
-    )
-    .execute();
+  await writeInBatches(db, accounts, batch =>
+    db
+      .insertInto('financeAccounts')
+      .values(
+        batch.map(({ balanceMinor, ...account }) => ({
+          ...account,
+          searchText: buildAccountSearchText(account),
+        })),
+      )
+      .onConflict(conflict =>
+        conflict.column('id').doUpdateSet(builder => ({
+          name: builder.ref('excluded.name'),
+          kind: builder.ref('excluded.kind'),
+          taxId: builder.ref('excluded.taxId'),
+          phone: builder.ref('excluded.phone'),
+          searchText: builder.ref('excluded.searchText'),
+        })),
+      )
+      .execute(),
+  );
 }
 
 export async function insertEntries(
@@ -43,10 +46,10 @@ export async function insertEntries(
   entries: EntryValues[],
   origin: Pick<FinanceEntry, 'userId' | 'createdAt'>,
 ): Promise<void> {
-  if (entries.length > 0) {
-    await db
+  await writeInBatches(db, entries, batch =>
+    db
       .insertInto('financeEntries')
-      .values(entries.map(entry => ({ ...entry, ...origin, companyId })))
-      .execute();
-  }
+      .values(batch.map(entry => ({ ...entry, ...origin, companyId })))
+      .execute(),
+  );
 }

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { chunk } from 'es-toolkit';
 import { getTimestamp, getToday } from '../../clock.ts';
 import type { MemberContext } from '../../context.ts';
 import { buildEntryValues, type EntryValues } from './finance.rules.ts';
@@ -8,8 +7,6 @@ import { emitFinanceChanged, requireUnchangedCurrency } from './finance.service.
 import { insertEntries, upsertAccounts } from './financeBulk.queries.ts';
 
 export { findAllAccounts } from './financeBulk.queries.ts';
-
-const BATCH_SIZE = 500;
 
 export type BulkAccountValues = Omit<CurrentAccount, 'id' | 'companyId'>;
 
@@ -45,18 +42,11 @@ export async function storeCurrentAccounts(
   const { clock, company, userId } = transaction;
   const today = getToday(clock, company.timeZone);
   const origin = { userId, createdAt: getTimestamp(clock) };
+  const records = writes.map(write => buildRecords(company.id, write, today));
+  const accounts = records.map(({ account }) => account);
+  const entries = records.flatMap(({ entry }) => entry ?? []);
   await requireUnchangedCurrency(transaction);
-  for (const batch of chunk(writes, BATCH_SIZE)) {
-    const records = batch.map(write => buildRecords(company.id, write, today));
-    await upsertAccounts(
-      transaction,
-      records.map(({ account }) => account),
-    );
-    await insertEntries(
-      transaction,
-      records.flatMap(({ entry }) => entry ?? []),
-      origin,
-    );
-  }
+  await upsertAccounts(transaction, accounts);
+  await insertEntries(transaction, entries, origin);
   emitFinanceChanged(transaction);
 }

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { CompanyScope } from '../../context.ts';
+import { writeInBatches } from '../../db/batches.ts';
 import { buildBarcodeKey, buildSkuKey } from './stock.rules.ts';
 import type { StockItem, StockMovement } from './stock.schemas.ts';
 import { buildLookupColumns, ITEM_COLUMNS, rethrowDuplicateError } from './stockItems.queries.ts';
@@ -33,30 +34,32 @@ export function findItemsByCodes(
 }
 
 export async function upsertItems({ db }: CompanyScope, items: StockItem[]): Promise<void> {
-  await db
-    .insertInto('stockItems')
-    .values(items.map(item => ({ ...item, ...buildLookupColumns(item) })))
-    .onConflict(conflict =>
-      conflict
-        .column('id')
-        .doUpdateSet(
-          Object.fromEntries(
-            UPDATED_COLUMNS.map(column => [column, sql.ref(`excluded.${column}`)]),
+  await writeInBatches(db, items, batch =>
+    db
+      .insertInto('stockItems')
+      .values(batch.map(item => ({ ...item, ...buildLookupColumns(item) })))
+      .onConflict(conflict =>
+        conflict
+          .column('id')
+          .doUpdateSet(
+            Object.fromEntries(
+              UPDATED_COLUMNS.map(column => [column, sql.ref(`excluded.${column}`)]),
+            ),
           ),
-        ),
-    )
-    .execute()
-    .catch(rethrowDuplicateError);
+      )
+      .execute()
+      .catch(rethrowDuplicateError),
+  );
 }
 
 export async function insertMovements(
   { db, companyId }: CompanyScope,
   movements: StockMovement[],
 ): Promise<void> {
-  if (movements.length > 0) {
-    await db
+  await writeInBatches(db, movements, batch =>
+    db
       .insertInto('stockMovements')
-      .values(movements.map(movement => ({ ...movement, companyId })))
-      .execute();
-  }
+      .values(batch.map(movement => ({ ...movement, companyId })))
+      .execute(),
+  );
 }

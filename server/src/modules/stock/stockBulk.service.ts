@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { chunk } from 'es-toolkit';
 import { getTimestamp } from '../../clock.ts';
 import type { MemberContext } from '../../context.ts';
 import { getCompanyRooms } from '../../realtime/realtime.ts';
@@ -11,7 +10,6 @@ import { insertMovements, upsertItems } from './stockBulk.queries.ts';
 
 export { findItemsByCodes } from './stockBulk.queries.ts';
 
-const BATCH_SIZE = 500;
 const MAX_NOTIFICATION_COUNT = 20;
 
 export type BulkItemValues = Omit<StockItem, 'id' | 'companyId' | 'revision' | 'updatedAt'>;
@@ -59,17 +57,11 @@ export async function storeStockItems(
 ): Promise<void> {
   const { clock, companyId, realtime, userId: actorId } = transaction;
   const updatedAt = getTimestamp(clock);
-  for (const batch of chunk(writes, BATCH_SIZE)) {
-    const records = batch.map(write => buildRecords(transaction, write, updatedAt));
-    await upsertItems(
-      transaction,
-      records.map(({ item }) => item),
-    );
-    await insertMovements(
-      transaction,
-      records.flatMap(({ movement }) => movement ?? []),
-    );
-  }
+  const records = writes.map(write => buildRecords(transaction, write, updatedAt));
+  const items = records.map(({ item }) => item);
+  const movements = records.flatMap(({ movement }) => movement ?? []);
+  await upsertItems(transaction, items);
+  await insertMovements(transaction, movements);
 
   const newlyLowItems = writes.flatMap(({ stored, values }) =>
     stored && stored.quantity !== values.quantity && !isLowStock(stored) && isLowStock(values)
