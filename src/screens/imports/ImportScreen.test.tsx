@@ -19,7 +19,7 @@ async function openPreview(reportValues = {}, fileValues = {}) {
     }),
   );
   await press('Stock options');
-  await press(/^Import.+CSV/);
+  await press(/^Import items/);
   await press('Choose a file');
   return importItems;
 }
