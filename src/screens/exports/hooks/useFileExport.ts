@@ -1,10 +1,11 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { v4 as generateUuid } from 'uuid';
 import type { ApiRequest } from '../../../services/api';
 import { rethrowAsStorageError } from '../../../services/failure';
 import { useServices } from '../../../services/services';
 import { useWorkspace } from '../../../state/hooks';
 import { getStoragePath } from '../../../state/persistence/storagePaths';
+import { useIsMounted } from '../../../utils/useIsMounted';
 import { EXPORT_FORMATS, type ExportFormat } from '../exportFormats';
 
 /** The server sends the first byte of a PDF or a workbook only once it is complete. */
@@ -27,14 +28,7 @@ export function useFileExport(): FileExport {
   const { fileStorage, sharing } = useServices();
   const { api, scope } = useWorkspace();
   const [progress, setProgress] = useState(0);
-  const isMounted = useRef(false);
-
-  useEffect(() => {
-    isMounted.current = true;
-    return () => {
-      isMounted.current = false;
-    };
-  }, []);
+  const isMounted = useIsMounted();
 
   async function exportFile({ url, params, fileName, format }: FileExportRequest) {
     const path = `${getStoragePath(scope, 'cache')}/exports/${generateUuid()}.${format}`;
@@ -50,7 +44,7 @@ export function useFileExport(): FileExport {
       });
       const uri =
         (await fileStorage.getUri(path)) ?? rethrowAsStorageError(`no file at path ${path}`);
-      if (isMounted.current) {
+      if (isMounted()) {
         await sharing.shareFile({
           uri,
           name: `${fileName}.${format}`,
