@@ -16,12 +16,18 @@ import { LeaveHistory } from './components/LeaveHistory';
 import { TeamBalanceList } from './components/TeamBalanceList';
 import { useLeaveYear } from './hooks/useLeaveYear';
 
+/** Each approval carries everyone else's overlapping leave, so its pages are short. */
+const APPROVAL_PAGE_SIZE = 20;
+
 export function LeaveScreen({ navigation, route }: ScreenProps<'Leave'>): ReactElement {
   const { user, isAdmin } = useCurrentMember();
   const view = (isAdmin && route.params?.view) || 'mine';
   const leaveYear = useLeaveYear();
   const [isExporting, setIsExporting] = useState(false);
-  const approvalsQuery = useListLeaveApprovalsPagesInfiniteQuery({}, { skip: !isAdmin });
+  const approvalsQuery = useListLeaveApprovalsPagesInfiniteQuery(
+    { limit: APPROVAL_PAGE_SIZE },
+    { skip: !isAdmin },
+  );
   const approvals = usePagedList(approvalsQuery);
   const pendingCount = approvalsQuery.data?.pages[0]?.totalCount ?? 0;
 
