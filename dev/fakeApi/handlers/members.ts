@@ -12,9 +12,16 @@ export function listFakeMembers(
 ): Member[] {
   return memberships
     .filter(membership => membership.companyId === caller.companyId)
-    .map(({ userId, role, status }) => {
+    .map(({ companyId, userId, role, status }) => {
       const { displayName, email } = requireFound(users.get(userId), `userId ${userId}`);
-      return { userId, role, status, displayName, email: caller.role === 'admin' ? email : null };
+      return {
+        companyId,
+        userId,
+        role,
+        status,
+        displayName,
+        email: caller.role === 'admin' ? email : null,
+      };
     });
 }
 

@@ -2,7 +2,7 @@ import { compact, escape } from 'es-toolkit';
 import type { Mail } from './mailer.ts';
 
 /** The parts of a mail, in their order. Every value is plain text. */
-export interface MailContent {
+interface MailContent {
   to: string;
   /** Also the heading of the HTML part. */
   subject: string;

@@ -10,6 +10,7 @@ import {
   SignUpInputSchema,
 } from './auth.schemas.ts';
 import { signIn, signUp } from './auth.service.ts';
+import { consumeAddressLimit } from './authLimits.ts';
 import { credentialRoutes } from './credentials.routes.ts';
 import { passkeyAuthRoutes } from './passkeyAuth.routes.ts';
 
@@ -51,7 +52,10 @@ authRoutes.openapi(
     request: { body: defineJsonBody(RefreshInputSchema) },
     responses: { 200: defineJsonResponse(TokenPairSchema) },
   }),
-  async c => c.json(await refreshSession(c.var.app, c.req.valid('json').refreshToken), 200),
+  async c => {
+    await consumeAddressLimit(c.var.app, 'refresh', getClientAddress(c));
+    return c.json(await refreshSession(c.var.app, c.req.valid('json').refreshToken), 200);
+  },
 );
 
 authRoutes.openapi(

@@ -1,5 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { createTextSchema, EmailSchema } from '../../http/schemas.ts';
+import { InviteCodeSchema } from '../invites/invites.schemas.ts';
 import { PasskeyAssertionSchema, PasskeyRegistrationSchema } from '../passkeys/passkeys.schemas.ts';
 import { TokenPairSchema } from '../sessions/sessions.schemas.ts';
 import { DisplayNameSchema, UserSchema } from '../users/users.schemas.ts';
@@ -9,7 +10,11 @@ const NewPasswordSchema = PasswordSchema.min(8);
 const CodeSchema = createTextSchema(64);
 
 export const SignUpProfileSchema = z
-  .object({ email: EmailSchema, displayName: DisplayNameSchema, inviteCode: CodeSchema.optional() })
+  .object({
+    email: EmailSchema,
+    displayName: DisplayNameSchema,
+    inviteCode: InviteCodeSchema.optional(),
+  })
   .openapi('SignUpProfile');
 export type SignUpProfile = z.infer<typeof SignUpProfileSchema>;
 

@@ -2,6 +2,7 @@ import { countBy, range } from 'es-toolkit';
 import { expect, it, onTestFinished } from 'vitest';
 import { generateEmail } from '../../../test/factories/account.ts';
 import { createTestUser, TEST_PASSWORD } from '../../../test/factories/company.ts';
+import { setAttemptCount } from '../../../test/rateLimits.ts';
 import { setUpTestServer, startTestServer } from '../../../test/testServer.ts';
 
 const server = setUpTestServer({ TRUSTED_PROXIES: 'loopback', CLIENT_ADDRESS_LIMIT_FACTOR: '1' });
@@ -97,6 +98,15 @@ it('limits guesses at many accounts from one address', async () => {
     });
 
   expect(await repeatRequest(301, guessCode)).toEqual({ 422: 300, 429: 1 });
+});
+
+it('allows 3,000 refreshes from one address', async () => {
+  const { refreshToken } = await createTestUser(server);
+  const postRefresh = () => postFrom('192.0.2.9', '/auth/refresh', { refreshToken });
+  await postRefresh();
+  await setAttemptCount(server, 'refresh', 2999);
+
+  expect(await repeatRequest(2, postRefresh)).toEqual({ 200: 1, 429: 1 });
 });
 
 it('counts the addresses of one IPv6 /64 prefix as one client', async () => {

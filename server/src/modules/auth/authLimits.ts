@@ -13,6 +13,7 @@ const ADDRESS_LIMITS = {
     maxCount: 1000,
     windowSeconds: QUARTER_HOUR_SECONDS,
   },
+  refresh: { name: 'refresh', maxCount: 3000, windowSeconds: QUARTER_HOUR_SECONDS },
   codeMail: { name: 'address_code_mail', maxCount: 200, windowSeconds: HOUR_SECONDS },
   failure: { name: 'address_failure', maxCount: 300, windowSeconds: QUARTER_HOUR_SECONDS },
 } satisfies Record<string, RateLimit>;

@@ -4,16 +4,27 @@ import { createTextSchema, IdSchema, TimestampSchema } from '../../http/schemas.
 
 const DEFAULT_LEAVE_DAYS = 14;
 
+function resolveTimeZone(timeZone: string): string | undefined {
+  const [, format] = attempt(() => new Intl.DateTimeFormat('en', { timeZone }));
+  return format?.resolvedOptions().timeZone;
+}
+
 function isTimeZone(timeZone: string): boolean {
-  const [error] = attempt(() => new Intl.DateTimeFormat('en', { timeZone }));
   // Newer engines also accept offsets such as +01:00, which phones reject.
-  return error === null && /^[A-Z]/.test(timeZone);
+  return resolveTimeZone(timeZone) !== undefined && /^[A-Z]/.test(timeZone);
+}
+
+/** `Intl` accepts abbreviations that PostgreSQL rejects or reads as another zone, such as IST. */
+function expandAbbreviation(timeZone: string): string {
+  return timeZone.includes('/') ? timeZone : (resolveTimeZone(timeZone) ?? timeZone);
 }
 
 const companyFields = {
   name: createTextSchema(120),
   currency: z.string().trim().toUpperCase().length(3),
-  timeZone: createTextSchema(64).refine(isTimeZone, 'must be an IANA time zone'),
+  timeZone: createTextSchema(64)
+    .refine(isTimeZone, 'must be an IANA time zone')
+    .overwrite(expandAbbreviation),
   leaveYearStartMonth: z.int().min(1).max(12),
   defaultLeaveDays: z.int().min(0).max(366),
 };

@@ -8,7 +8,7 @@ import type { Reauthentication } from '../auth/auth.schemas.ts';
 import { requireReauthentication } from '../auth/reauthentication.service.ts';
 import { hasFinanceEntries } from '../finance/finance.service.ts';
 import { applyLeaveSettingsChange } from '../leave/leave.service.ts';
-import { admitMember, runAsAdmin } from '../members/members.service.ts';
+import { admitMember, requireActiveCaller, runAsAdmin } from '../members/members.service.ts';
 import { eraseCompanyJob } from './company.jobs.ts';
 import {
   deleteInvitesAndMemberships,
@@ -36,8 +36,10 @@ export function createCompany(
   return runIdempotentWrite(companyContext, {
     id: input.id,
     request: ['createCompany', input],
-    read: async transaction =>
-      requireFound(await findCompany(transaction), `companyId ${input.id}`),
+    read: async transaction => {
+      await requireActiveCaller(transaction);
+      return requireFound(await findCompany(transaction), `companyId ${input.id}`);
+    },
     write: async transaction => {
       const company = await insertCompany(transaction.db, {
         ...input,

@@ -4,6 +4,7 @@ import {
   addTestMember,
   createTestCompany,
   createTestUser,
+  removeTestMember,
 } from '../../../test/factories/company.ts';
 import { createTestAccount } from '../../../test/factories/finance.ts';
 import { createLeaveTeam, fetchBalance } from '../../../test/factories/leave.ts';
@@ -41,6 +42,15 @@ describe('creating a company', () => {
 
     expect((await user.post('/companies', input)).status).toBe(200);
     expect((await user.get('/me')).body.memberships).toHaveLength(1);
+  });
+
+  it('returns 403 for a replay by a creator who has been removed', async () => {
+    const creator = await createTestUser(server);
+    const input = buildCompanyInput();
+    await creator.post('/companies', input);
+    await removeTestMember(server, { userId: creator.userId, companyId: input.id });
+
+    expect((await creator.post('/companies', input)).body.code).toBe('not_a_member');
   });
 
   it("returns 409 for the id of another user's company", async () => {
@@ -89,6 +99,14 @@ it('lists currencies and time zones by their current names', async () => {
 });
 
 describe('updating a company', () => {
+  it('stores the zone that an abbreviation stands for', async () => {
+    const admin = await createTestCompany(server);
+
+    await admin.patch('/company', { timeZone: 'PST' });
+
+    expect((await admin.get('/company')).body.timeZone).toBe('America/Los_Angeles');
+  });
+
   it('changes only the named fields', async () => {
     const admin = await createTestCompany(server, { defaultLeaveDays: 20 });
     const { body: company } = await admin.get('/company');

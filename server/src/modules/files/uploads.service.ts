@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
 import { sumBy } from 'es-toolkit';
-import { fileTypeFromFile } from 'file-type';
 import { getTimestamp } from '../../clock.ts';
 import type { MemberContext } from '../../context.ts';
 import { ApiError } from '../../http/apiError.ts';
@@ -12,28 +11,11 @@ import {
   updateUnclaimedFile,
   deleteFileRow,
 } from './files.queries.ts';
-import { ACCEPTED_MIME_TYPES, MAX_FILE_BYTES } from './files.rules.ts';
+import { MAX_FILE_BYTES } from './files.rules.ts';
 import type { UploadedFile } from './files.schemas.ts';
 import { deleteUnclaimedFiles, getFileKey, requireFile } from './files.service.ts';
 import { renderPagesAsPdf } from './images.ts';
-
-/** Variants that users know as PNG and HEIC files. */
-const MIME_TYPE_ALIASES: Record<string, string> = {
-  'image/apng': 'image/png',
-  'image/heif': 'image/heic',
-};
-
-async function detectMimeType(path: string): Promise<string> {
-  const detectedType = (await fileTypeFromFile(path))?.mime ?? 'unknown';
-  const mimeType = MIME_TYPE_ALIASES[detectedType] ?? detectedType;
-  if (!ACCEPTED_MIME_TYPES.includes(mimeType)) {
-    throw new ApiError(
-      'unsupported_file_type',
-      `file type ${mimeType} is not one of ${ACCEPTED_MIME_TYPES.join(', ')}`,
-    );
-  }
-  return mimeType;
-}
+import { detectMimeType } from './mimeTypes.ts';
 
 function requireAcceptedSize(sizeBytes: number): void {
   if (sizeBytes > MAX_FILE_BYTES) {

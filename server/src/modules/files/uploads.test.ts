@@ -59,6 +59,7 @@ function buildHeifBytes(brand) {
 describe('file types', () => {
   it.each([
     ['PDF', 'application/pdf', buildPdfBytes],
+    ['PDF after a blank line', 'application/pdf', () => `\r\n${buildPdfBytes().toString()}`],
     ['JPEG', 'image/jpeg', buildJpegBytes],
     [
       'PNG',

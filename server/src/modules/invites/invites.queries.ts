@@ -80,15 +80,6 @@ export async function hasPendingInvite(context: AppContext, email: string): Prom
   return invites.some(invite => invite.status !== 'expired');
 }
 
-export async function findUserEmail(db: Database, userId: string): Promise<string | undefined> {
-  const user = await db
-    .selectFrom('users')
-    .select('email')
-    .where('id', '=', userId)
-    .executeTakeFirst();
-  return user?.email;
-}
-
 /** Replaces an expired invitation of the address. Returns false if it has a pending one. */
 export async function insertInvite(
   { db, clock }: AppContext,
@@ -115,13 +106,13 @@ export async function updateInvite(
   await db.updateTable('invites').set(changes).where('id', '=', inviteId).execute();
 }
 
-export async function revokeInvitesSentBy(
+export async function revokePendingInvites(
   { db, companyId }: CompanyScope,
-  userId: string,
+  filter: Pick<Invite, 'invitedBy'> | Pick<Invite, 'email'>,
 ): Promise<void> {
   await db
     .updateTable('invites')
     .set({ status: 'revoked' })
-    .where(eb => eb.and({ companyId, invitedBy: userId, status: 'pending' }))
+    .where(eb => eb.and({ companyId, ...filter, status: 'pending' }))
     .execute();
 }

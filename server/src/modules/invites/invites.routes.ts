@@ -1,3 +1,4 @@
+import { getClientAddress } from '../../http/clientAddress.ts';
 import { PageQuerySchema } from '../../http/pagination.ts';
 import {
   defineCreateResponses,
@@ -50,7 +51,11 @@ inviteRoutes.openapi(
     responses: defineCreateResponses(InviteSchema),
   }),
   async c => {
-    const { record, isReplay } = await createInvite(c.var.member, c.req.valid('json'));
+    const { record, isReplay } = await createInvite(
+      c.var.member,
+      c.req.valid('json'),
+      getClientAddress(c),
+    );
     return c.json(record, isReplay ? 200 : 201);
   },
 );
@@ -77,7 +82,8 @@ inviteRoutes.openapi(
     request: { params: IdParamsSchema },
     responses: { 200: defineJsonResponse(InviteSchema) },
   }),
-  async c => c.json(await resendInvite(c.var.member, c.req.valid('param').id), 200),
+  async c =>
+    c.json(await resendInvite(c.var.member, c.req.valid('param').id, getClientAddress(c)), 200),
 );
 
 inviteRoutes.openapi(

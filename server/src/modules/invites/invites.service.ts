@@ -3,7 +3,7 @@ import type { AppContext, MemberContext, UserContext } from '../../context.ts';
 import { runIdempotentWrite, type WriteResult } from '../../db/idempotency.ts';
 import { runInTransaction } from '../../db/transaction.ts';
 import { createFieldError, requireFound } from '../../http/apiError.ts';
-import type { RateLimit } from '../../http/rateLimiter.ts';
+import { scaleAddressLimit, type RateLimit } from '../../http/rateLimiter.ts';
 import { enqueueJob } from '../../jobs/job.ts';
 import { getRoleRooms } from '../../realtime/realtime.ts';
 import { generateCode, hashCode } from '../../text/secrets.ts';
@@ -14,14 +14,9 @@ import {
   runAsAdmin,
 } from '../members/members.service.ts';
 import { ADMIN_ROLES } from '../members/roles.ts';
+import { findAccount } from '../users/users.service.ts';
 import { sendInviteMailJob } from './invites.jobs.ts';
-import {
-  findUserEmail,
-  insertInvite,
-  lockInvite,
-  lockInviteByCode,
-  updateInvite,
-} from './invites.queries.ts';
+import { insertInvite, lockInvite, lockInviteByCode, updateInvite } from './invites.queries.ts';
 import {
   buildInviteUrl,
   INVITE_TTL_MS,
@@ -35,18 +30,22 @@ import type {
   SharedInviteCode,
 } from './invites.schemas.ts';
 
-export { findInvitePage, hasPendingInvite, revokeInvitesSentBy } from './invites.queries.ts';
+export { findInvitePage, hasPendingInvite, revokePendingInvites } from './invites.queries.ts';
 
 const SENDER_LIMIT: RateLimit = { name: 'invite_sender', maxCount: 200, windowSeconds: 86_400 };
 const RECIPIENT_LIMIT: RateLimit = { name: 'invite_recipient', maxCount: 5, windowSeconds: 3600 };
+/** Anyone can sign up, so a limit per sender alone would grow with each new account. */
+const ADDRESS_LIMIT: RateLimit = { name: 'invite_address', maxCount: 600, windowSeconds: 86_400 };
 const CODE_ATTEMPT_LIMIT: RateLimit = { name: 'invite_code', maxCount: 10, windowSeconds: 900 };
 
 async function consumeMailLimits(
-  { rateLimiter, userId }: MemberContext,
+  { config, rateLimiter, userId }: MemberContext,
   email: string,
+  clientAddress: string,
 ): Promise<void> {
   await rateLimiter.consume(RECIPIENT_LIMIT, `${userId} ${email}`);
   await rateLimiter.consume(SENDER_LIMIT, userId);
+  await rateLimiter.consume(scaleAddressLimit(config, ADDRESS_LIMIT), clientAddress);
 }
 
 function emitInvitesChanged({ realtime, companyId }: MemberContext): void {
@@ -69,9 +68,13 @@ async function enqueueInviteMail(transaction: MemberContext, inviteId: string): 
 export async function createInvite(
   context: MemberContext,
   input: CreateInviteInput,
+  clientAddress: string,
 ): Promise<WriteResult<Invite>> {
   const { companyId, userId, clock } = context;
-  await consumeMailLimits(context, input.email);
+  // A request with a stored invitation's id sends no mail.
+  if (!(await lockInvite(context, input.id))) {
+    await consumeMailLimits(context, input.email, clientAddress);
+  }
   return runAsAdmin(context, transaction =>
     runIdempotentWrite(transaction, {
       id: input.id,
@@ -98,8 +101,12 @@ export async function createInvite(
 }
 
 /** Starts a new validity period, voids the earlier codes and mails a new one. */
-export async function resendInvite(context: MemberContext, inviteId: string): Promise<Invite> {
-  await consumeMailLimits(context, (await getInvite(context, inviteId)).email);
+export async function resendInvite(
+  context: MemberContext,
+  inviteId: string,
+  clientAddress: string,
+): Promise<Invite> {
+  await consumeMailLimits(context, (await getInvite(context, inviteId)).email, clientAddress);
   return runAsAdmin(context, async transaction => {
     requireInviteStatus(await getInvite(transaction, inviteId), ['pending', 'expired']);
     await updateInvite(transaction.db, inviteId, {
@@ -162,8 +169,8 @@ export function acceptInvite(
         return { companyId: invite.companyId, role: member.role };
       }
     }
-    const email = await findUserEmail(transaction.db, userId);
-    const { id, companyId, role } = requireAcceptableInvite(invite, email);
+    const account = await findAccount(transaction.db, { id: userId });
+    const { id, companyId, role } = requireAcceptableInvite(invite, account?.email);
     await updateInvite(transaction.db, id, { status: 'accepted', acceptedBy: userId });
     return { companyId, role: await admitMember({ ...transaction, companyId }, userId, role) };
   });

@@ -7,7 +7,7 @@ function selectMembers({ db, companyId }: CompanyScope) {
   return db
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
-    .select(['userId', 'displayName', 'email', 'role', 'status'])
+    .select(['companyId', 'userId', 'displayName', 'email', 'role', 'status'])
     .where('companyId', '=', companyId);
 }
 

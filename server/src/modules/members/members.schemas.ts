@@ -7,6 +7,7 @@ export const RoleSchema = z.enum(ROLES).openapi('Role');
 
 export const MemberSchema = z
   .object({
+    companyId: IdSchema,
     userId: IdSchema,
     displayName: z.string(),
     email: z.string().nullable().describe('Null unless the caller is an admin.'),

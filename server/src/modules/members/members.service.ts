@@ -29,6 +29,17 @@ export async function admitMember(
   return role;
 }
 
+/** Returns the caller's membership as it now stands, or throws 403 if it has ended. */
+export async function requireActiveCaller(
+  scope: CompanyScope & { userId: string },
+): Promise<Member> {
+  const caller = await findMember(scope, scope.userId);
+  if (caller?.status !== 'active') {
+    throw new ApiError('not_a_member', `the membership of userId ${scope.userId} has ended`);
+  }
+  return caller;
+}
+
 /**
  * Runs `run` in a transaction during which no member is removed or changes role. The caller's role
  * is checked again, because it may have changed while the transaction waited for the lock.
@@ -40,11 +51,7 @@ export function runWithMembershipLock<Result>(
 ): Promise<Result> {
   return runInTransaction(context, async transaction => {
     await lockMemberships(transaction);
-    const caller = await findMember(transaction, context.userId);
-    if (caller?.status !== 'active') {
-      throw new ApiError('not_a_member', `the membership of userId ${context.userId} has ended`);
-    }
-    requireRole(caller, allowedRoles);
+    requireRole(await requireActiveCaller(transaction), allowedRoles);
     return run(transaction);
   });
 }

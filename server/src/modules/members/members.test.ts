@@ -1,6 +1,12 @@
 import { once } from 'node:events';
 import { describe, expect, it } from 'vitest';
-import { addTestMember, createTestCompany } from '../../../test/factories/company.ts';
+import { requireSuccess } from '../../../scripts/apiClient.ts';
+import { requestEmailChangeCode } from '../../../test/factories/account.ts';
+import {
+  addTestMember,
+  createTestCompany,
+  TEST_PASSWORD,
+} from '../../../test/factories/company.ts';
 import { createTestInvite, getInviteStatus } from '../../../test/factories/invites.ts';
 import { createLeaveTeam, createTestLeave } from '../../../test/factories/leave.ts';
 import { createTestTask } from '../../../test/factories/tasks.ts';
@@ -14,6 +20,15 @@ async function createTeam(role = 'staff') {
   const member = await addTestMember(server, admin, role);
   return { admin, member, memberPath: `/members/${member.userId}` };
 }
+
+it("lists a membership with its user's name and address", async () => {
+  const admin = await createTestCompany(server);
+  const { companyId, userId, email } = admin;
+
+  expect((await admin.get('/members')).body.items).toEqual([
+    { companyId, userId, email, displayName: 'Test User', role: 'admin', status: 'active' },
+  ]);
+});
 
 it('hides e-mail addresses from members who are not admins', async () => {
   const { member } = await createTeam('finance');
@@ -124,6 +139,27 @@ describe('removal', () => {
     await admin.delete(`/members/${staff.userId}`);
 
     expect((await admin.get(`/leave/requests/${request.id}`)).body.status).toBe('cancelled');
+  });
+
+  it('revokes an invitation of the address to which the member has changed', async () => {
+    const { admin, member, memberPath } = await createTeam();
+    const invite = await createTestInvite(admin);
+    const code = await requestEmailChangeCode(server, member, invite.email);
+    await member.post('/me/email-change/confirm', { code });
+
+    await admin.delete(memberPath);
+
+    expect(await getInviteStatus(admin, invite)).toBe('revoked');
+  });
+
+  it('reassigns the tasks of a deleted account', async () => {
+    const { admin, member, memberPath } = await createTeam();
+    const task = await createTestTask(admin, { assigneeId: member.userId });
+    await requireSuccess(member.delete('/me', { password: TEST_PASSWORD }));
+
+    await admin.delete(`${memberPath}?reassignTasksTo=${admin.userId}`);
+
+    expect((await admin.get(`/tasks/${task.id}`)).body.assigneeId).toBe(admin.userId);
   });
 
   it('reassigns only the open tasks', async () => {

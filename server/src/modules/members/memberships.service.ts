@@ -2,9 +2,10 @@ import type { MemberContext, UserContext } from '../../context.ts';
 import { runInTransaction } from '../../db/transaction.ts';
 import { ApiError, requireFound } from '../../http/apiError.ts';
 import { getMemberRooms } from '../../realtime/realtime.ts';
-import { revokeInvitesSentBy } from '../invites/invites.service.ts';
+import { revokePendingInvites } from '../invites/invites.service.ts';
 import { cancelPendingLeave } from '../leave/leave.service.ts';
 import { reassignOpenTasks } from '../tasks/tasks.service.ts';
+import { findAccount } from '../users/users.service.ts';
 import { findMember } from './members.queries.ts';
 import { requireNoSoleAdminRole } from './members.rules.ts';
 import type { Member } from './members.schemas.ts';
@@ -31,7 +32,7 @@ async function changeAccess(
   if (changes.role !== 'admin') {
     const companyIds = await findSoleAdminCompanyIds(db, userId);
     requireNoSoleAdminRole(companyIds.filter(id => id === companyId));
-    await revokeInvitesSentBy(transaction, userId);
+    await revokePendingInvites(transaction, { invitedBy: userId });
   }
   await updateMembership(transaction, userId, changes);
   realtime.disconnect(getMemberRooms(companyId, [userId]));
@@ -53,6 +54,12 @@ async function assignRole(transaction: MemberContext, userId: string, role: Role
 async function endMembership(transaction: MemberContext, userId: string): Promise<void> {
   await changeAccess(transaction, userId, { status: 'removed' });
   await cancelPendingLeave(transaction, userId);
+  // A member who changed to an invited address could otherwise rejoin with that invitation's code.
+  const { email } = requireFound(
+    await findAccount(transaction.db, { id: userId }),
+    `userId ${userId}`,
+  );
+  await revokePendingInvites(transaction, { email });
 }
 
 export function changeMemberRole(
@@ -75,7 +82,10 @@ export async function transferAdmin(context: MemberContext, userId: string): Pro
   });
 }
 
-/** Any member may remove themselves; only an admin removes others or reassigns their tasks. */
+/**
+ * Any member may remove themselves; only an admin removes others or reassigns their tasks. With
+ * `reassignTasksTo`, `userId` may belong to a deleted account, which only its tasks still name.
+ */
 export function removeMember(
   context: MemberContext,
   userId: string,
@@ -83,13 +93,15 @@ export function removeMember(
 ): Promise<void> {
   const allowedRoles = userId === context.userId && !reassignTasksTo ? ROLES : ADMIN_ROLES;
   return runWithMembershipLock(context, allowedRoles, async transaction => {
-    const member = requireFound(await findMember(transaction, userId), `userId ${userId}`);
-    if (member.status === 'active') {
+    const member = await findMember(transaction, userId);
+    if (member?.status === 'active') {
       await endMembership(transaction, userId);
     }
     if (reassignTasksTo) {
       await requireActiveMember(transaction, reassignTasksTo, 'reassignTasksTo');
       await reassignOpenTasks(transaction, userId, reassignTasksTo);
+    } else {
+      requireFound(member, `userId ${userId}`);
     }
   });
 }
