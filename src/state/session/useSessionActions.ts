@@ -37,7 +37,11 @@ export function useSessionActions(): SessionActions {
       // Offline, the server's session is left to expire; the phone forgets its tokens either way.
       await workspace.api.request({ method: 'POST', url: '/auth/signout' }).catch(() => {});
       try {
-        await Promise.all([services.tokenStorage.clear(), removeStoredData(services, userId)]);
+        await Promise.all([
+          services.tokenStorage.clear(),
+          removeStoredData(services, userId),
+          services.fileStorage.removeTemporaryFiles(),
+        ]);
       } finally {
         deviceStore.dispatch(signedOut(userId));
       }
