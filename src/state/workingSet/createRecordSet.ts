@@ -36,6 +36,8 @@ interface RecordSetOptions<Name, Item> {
   getId(item: Item): string;
   /** Whether `received` replaces `stored`. Responses and events can arrive in any order. */
   isNewer(received: Item, stored: Item): boolean;
+  /** Whether `request` filters `item` out. A refresh keeps such a record while it has writes. */
+  isExcluded?(item: Item): boolean;
 }
 
 /** Records that the phone holds whole, whether or not a screen has shown them. */
@@ -72,6 +74,7 @@ export function createRecordSet<Name extends string, Item>({
   request,
   getId,
   isNewer,
+  isExcluded,
 }: RecordSetOptions<Name, Item>): RecordSet<Name, Item> {
   type State = RecordSetState<Item>;
   const adapter = createEntityAdapter<Item, string>({ selectId: getId });
@@ -142,7 +145,9 @@ export function createRecordSet<Name extends string, Item>({
           // A record that changed during the refresh may be missing from pages that were read earlier.
           const removedIds = ids.filter(
             id =>
-              !listedIds.has(id) && entities[id] === entitiesBefore[id] && !writesByRecordId[id],
+              !listedIds.has(id) &&
+              entities[id] === entitiesBefore[id] &&
+              !(writesByRecordId[id] && isExcluded?.(entities[id] as Item)),
           );
           dispatch(actions.refreshed({ items, removedIds, refreshIndex }));
         } catch (error) {

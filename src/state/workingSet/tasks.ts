@@ -19,6 +19,7 @@ export const taskSet = createRecordSet({
   request: { url: '/tasks', params: { status: 'open' } satisfies ListTasksApiArg },
   getId: (task: Task) => task.id,
   isNewer: (received, stored) => received.revision > stored.revision,
+  isExcluded: task => !isOpenTask(task),
 });
 
 const NEW_TASK_DEFAULTS = {
