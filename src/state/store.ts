@@ -13,6 +13,7 @@ import { queueSlice } from './offlineQueue/queueSlice';
 import { FORMAT_VERSION } from './persistence/storagePaths';
 import { draftsSlice } from './slices/draftsSlice';
 import { networkSlice } from './slices/networkSlice';
+import { throttleNotifications } from './throttleNotifications';
 import { workingSetReducers } from './workingSet/workingSet';
 
 // The store's type is inferred, as Redux Toolkit advises.
@@ -33,6 +34,8 @@ export function createStore(api: Api, storage: KeyValueStorage, draftsPath: stri
       network: networkSlice.reducer,
       queue: queueSlice.reducer,
     }),
+    enhancers: getDefaultEnhancers =>
+      getDefaultEnhancers({ autoBatch: false }).concat(throttleNotifications),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: { api } },

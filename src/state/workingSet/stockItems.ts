@@ -1,7 +1,8 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import isEqual from 'lodash/isEqual';
+import sortBy from 'lodash/sortBy';
 import { createSearchTextGetter } from '../../utils/search';
 import { calculateResultingQuantity, isLowStock } from '../../utils/stock';
-import { compareText } from '../../utils/text';
 import type { ListStockItemsApiArg, StockItem } from '../api/generated/endpoints';
 import type { QueuedWrite } from '../offlineQueue/queuedWrite';
 import { selectWritesByRecordId } from '../offlineQueue/queueSlice';
@@ -57,13 +58,29 @@ export const getItemSearchText = createSearchTextGetter((item: LocalStockItem) =
   item.barcode,
 ]);
 
+const selectUnsortedItems = createSelector(
+  [stockItemSet.selectAll, selectWritesByRecordId],
+  mergeAll,
+);
+
+// A movement changes no search text, so the items are not sorted again after one.
+const selectSearchTexts = createSelector(
+  [selectUnsortedItems],
+  items => items.map(getItemSearchText),
+  {
+    memoize: lruMemoize,
+    memoizeOptions: { resultEqualityCheck: isEqual },
+  },
+);
+
+const selectSortedIndexes = createSelector([selectSearchTexts], searchTexts =>
+  sortBy([...searchTexts.keys()], index => searchTexts[index]),
+);
+
 /** Every item, archived ones included, by name. */
 export const selectStockItems = createSelector(
-  [stockItemSet.selectAll, selectWritesByRecordId],
-  (items, writes): LocalStockItem[] =>
-    [...mergeAll(items, writes)].sort((left, right) =>
-      compareText(getItemSearchText(left), getItemSearchText(right)),
-    ),
+  [selectUnsortedItems, selectSortedIndexes],
+  (items, indexes) => indexes.map(index => items[index] as LocalStockItem),
 );
 
 export const selectActiveStockItems = createSelector([selectStockItems], items =>
