@@ -2,7 +2,7 @@
 
 CREATE TYPE notification_type AS ENUM (
   'task_assigned', 'task_commented', 'task_due',
-  'leave_requested', 'leave_approved', 'leave_rejected',
+  'leave_requested', 'leave_approved', 'leave_rejected', 'leave_cancelled',
   'stock_low', 'document_expiring'
 );
 

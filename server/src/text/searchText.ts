@@ -2,7 +2,7 @@ import { deburr } from 'es-toolkit';
 
 /** Folds letter case and accents here, because PostgreSQL's folding depends on its locale. */
 export function normalizeSearchText(text: string): string {
-  return deburr(text).toUpperCase();
+  return deburr(text.normalize('NFD')).normalize().toUpperCase();
 }
 
 /** Builds a `search_text` column. It also sorts rows by the first of `values`. */

@@ -47,6 +47,12 @@ export const NOTIFICATION_KINDS: Record<Notification['type'], NotificationKind> 
     tone: 'error',
     describe: actorName => `${actorName} rejected your leave`,
   },
+  leave_cancelled: {
+    recordType: 'leave',
+    icon: 'close',
+    tone: 'warning',
+    describe: actorName => `${actorName} cancelled your leave`,
+  },
   stock_low: {
     recordType: 'item',
     icon: 'cube-outline',

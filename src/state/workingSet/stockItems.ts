@@ -2,7 +2,7 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
 import { createSearchTextGetter } from '../../utils/search';
-import { calculateResultingQuantity, isLowStock } from '../../utils/stock';
+import { buildBarcodeKey, calculateResultingQuantity, isLowStock } from '../../utils/stock';
 import type { ListStockItemsApiArg, StockItem } from '../api/generated/endpoints';
 import type { QueuedWrite } from '../offlineQueue/queuedWrite';
 import { selectWritesByRecordId } from '../offlineQueue/queueSlice';
@@ -55,7 +55,7 @@ const { mergeOne, mergeAll } = createWriteMerger(applyWrite);
 export const getItemSearchText = createSearchTextGetter((item: LocalStockItem) => [
   item.name,
   item.sku,
-  item.barcode,
+  item.barcode && buildBarcodeKey(item.barcode),
 ]);
 
 const selectUnsortedItems = createSelector(

@@ -46,8 +46,7 @@ export const notifyExpiringDocumentsJob: Job = {
       const companyContext = { ...context, companyId: document.companyId };
       await notifyMembers(companyContext, {
         type: 'document_expiring',
-        recordId: document.id,
-        title: document.title,
+        records: [document],
         actorId: null,
         recipients: document.restricted
           ? { roles: FINANCE_ROLES }

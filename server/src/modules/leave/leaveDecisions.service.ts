@@ -13,6 +13,7 @@ const NOTIFICATION_TYPES = {
   pending: 'leave_requested',
   approved: 'leave_approved',
   rejected: 'leave_rejected',
+  cancelled: 'leave_cancelled',
 } as const;
 
 /** Sends the event and the notification for the status that `request` has just taken. */
@@ -21,15 +22,12 @@ export async function publishStatus(
   { id, userId, status, start, end }: LeaveRequest,
 ): Promise<void> {
   emitMemberLeaveChanged(transaction, userId);
-  if (status !== 'cancelled') {
-    await notifyMembers(transaction, {
-      type: NOTIFICATION_TYPES[status],
-      recordId: id,
-      title: `${start}/${end}`,
-      actorId: transaction.userId,
-      recipients: status === 'pending' ? { roles: ADMIN_ROLES } : { userIds: [userId] },
-    });
-  }
+  await notifyMembers(transaction, {
+    type: NOTIFICATION_TYPES[status],
+    records: [{ id, title: `${start}/${end}` }],
+    actorId: transaction.userId,
+    recipients: status === 'pending' ? { roles: ADMIN_ROLES } : { userIds: [userId] },
+  });
 }
 
 function changeStatus(

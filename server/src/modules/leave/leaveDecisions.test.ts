@@ -121,6 +121,7 @@ it('notifies the admins of a request', async () => {
 it.each([
   ['approve', 'leave_approved'],
   ['reject', 'leave_rejected'],
+  ['cancel', 'leave_cancelled'],
 ])('%s notifies the member with %s', async (action, type) => {
   const { admin, staff } = await createLeaveTeam(server);
 

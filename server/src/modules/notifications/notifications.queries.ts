@@ -7,10 +7,9 @@ import { buildPage, decodeCursor, type Page, type PageQuery } from '../../http/p
 import { ADMIN_ROLES, FINANCE_ROLES, type Role } from '../members/roles.ts';
 import type { Notification } from './notifications.schemas.ts';
 
-export interface NewNotification extends Pick<
-  Notification,
-  'type' | 'recordId' | 'title' | 'actorId'
-> {
+export interface NewNotification extends Pick<Notification, 'type' | 'actorId'> {
+  /** Each recipient gets one notification per record. */
+  records: { id: string; title: string }[];
   /** The active members who have one of these ids or roles, except `actorId`. */
   recipients: { userIds?: (string | null)[]; roles?: readonly Role[] };
   /** Limits the notification to one per member, record, type and key. */
@@ -20,18 +19,21 @@ export interface NewNotification extends Pick<
 /** Returns the ids of the users who were notified. */
 export async function insertNotifications(
   { db, companyId }: CompanyScope,
-  { recipients, type, recordId, title, actorId, occurrenceKey }: NewNotification,
+  { recipients, type, records, actorId, occurrenceKey }: NewNotification,
   at: string,
 ): Promise<string[]> {
+  const recordIds = records.map(record => record.id);
+  const titles = records.map(record => record.title);
   const { rows } = await sql<{ userId: string }>`
     insert into notifications
       (company_id, user_id, type, record_id, title, actor_id, occurrence_key, at)
-    select company_id, user_id, ${type}, ${recordId}, ${title}, ${actorId}, ${occurrenceKey ?? null}, ${at}
-    from memberships
+    select company_id, user_id, ${type}, record_id, title, ${actorId}, ${occurrenceKey ?? null}, ${at}
+    from memberships, unnest(${recordIds}::uuid[], ${titles}::text[]) as records (record_id, title)
     where company_id = ${companyId}
       and status = 'active'
       and user_id is distinct from ${actorId}
       and (user_id = any(${recipients.userIds ?? []}) or role = any(${recipients.roles ?? []}))
+    for key share of memberships
     on conflict do nothing
     returning user_id ${PREPARED}`.execute(db);
   return rows.map(row => row.userId);

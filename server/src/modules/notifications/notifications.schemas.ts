@@ -13,6 +13,7 @@ export const NotificationSchema = z
       'leave_requested',
       'leave_approved',
       'leave_rejected',
+      'leave_cancelled',
       'stock_low',
       'document_expiring',
     ]),

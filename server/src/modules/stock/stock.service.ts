@@ -137,8 +137,7 @@ export function createStockMovement(
       if (!isLowStock(item) && isLowStock(result.item)) {
         await notifyMembers(transaction, {
           type: 'stock_low',
-          recordId: item.id,
-          title: item.name,
+          records: [{ id: item.id, title: item.name }],
           actorId: context.userId,
           recipients: { roles: ADMIN_ROLES },
         });

@@ -25,7 +25,7 @@ export function buildLookupColumns({
   return {
     skuKey: buildSkuKey(sku),
     barcodeKey: barcode && buildBarcodeKey(barcode),
-    searchText: buildSearchText(name, sku, barcode),
+    searchText: buildSearchText(name, sku, barcode && buildBarcodeKey(barcode)),
   };
 }
 

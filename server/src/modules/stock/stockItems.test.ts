@@ -104,11 +104,21 @@ describe('GET /stock/items', () => {
     expect((await admin.get(`/stock/items?${query}`)).body.items).toHaveLength(expectedCount);
   });
 
+  it('finds a UPC-A barcode by its EAN-13 form', async () => {
+    const admin = await createTestCompany(server);
+    const { id } = await createTestItem(admin, { barcode: '036000291452' });
+
+    expect((await admin.get('/stock/items?search=0036000291452')).body.items).toMatchObject([
+      { id },
+    ]);
+  });
+
   it.each([
     ['CAFE', 'Café filter'],
     ['isik', 'Işık bandı'],
     ['strasse', 'Straßenbesen'],
-    ['болт', 'БОЛТ М8'],
+    ['елка', 'ЁЛКА'],
+    ['ΚΑΦΕΣ', 'Καφές'],
     ['48 tape', 'Packing tape 48 mm'],
     ['100%', '100% cotton rag'],
     ['a_b', 'Clip a_b'],

@@ -47,8 +47,7 @@ export function createTaskComment(
       await insertComment(transaction, comment);
       await notifyMembers(transaction, {
         type: 'task_commented',
-        recordId: taskId,
-        title: task.title,
+        records: [{ id: taskId, title: task.title }],
         actorId: context.userId,
         recipients: { userIds: [task.assigneeId, task.createdBy] },
       });

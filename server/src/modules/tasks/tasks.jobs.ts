@@ -14,8 +14,7 @@ export const notifyDueTasksJob: Job = {
       const companyContext = { ...context, companyId: task.companyId };
       await notifyMembers(companyContext, {
         type: 'task_due',
-        recordId: task.id,
-        title: task.title,
+        records: [task],
         actorId: null,
         recipients: { userIds: [task.assigneeId] },
         occurrenceKey: String(task.dueDate),

@@ -26,13 +26,16 @@ export function emitTaskEvent(
   realtime.emit(getCompanyRooms(companyId), { name, payload: task });
 }
 
-function notifyAssignee(transaction: MemberContext, task: Task): Promise<string[]> {
+function notifyAssignee(
+  transaction: MemberContext,
+  assigneeId: string,
+  tasks: Task[],
+): Promise<string[]> {
   return notifyMembers(transaction, {
     type: 'task_assigned',
-    recordId: task.id,
-    title: task.title,
+    records: tasks,
     actorId: transaction.userId,
-    recipients: { userIds: [task.assigneeId] },
+    recipients: { userIds: [assigneeId] },
   });
 }
 
@@ -40,7 +43,7 @@ function notifyAssignee(transaction: MemberContext, task: Task): Promise<string[
 async function handleAssignment(transaction: MemberContext, task: Task): Promise<void> {
   if (task.assigneeId && task.assigneeId !== transaction.userId) {
     // Only active members are notified, so a notified assignee needs no further query.
-    const notifiedUserIds = await notifyAssignee(transaction, task);
+    const notifiedUserIds = await notifyAssignee(transaction, task.assigneeId, [task]);
     if (notifiedUserIds.length === 0) {
       await requireActiveMember(transaction, task.assigneeId, 'assigneeId');
     }
@@ -111,8 +114,10 @@ export async function reassignOpenTasks(
   toUserId: string,
 ): Promise<void> {
   const changes = { assigneeId: toUserId, updatedAt: getTimestamp(transaction.clock) };
-  for (const task of await updateOpenTasksOfAssignee(transaction, fromUserId, changes)) {
-    await notifyAssignee(transaction, task);
-    emitTaskEvent(transaction, 'task.updated', task);
-  }
+  const tasks = await updateOpenTasksOfAssignee(transaction, fromUserId, changes);
+  await notifyAssignee(transaction, toUserId, tasks);
+  transaction.realtime.emit(getCompanyRooms(transaction.companyId), {
+    name: 'refetch',
+    payload: { tag: 'Tasks' },
+  });
 }
