@@ -81,7 +81,9 @@ export function createMemberHandlers(database: FakeDatabase, handlers: FakeHandl
       if (reassignTasksTo) {
         reassignOpenTasks(userId, reassignTasksTo, caller);
       }
-      changeAccess(userId, { status: 'removed' }, caller);
+      if (!reassignTasksTo || database.users.has(userId)) {
+        changeAccess(userId, { status: 'removed' }, caller);
+      }
       return null;
     },
   };

@@ -77,3 +77,15 @@ it('removes a member and reassigns their open tasks', async () => {
   expect(screen.getByText('2 people')).toBeOnTheScreen();
   expect(admin.call('getTask', { id }).assigneeId).toBe(admin.userId);
 });
+
+it('offers to reassign the open tasks of a member who has left', async () => {
+  const { admin, finance, staff } = createTestCompany();
+  const { id } = createTestTask(admin, { assigneeId: staff.userId });
+  staff.call('removeMember', { userId: staff.userId });
+  await openMembers(admin);
+
+  await press('Reassign');
+  await press('Farah Haddad');
+
+  expect(admin.call('getTask', { id }).assigneeId).toBe(finance.userId);
+});

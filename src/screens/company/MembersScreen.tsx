@@ -18,6 +18,7 @@ import { InvitationsRow } from './components/InvitationsRow';
 import { InviteSheet } from './components/InviteSheet';
 import { MemberActions } from './components/MemberActions';
 import { MemberRow } from './components/MemberRow';
+import { ReassignTasksNotices } from './components/ReassignTasksNotices';
 
 const getMemberSearchText = createSearchTextGetter((member: Member) => [
   member.displayName,
@@ -62,9 +63,12 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactElem
         header={
           isAdmin &&
           search === '' && (
-            <RowGroup>
-              <InvitationsRow />
-            </RowGroup>
+            <>
+              <ReassignTasksNotices />
+              <RowGroup>
+                <InvitationsRow />
+              </RowGroup>
+            </>
           )
         }
       />

@@ -3,6 +3,7 @@ import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { SkeletonRows } from '../../components/lists/SkeletonRows';
 import { useCurrentMember } from '../../state/session/sessionContext';
+import { ReassignTasksNotices } from '../company/components/ReassignTasksNotices';
 import { AttentionSection } from './components/AttentionSection';
 import { FirstSteps } from './components/FirstSteps';
 import { HomeHeader } from './components/HomeHeader';
@@ -13,7 +14,7 @@ import { WorkingSetTiles } from './components/WorkingSetTiles';
 import { useHomeState } from './hooks/useHomeState';
 
 export function HomeScreen(): ReactElement {
-  const { canSeeFinance } = useCurrentMember();
+  const { canSeeFinance, isAdmin } = useCurrentMember();
   const state = useHomeState();
   return (
     <ScreenLayout header={<HomeHeader />}>
@@ -22,6 +23,7 @@ export function HomeScreen(): ReactElement {
         <WorkingSetTiles />
         {canSeeFinance && <SummaryTiles />}
         {state.isLoaded && <FirstSteps />}
+        {isAdmin && <ReassignTasksNotices />}
         <ShortcutRow />
         {state.isLoaded ? <AttentionSection /> : !state.failure && <SkeletonRows />}
       </ScreenScrollView>
