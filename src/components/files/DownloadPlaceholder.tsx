@@ -20,7 +20,12 @@ export function DownloadPlaceholder({ file }: { file: LocalFileState }): ReactEl
   if (!failure) {
     return (
       <Column isFlexible align="center" justify="center">
-        <ActivityIndicator aria-label="Opening the file" size="large" color={colors.primary} />
+        <ActivityIndicator
+          accessible
+          accessibilityLabel="Opening the file"
+          size="large"
+          color={colors.primary}
+        />
         <Text variant="label" color="textSecondary" isTabular>
           {progress > 0 ? `Downloading… ${Math.round(progress * 100)}%` : 'Opening…'}
         </Text>

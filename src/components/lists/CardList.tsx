@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, Keyboard, View } from 'react-native';
 import type { LoadState } from '../../state/api/loadState';
 import { createStyles, GUTTER, radii, spacing, useTheme } from '../../theme';
 import { LoadPlaceholder } from '../feedback/LoadPlaceholder';
@@ -88,7 +88,9 @@ export function CardList<Item>({
 
   function renderFooter() {
     if (state.isLoadingMore) {
-      return <ActivityIndicator aria-label="Loading more" color={colors.primary} />;
+      return (
+        <ActivityIndicator accessible accessibilityLabel="Loading more" color={colors.primary} />
+      );
     }
     return state.failure && state.loadMore ? (
       <TextButton label="Couldn’t load more. Retry" onPress={state.loadMore} />
@@ -110,6 +112,7 @@ export function CardList<Item>({
       refreshControl={useRefreshControl(state.refresh)}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={{ padding: GUTTER, paddingBottom }}
     />
   );

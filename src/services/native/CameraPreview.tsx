@@ -57,7 +57,7 @@ export function CameraPreview({
       device="back"
       outputs={outputs}
       isActive={isActive && isInForeground}
-      // Android's default surface ignores rounded corners and the modal's fade.
+      // Android's default surface ignores rounded corners.
       implementationMode="compatible"
       enableNativeTapToFocusGesture
       enableNativeZoomGesture

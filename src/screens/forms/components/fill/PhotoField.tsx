@@ -82,7 +82,8 @@ export function PhotoField({
     if (addPhoto.isRunning) {
       return (
         <ActivityIndicator
-          aria-label="Adding the photo"
+          accessible
+          accessibilityLabel="Adding the photo"
           color={colors.primary}
           style={styles.tile}
         />
