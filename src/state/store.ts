@@ -34,8 +34,6 @@ export function createStore(api: Api, storage: KeyValueStorage, draftsPath: stri
       network: networkSlice.reducer,
       queue: queueSlice.reducer,
     }),
-    enhancers: getDefaultEnhancers =>
-      getDefaultEnhancers({ autoBatch: false }).concat(throttleNotifications),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: { api } },
@@ -43,6 +41,8 @@ export function createStore(api: Api, storage: KeyValueStorage, draftsPath: stri
         immutableCheck: false,
         serializableCheck: false,
       }).concat(keepOfflineQueries, dropRefusedData, baseApi.middleware),
+    enhancers: getDefaultEnhancers =>
+      getDefaultEnhancers({ autoBatch: false }).concat(throttleNotifications),
   });
 }
 

@@ -16,7 +16,7 @@ export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
   return {
     async connect() {
       const client = await pool.connect();
-      const query = (text: string, values: unknown[]) => {
+      const query = (text: string, values?: unknown[]): unknown => {
         const name = text.endsWith(MARKER) ? hash('sha256', text, 'base64') : undefined;
         return client.query({ name, text, values });
       };

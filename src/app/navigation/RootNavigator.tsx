@@ -4,6 +4,7 @@ import { MembershipEndedScreen } from '../../screens/sync/MembershipEndedScreen'
 import { SyncScreen } from '../../screens/sync/SyncScreen';
 import { useSession, type Session } from '../../state/session/sessionContext';
 import { useTheme } from '../../theme';
+import { ignoreClosedScreens } from './ignoreClosedScreens';
 import { MainTabs } from './MainTabs';
 import { accountScreens } from './modules/account';
 import { archiveScreens } from './modules/archive';
@@ -55,7 +56,7 @@ export function RootNavigator(): ReactElement {
   const { mode } = useTheme();
   return (
     <NavigationContainer theme={mode === 'dark' ? DarkTheme : DefaultTheme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} UNSTABLE_router={ignoreClosedScreens}>
         {session.endedCompany && (
           <Stack.Screen name="MembershipEnded" component={MembershipEndedScreen} />
         )}

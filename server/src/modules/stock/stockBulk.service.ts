@@ -65,16 +65,14 @@ export async function storeStockItems(
 
   const newlyLowItems = writes.flatMap(({ stored, values }) =>
     stored && stored.quantity !== values.quantity && !isLowStock(stored) && isLowStock(values)
-      ? { recordId: stored.id, title: values.name }
+      ? { id: stored.id, title: values.name }
       : [],
   );
-  for (const item of newlyLowItems.slice(0, MAX_NOTIFICATION_COUNT)) {
-    await notifyMembers(transaction, {
-      ...item,
-      type: 'stock_low',
-      actorId,
-      recipients: { roles: ADMIN_ROLES },
-    });
-  }
+  await notifyMembers(transaction, {
+    records: newlyLowItems.slice(0, MAX_NOTIFICATION_COUNT),
+    type: 'stock_low',
+    actorId,
+    recipients: { roles: ADMIN_ROLES },
+  });
   realtime.emit(getCompanyRooms(companyId), { name: 'refetch', payload: { tag: 'Stock' } });
 }

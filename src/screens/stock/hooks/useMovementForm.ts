@@ -43,10 +43,12 @@ export function useMovementForm(
   { item, type, rejectedWriteId }: MovementFormOptions,
   onSaved: (movement: SavedMovement) => void,
 ): MovementForm {
-  const id = useRecordId();
+  const newId = useRecordId();
   const submitWrite = useQueuedWrite();
   const rejectedWrite = useRejectedWrite(rejectedWriteId, ['createStockMovement']);
   const rejectedInput = rejectedWrite?.payload.input;
+  // A correction keeps the id: the movement may have been applied before its replay was refused.
+  const id = rejectedInput?.id ?? newId;
   // A live event can change the item while the user is counting.
   const [quantityWhenOpened] = useState(item.quantity);
   const [conflictQuantity, setConflictQuantity] = useState(
