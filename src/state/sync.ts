@@ -2,7 +2,9 @@ import debounce from 'lodash/debounce';
 import { AppState } from 'react-native';
 import type { Services } from '../services/services';
 import { addTagTypes, generatedApi, type StockItem, type Task } from './api/generated/endpoints';
-import { createDocumentRevalidator } from './persistence/documentRevalidator';
+import { isCachedDocumentQuery } from './persistence/cachedQueries';
+import { createCacheRevalidator } from './persistence/cacheRevalidator';
+import { hasHiddenSubmission } from './persistence/hiddenSubmissions';
 import { connectivityChanged } from './slices/networkSlice';
 import type { AppThunk } from './store';
 import { stockItemSet } from './workingSet/stockItems';
@@ -29,7 +31,15 @@ export function startSync(
   { networkStatus, fileStorage }: Services,
 ): () => void {
   const isMember = scope.role !== null;
-  const documentRevalidator = createDocumentRevalidator(fileStorage, scope, store);
+  const documentRevalidator = createCacheRevalidator(
+    fileStorage,
+    scope,
+    store,
+    isCachedDocumentQuery,
+  );
+  const submissionRevalidator = createCacheRevalidator(fileStorage, scope, store, entry =>
+    hasHiddenSubmission(entry, scope, store.getState()),
+  );
 
   function refetchTags(tags: readonly Tag[]) {
     store.dispatch(generatedApi.util.invalidateTags([...tags]));
@@ -39,6 +49,9 @@ export function startSync(
     }
     if (tags.includes('Archive')) {
       documentRevalidator.schedule();
+    }
+    if (tags.includes('Forms')) {
+      submissionRevalidator.schedule();
     }
   }
 
@@ -99,6 +112,7 @@ export function startSync(
   return () => {
     scheduleRefresh.cancel();
     documentRevalidator.stop();
+    submissionRevalidator.stop();
     unsubscribeNetwork();
     unsubscribeEvents?.();
     appStateSubscription.remove();

@@ -71,7 +71,7 @@ export async function openWorkspace(
 ): Promise<Workspace> {
   const { keyValueStorage, fileStorage } = services;
   let isClosed = false;
-  const api = services.createApi({
+  const scopedApi = services.createApi({
     ...scope,
     onSessionExpired: () => {
       if (!isClosed) {
@@ -79,6 +79,16 @@ export async function openWorkspace(
       }
     },
   });
+  const api: Api = {
+    ...scopedApi,
+    async download(request) {
+      await scopedApi.download(request);
+      // A download can end after a sign-out has cleared the user's files.
+      if (isClosed) {
+        await fileStorage.remove(request.path);
+      }
+    },
+  };
   const store = createStore(api, keyValueStorage, getStoragePath(scope, 'drafts'));
   const storage = createQueueStorage(keyValueStorage, getStoragePath(scope, 'queue'), store);
   const queue = await openOfflineQueue({ store, api, fileStorage, storage });

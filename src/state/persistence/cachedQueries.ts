@@ -5,7 +5,7 @@ import { baseApi } from '../api/baseApi';
 import { convertToFailure, isRejection } from '../api/failure';
 
 type ApiState = ReturnType<typeof baseApi.reducer>;
-type QueryEntry = ApiState['queries'][string];
+export type QueryEntry = ApiState['queries'][string];
 
 const MAX_STORED_QUERY_COUNT = 200;
 

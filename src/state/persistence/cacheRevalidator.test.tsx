@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { openArchive } from '../../../dev/testing/archiveSteps';
 import { createTestDocument } from '../../../dev/testing/factories/archive';
-import { advanceTime, applyChange, press } from '../../../dev/testing/renderApp';
+import {
+  createTestSubmission,
+  createTestTemplate,
+  editTestTemplate,
+} from '../../../dev/testing/factories/forms';
+import { advanceTime, applyChange, press, renderApp } from '../../../dev/testing/renderApp';
 import { createTestCompany } from '../../../dev/testing/testCompany';
 
 const REVALIDATION_DURATION_MS = 32_000;
@@ -64,4 +69,20 @@ it('does not show a refused document again when a later refetch fails', async ()
   await applyChange(restrictDocument);
 
   expect(screen.queryByRole('button', { name: 'Send a copy' })).toBeNull();
+});
+
+it("removes a colleague's submission once its form is no longer open to everyone", async () => {
+  const { admin, staff } = createTestCompany();
+  const template = createTestTemplate(admin, { everyoneSeesSubmissions: true });
+  createTestSubmission(admin, template, { vehicle: 'Blue van' });
+  const { keyValueStorage } = (await renderApp(staff, 'Forms')).services;
+  await press(/^Van check/);
+  await screen.findByText('Blue van');
+  await press('Back');
+
+  await applyChange(() => editTestTemplate(admin, template, { everyoneSeesSubmissions: false }));
+  await advanceTime(REVALIDATION_DURATION_MS);
+
+  const storedValues = await keyValueStorage.getMany(await keyValueStorage.getAllKeys());
+  expect(JSON.stringify(storedValues)).not.toContain('Blue van');
 });

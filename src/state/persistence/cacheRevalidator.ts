@@ -5,29 +5,30 @@ import { convertToFailure, isRejection } from '../api/failure';
 import { pagedApi } from '../api/generated/pagedEndpoints';
 import { removeUnreferencedDownloads } from '../files/removeUnreferencedFiles';
 import type { AppStore } from '../store';
-import { isCachedDocumentQuery } from './cachedQueries';
+import type { QueryEntry } from './cachedQueries';
 import type { StorageOwner } from './storagePaths';
 
 const REVALIDATION_DELAY_MS = 30_000;
 
-interface DocumentRevalidator {
+interface CacheRevalidator {
   schedule(): void;
   stop(): void;
 }
 
 /**
- * An event does not say which document was deleted or restricted, and RTK Query refetches only what
- * a screen shows. This refetches every cached document query, then removes the orphaned downloads.
+ * An event does not say which record the member may no longer see, and RTK Query refetches only what
+ * a screen shows. This refetches the matching cached queries, then removes the orphaned downloads.
  */
-export function createDocumentRevalidator(
+export function createCacheRevalidator(
   fileStorage: FileStorage,
   owner: StorageOwner,
   store: AppStore,
-): DocumentRevalidator {
+  needsRevalidation: (entry: QueryEntry) => boolean,
+): CacheRevalidator {
   let isStopped = false;
 
-  async function revalidateDocuments() {
-    const entries = Object.values(store.getState().api.queries).filter(isCachedDocumentQuery);
+  async function revalidateQueries() {
+    const entries = Object.values(store.getState().api.queries).filter(needsRevalidation);
     // Oldest first, which preserves the order in which entries are evicted.
     for (const entry of sortBy(entries, 'fulfilledTimeStamp')) {
       // The endpoints differ only in the type of their arguments.
@@ -45,7 +46,7 @@ export function createDocumentRevalidator(
     await removeUnreferencedDownloads(fileStorage, owner, store);
   }
 
-  const schedule = throttle(() => void revalidateDocuments(), REVALIDATION_DELAY_MS, {
+  const schedule = throttle(() => void revalidateQueries(), REVALIDATION_DELAY_MS, {
     leading: false,
   });
   return {
