@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createTestCompany } from '../factories/company.ts';
+import { createTestCompany, createTestUser } from '../factories/company.ts';
 import { buildBody, buildUrl, prepareRequest } from './fixture.ts';
 import {
   buildCorruptedArbitrary,
@@ -59,8 +59,11 @@ async function buildFormats(ids, { body }) {
 }
 
 async function prepareBaseRequest({ server, admin }, operation) {
-  const needsOwnCompany = operation.method !== 'GET' && SINGLE_USE_PATH.test(operation.path);
-  const caller = needsOwnCompany ? await createTestCompany(server) : admin;
+  const needsNewCaller = operation.method !== 'GET' && SINGLE_USE_PATH.test(operation.path);
+  // A company's only admin cannot delete their account.
+  const createCaller =
+    operation.operationId === 'deleteAccount' ? createTestUser : createTestCompany;
+  const caller = needsNewCaller ? await createCaller(server) : admin;
   return { caller, baseRequest: await prepareRequest(server, caller, operation) };
 }
 
