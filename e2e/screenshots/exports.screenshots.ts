@@ -19,6 +19,7 @@ test('finance exports', async ({ openApp }) => {
   await app.page.keyboard.press('Escape');
   await app
     .getByRole('button', /Collection.+/)
+    .filter({ hasNotText: 'Voided' })
     .first()
     .click();
   await app.press('Share receipt');

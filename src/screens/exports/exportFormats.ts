@@ -10,7 +10,7 @@ interface FormatDetails {
 export const EXPORT_FORMATS = {
   pdf: {
     label: 'PDF',
-    detail: 'To send or print',
+    detail: 'Ready to print',
     icon: 'document-text-outline',
     mimeType: 'application/pdf',
   },

@@ -1,5 +1,5 @@
 import { camelCase, difference, uniq } from 'es-toolkit';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { createTestDocument } from '../../../test/factories/archive.ts';
 import { createTestCompany } from '../../../test/factories/company.ts';
 import { fetchZipEntries, insertItems, parseCsv } from '../../../test/factories/exports.ts';
@@ -89,6 +89,17 @@ it('names a file that storage no longer has', async () => {
   const entries = await fetchZipEntries(admin);
 
   expect(Buffer.from(entries['missing-files.txt']).toString()).toContain(fileRef);
+});
+
+it('fails the download when a file cannot be read', async () => {
+  const admin = await createTestCompany(server);
+  await createTestDocument(admin);
+  vi.spyOn(server.context.fileStorage, 'read').mockImplementationOnce(async function* () {
+    yield Buffer.from('first chunk');
+    throw new Error('read failed');
+  });
+
+  await expect(admin.get('/exports/company')).rejects.toThrow('terminated');
 });
 
 it('holds no password hash, token or invitation code', async () => {

@@ -3,7 +3,8 @@ import type { Page, PageQuery } from '../../http/pagination.ts';
 import type { Member } from '../members/members.schemas.ts';
 import { listMembers } from '../members/members.service.ts';
 
-export const PAGE_SIZE = 1000;
+/** The rows of larger pages outlive minor garbage collections, which raises peak memory. */
+export const PAGE_SIZE = 250;
 /** One submission can hold 100,000 characters. */
 export const SUBMISSION_PAGE_SIZE = 100;
 

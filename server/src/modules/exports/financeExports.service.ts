@@ -12,7 +12,7 @@ import { ApiError } from '../../http/apiError.ts';
 import { getBalanceChange, hasMethod } from '../finance/finance.rules.ts';
 import type { CurrentAccount } from '../finance/finance.schemas.ts';
 import { findAccountPage, getFinanceEntry } from '../finance/finance.service.ts';
-import { findLedgerPage, getBalanceBroughtForward } from '../finance/financeLedger.queries.ts';
+import { findLedgerPage, getBalanceBroughtForward } from '../finance/financeLedger.service.ts';
 import { loadMemberNames, mapPages } from './exportPages.ts';
 
 const MAX_PDF_ENTRY_COUNT = 1000;

@@ -7,11 +7,14 @@ import type { Cell, Table, TableColumn } from '../../documents/table.ts';
 import { ApiError } from '../../http/apiError.ts';
 import { getFileKey } from '../files/files.service.ts';
 import { renderThumbnail } from '../files/images.ts';
-import { findFieldHistories, type FieldHistory } from '../forms/formFields.queries.ts';
 import type { FormSubmission } from '../forms/forms.schemas.ts';
 import { getAnswer } from '../forms/formSubmissions.rules.ts';
 import { getSubmission, listSubmissions } from '../forms/formSubmissions.service.ts';
-import { getVisibleState } from '../forms/formTemplates.service.ts';
+import {
+  findFieldHistories,
+  getVisibleState,
+  type FieldHistory,
+} from '../forms/formTemplates.service.ts';
 import { loadMemberNames, mapPages, SUBMISSION_PAGE_SIZE } from './exportPages.ts';
 
 const MAX_FIELD_COLUMN_COUNT = 1000;

@@ -6,7 +6,7 @@ import type { Table } from '../../documents/table.ts';
 import { ApiError } from '../../http/apiError.ts';
 import type { StockItem } from '../stock/stock.schemas.ts';
 import { findItemPage, getStockItem } from '../stock/stock.service.ts';
-import { findStockHistoryPage, type HistoryFilter } from '../stock/stockHistory.queries.ts';
+import { findStockHistoryPage, type HistoryFilter } from '../stock/stockHistory.service.ts';
 import { loadMemberNames, mapPages } from './exportPages.ts';
 import type { LabelQuery } from './exports.schemas.ts';
 

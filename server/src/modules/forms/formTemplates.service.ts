@@ -22,6 +22,8 @@ import {
   type TemplateState,
 } from './formTemplates.rules.ts';
 
+export { findFieldHistories, type FieldHistory } from './formFields.queries.ts';
+
 function requireView({ role }: MemberContext, state: TemplateState): FormTemplate {
   return requireFound(buildTemplateView(state, role), `templateId ${state.id}`);
 }

@@ -12,7 +12,7 @@ export function CompanyExportRow(): ReactElement {
       <MenuRow
         title="Export company"
         detail="Every record and file, as one ZIP"
-        icon="download-outline"
+        icon="share-outline"
         onPress={() => setIsExporting(true)}
       />
       {isExporting && (

@@ -1,0 +1,1 @@
+export { findLedgerPage, getBalanceBroughtForward } from './financeLedger.queries.ts';

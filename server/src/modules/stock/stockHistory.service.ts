@@ -1,0 +1,1 @@
+export { findStockHistoryPage, type HistoryFilter } from './stockHistory.queries.ts';
