@@ -27,7 +27,7 @@ describe('a saved file', () => {
       'UTF-16LE': iconv.encode(CLEAN, 'utf-16le', { addBOM: true }),
       'UTF-16BE': iconv.encode(CLEAN, 'utf-16be', { addBOM: true }),
       'UTF-16 and no byte-order mark': iconv.encode(CLEAN, 'utf-16le'),
-      'Windows-1252': iconv.encode(CLEAN, 'windows-1252'),
+
       CRLF: CLEAN.replaceAll('\n', '\r\n'),
       CR: CLEAN.replaceAll('\n', '\r'),
       'mixed line ends': CLEAN.replace('\n', '\r\n'),
@@ -80,6 +80,7 @@ describe('a saved file', () => {
 
 describe('the encoding', () => {
   it.each([
+    ['windows-1252', 'Müller Größe'],
     ['windows-1251', 'Молоток слесарный'],
     ['windows-1254', 'Işık Ağır'],
     ['windows-1250', 'Łódź śruba żółta'],
