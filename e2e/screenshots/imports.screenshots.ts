@@ -1,5 +1,5 @@
 import { createRecord, createTestCompany } from '../support/backend';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { chooseSpreadsheet, openAccountImport, openStockImport } from '../support/imports';
 import { capture } from './capture';
 
@@ -46,6 +46,7 @@ test('stock import', async ({ openApp }) => {
   await app.press(/^Quantity/);
   await capture(app, 'imports-column');
   await app.press(/^On hand/);
+  await expect(app.getByRole('button', 'Import 3 items')).not.toHaveAttribute('aria-busy', 'true');
   await app.press('Import 3 items');
   await app.waitForText('Import complete');
   await capture(app, 'imports-complete');
