@@ -36,7 +36,7 @@ it('imports with the choices of the preview', async () => {
   await applyChange(() =>
     fireEvent(screen.getByLabelText('Use as a stock count'), 'valueChange', true),
   );
-  await press(/Name.*Product/);
+  await press(/Product/);
   await press(/Column B/);
 
   await press('Import 1 item');
