@@ -80,13 +80,21 @@ describe('a saved file', () => {
 
 describe('the encoding', () => {
   it.each([
-    ['windows-1252', 'Müller Größe'],
-    ['windows-1251', 'Молоток слесарный'],
-    ['windows-1254', 'Işık Ağır'],
-    ['windows-1250', 'Łódź śruba żółta'],
-    ['windows-1253', 'Βίδα χάλυβα'],
-  ])('%s is detected in a file of one row', async (encoding, name) => {
-    const report = await previewItems(iconv.encode(`Name;SKU\r\n${name};A-1\r\n`, encoding));
+    ['windows-1252', 'UTC', 'Müller Größe'],
+    ['windows-1252', 'Europe/Paris', 'Écrou à œillet'],
+    ['windows-1250', 'Europe/Warsaw', 'Łódź'],
+    ['windows-1251', 'Europe/Sofia', 'Болт М8'],
+    ['windows-1251', 'Europe/Berlin', 'Молоток слесарный'],
+    ['windows-1253', 'Europe/Athens', 'Κόλλα'],
+    ['windows-1254', 'Europe/Istanbul', 'Şerit metre'],
+    ['windows-1255', 'Asia/Jerusalem', 'בורג'],
+    ['windows-1256', 'Africa/Cairo', 'مسمار'],
+    ['windows-1257', 'Europe/Riga', 'Skrūve'],
+  ])('%s is read in %s from a file of one row', async (encoding, timeZone, name) => {
+    const regionalAdmin = await createTestCompany(server, { timeZone });
+    const bytes = iconv.encode(`Name;SKU\r\n${name};A-1\r\n`, encoding);
+
+    const report = await previewImport(regionalAdmin, 'stock-items', bytes);
 
     expect(report.rows[0].values.name).toBe(name);
   });

@@ -6,6 +6,7 @@ import { runInTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../http/apiError.ts';
 import { readMultipart } from '../../http/multipart.ts';
 import { listEncodingSamples } from './encodingSamples.ts';
+import { getRegionalEncoding } from './regionalEncodings.ts';
 import type { Importer } from './importer.ts';
 import { planImport, type ImportPlan } from './importPlan.ts';
 import { lockImports } from './imports.queries.ts';
@@ -112,6 +113,7 @@ export async function importFile<Values extends object, Stored extends Values>(
     const table = await readTable(bytes, {
       headerKeys: importer.fields.flatMap(({ headers }) => headers.map(buildHeaderKey)),
       encoding: query.encoding,
+      regionalEncoding: getRegionalEncoding(context.company.timeZone),
       sheetIndex: query.sheetIndex,
     });
     const plan = await (query.dryRun ? planImport : storeTable)(context, importer, table, query);

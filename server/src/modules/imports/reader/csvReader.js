@@ -1,22 +1,32 @@
+import { maxBy } from 'es-toolkit/array';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { findHeader, HEADER_SEARCH_ROW_COUNT } from './headerRow.js';
 
-const DETECT_OPTIONS = {
-  // Each further code page makes wrong guesses on short files more frequent.
-  includeEncodings: [
-    'utf-8',
-    'utf-16-le',
-    'utf-16-be',
-    'windows-1250',
-    'windows-1251',
-    'windows-1252',
-    'windows-1253',
-    'windows-1254',
-  ],
-  maxBytes: Number.MAX_SAFE_INTEGER,
-};
+/** The encodings that the bytes alone can identify: Unicode, and Cyrillic or Greek text. */
+const DISTINCT_ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'windows-1251', 'windows-1253'];
+
+/** On lists of names, the detector's confidence in a wrong code page reaches about 0.05. */
+const REGIONAL_CONFIDENCE_BONUS = 0.06;
+
+/**
+ * @param {Buffer} bytes
+ * @param {string} regionalEncoding
+ */
+function detectEncoding(bytes, regionalEncoding) {
+  const candidates = chardet.detectAll(bytes, {
+    includeEncodings: [...DISTINCT_ENCODINGS, regionalEncoding],
+    ignoreThreshold: true,
+    maxBytes: Number.MAX_SAFE_INTEGER,
+  });
+  const bestCandidate = maxBy(
+    candidates,
+    ({ encoding, confidence }) =>
+      confidence + (encoding?.toLowerCase() === regionalEncoding ? REGIONAL_CONFIDENCE_BONUS : 0),
+  );
+  return String(bestCandidate?.encoding).toLowerCase();
+}
 
 /**
  * Takes the header's delimiter, because titles and decimal commas suggest others.
@@ -41,8 +51,7 @@ function findDelimiter(text, headerKeys) {
  * @returns {import('./tableReader.ts').RawSheet}
  */
 export function readCsv(bytes, { headerKeys, ...options }) {
-  const encoding =
-    options.encoding ?? String(chardet.detect(bytes, DETECT_OPTIONS).encoding).toLowerCase();
+  const encoding = options.encoding ?? detectEncoding(bytes, options.regionalEncoding);
   // A spreadsheet does not count the `sep=;` line as a row.
   const text = iconv
     .decode(bytes, encoding)

@@ -39,6 +39,8 @@ export interface ReadOptions {
   /** The known headers, by which the sheet and its header row are found. */
   headerKeys: string[];
   encoding?: string;
+  /** The code page that a CSV file most likely has, unless it is Unicode. */
+  regionalEncoding: string;
   sheetIndex?: number;
 }
 
