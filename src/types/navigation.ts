@@ -38,7 +38,7 @@ export type RootRoutes = {
 
 export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
 
-export type TabScreenProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+export type TabRouteProps<Name extends keyof TabRoutes> = CompositeScreenProps<
   BottomTabScreenProps<TabRoutes, Name>,
   ScreenProps<keyof RootRoutes>
 >;

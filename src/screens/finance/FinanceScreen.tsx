@@ -9,7 +9,7 @@ import {
 } from '../../state/api/generated/endpoints';
 import { getQueryState } from '../../state/api/loadState';
 import { useCurrentMember } from '../../state/session/sessionContext';
-import type { TabScreenProps } from '../../types/navigation';
+import type { TabRouteProps } from '../../types/navigation';
 import { formatMoney, type Currency } from '../../utils/money';
 import { BALANCES_EXPORT } from '../exports/exportDefinitions';
 import { ExportSheet } from '../exports/ExportSheet';
@@ -31,7 +31,7 @@ function describeNetBalance(insights: FinanceInsights | undefined, currency: Cur
   return netMinor === 0 ? text : `${text} ${netMinor > 0 ? 'owed to you' : 'you owe'}`;
 }
 
-export function FinanceScreen({ navigation, route }: TabScreenProps<'Finance'>): ReactElement {
+export function FinanceScreen({ navigation, route }: TabRouteProps<'Finance'>): ReactElement {
   const view = route.params?.view ?? 'accounts';
   const { company } = useCurrentMember();
   const { data: insights, ...insightsState } = getQueryState(useGetFinanceInsightsQuery());

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { formatAmountInput, parseAmountInput, validateAmountInput } from './amounts';
+import { formatEditableAmount, parseAmountInput, validateAmountInput } from './amounts';
 
 it.each([
   ['19.99', 2, 1999],
@@ -17,7 +17,7 @@ it('parses every formatted amount back to the same minor units', () => {
     fc.integer({ min: 1, max: 1e13 }),
     fc.integer({ min: 0, max: 4 }),
     (amountMinor, exponent) => {
-      expect(parseAmountInput(formatAmountInput(amountMinor, exponent), exponent)).toBe(
+      expect(parseAmountInput(formatEditableAmount(amountMinor, exponent), exponent)).toBe(
         amountMinor,
       );
     },

@@ -25,7 +25,7 @@ export function parseAmountInput(text: string, currencyExponent: number): number
   return Number(`${integerPart}${fractionPart.padEnd(currencyExponent, '0')}`);
 }
 
-export function formatAmountInput(amountMinor: number, currencyExponent: number): string {
+export function formatEditableAmount(amountMinor: number, currencyExponent: number): string {
   return formatDecimalInput((amountMinor / 10 ** currencyExponent).toFixed(currencyExponent));
 }
 

@@ -12,7 +12,7 @@ import { useCurrentMember } from '../../state/session/sessionContext';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 import { formatDateParts } from '../../utils/dates';
-import { addMonths, formatLongDate } from './calendarDates';
+import { formatLongDate, shiftMonth } from './calendarDates';
 import { LeaveRequestRow } from './components/LeaveRequestRow';
 import { MonthGrid } from './components/MonthGrid';
 import { PeriodStepper } from './components/PeriodStepper';
@@ -30,7 +30,7 @@ export function LeaveCalendarScreen({ navigation }: ScreenProps<'LeaveCalendar'>
   const firstDate = `${month}-01`;
 
   function stepMonth(offset: number) {
-    setMonth(addMonths(month, offset));
+    setMonth(shiftMonth(month, offset));
     setSelectedDate(undefined);
   }
 

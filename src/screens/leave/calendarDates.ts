@@ -17,7 +17,7 @@ export function formatLongDate(date: string): string {
 }
 
 /** `month` is `YYYY-MM` text. */
-export function addMonths(month: string, monthCount: number): string {
+export function shiftMonth(month: string, monthCount: number): string {
   return dayjs(`${month}-01`).add(monthCount, 'month').format('YYYY-MM');
 }
 

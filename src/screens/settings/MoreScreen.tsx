@@ -5,12 +5,12 @@ import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { MenuRow } from '../../components/lists/MenuRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { useCurrentMember } from '../../state/session/sessionContext';
-import type { TabScreenProps } from '../../types/navigation';
+import type { TabRouteProps } from '../../types/navigation';
 import { MembersRow } from './components/MembersRow';
 import { ProfileCard } from './components/ProfileCard';
 import { SyncRow } from './components/SyncRow';
 
-export function MoreScreen({ navigation }: TabScreenProps<'More'>): ReactElement {
+export function MoreScreen({ navigation }: TabRouteProps<'More'>): ReactElement {
   const { company, isAdmin } = useCurrentMember();
   return (
     <ScreenLayout header={<ScreenHeader variant="tab" title="More" subtitle={company.name} />}>

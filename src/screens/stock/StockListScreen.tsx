@@ -16,7 +16,7 @@ import {
   stockItemSet,
 } from '../../state/workingSet/stockItems';
 import { useRecordSetState } from '../../state/workingSet/useRecordSetState';
-import type { TabScreenProps } from '../../types/navigation';
+import type { TabRouteProps } from '../../types/navigation';
 import { formatNumber } from '../../utils/numbers';
 import { filterBySearch } from '../../utils/search';
 import { formatCount, joinDetails } from '../../utils/text';
@@ -43,7 +43,7 @@ const EMPTY_STATUSES = {
   },
 } satisfies Record<string, StatusViewProps>;
 
-export function StockListScreen({ navigation, route }: TabScreenProps<'Stock'>): ReactElement {
+export function StockListScreen({ navigation, route }: TabRouteProps<'Stock'>): ReactElement {
   const filter = route.params?.filter ?? 'all';
   const { isAdmin } = useCurrentMember();
   const [isMenuOpen, setIsMenuOpen] = useState(false);

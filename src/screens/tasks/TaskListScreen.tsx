@@ -7,7 +7,7 @@ import type { TaskStatus } from '../../state/api/generated/endpoints';
 import { useAppSelector } from '../../state/hooks';
 import { useCurrentUser } from '../../state/session/sessionContext';
 import { selectOpenTasks, selectOpenTasksOfAssignee } from '../../state/workingSet/tasks';
-import type { TabScreenProps } from '../../types/navigation';
+import type { TabRouteProps } from '../../types/navigation';
 import { StatusChips } from './components/StatusChips';
 import { TaskListHeader } from './components/TaskListHeader';
 import { TaskRow } from './components/TaskRow';
@@ -48,7 +48,7 @@ const EMPTY_STATUSES = {
   },
 } satisfies Record<string, StatusViewProps>;
 
-export function TaskListScreen({ navigation, route }: TabScreenProps<'Tasks'>): ReactElement {
+export function TaskListScreen({ navigation, route }: TabRouteProps<'Tasks'>): ReactElement {
   const view = route.params?.view ?? 'mine';
   const userId = useCurrentUser().id;
   const [status, setStatus] = useState<TaskStatus>('todo');

@@ -4,7 +4,7 @@ import type { FieldProps } from '../../../components/forms/fieldProps';
 import type { TextBoxProps } from '../../../components/forms/TextBox';
 import { TextField } from '../../../components/forms/TextField';
 import { useCurrentMember } from '../../../state/session/sessionContext';
-import { formatAmountInput, validateAmountInput } from '../amounts';
+import { formatEditableAmount, validateAmountInput } from '../amounts';
 
 /** The value is the typed text, in the company's currency. */
 export function AmountField<Values extends FieldValues, Name extends FieldPath<Values>>({
@@ -16,7 +16,7 @@ export function AmountField<Values extends FieldValues, Name extends FieldPath<V
     <TextField
       rules={{ validate: text => validateAmountInput(text, currencyExponent, { isOptional }) }}
       inputMode={currencyExponent === 0 ? 'numeric' : 'decimal'}
-      placeholder={formatAmountInput(0, currencyExponent)}
+      placeholder={formatEditableAmount(0, currencyExponent)}
       suffix={currency}
       maxLength={24}
       {...props}

@@ -6,7 +6,7 @@ import type { FinanceEntryType } from '../../../state/api/generated/endpoints';
 import { useCurrentMember } from '../../../state/session/sessionContext';
 import { formatMoney } from '../../../utils/money';
 import {
-  formatAmountInput,
+  formatEditableAmount,
   getBalanceChange,
   hasMethod,
   parseAmountInput,
@@ -61,7 +61,7 @@ export function EntryAmountFields({
           <Chip
             label={`Full balance · ${formatMoney(settlingMinor, company)}`}
             onPress={() =>
-              setValue('amount', formatAmountInput(settlingMinor, currencyExponent), {
+              setValue('amount', formatEditableAmount(settlingMinor, currencyExponent), {
                 shouldDirty: true,
                 shouldValidate: true,
               })

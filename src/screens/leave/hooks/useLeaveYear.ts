@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useCurrentMember } from '../../../state/session/sessionContext';
 import { DATE_PATTERN, formatFullDate, formatShortDate } from '../../../utils/dates';
-import { addMonths } from '../calendarDates';
+import { shiftMonth } from '../calendarDates';
 import type { PeriodStepperProps } from '../components/PeriodStepper';
 import { formatLeaveYear } from '../leaveLabels';
 
@@ -19,7 +19,7 @@ export function useLeaveYear(initialYear?: number): LeaveYear {
   const [selectedYear, setSelectedYear] = useState(initialYear);
   const monthOffset = company.leaveYearStartMonth - 1;
   const year = selectedYear ?? dayjs(today).subtract(monthOffset, 'month').year();
-  const start = `${addMonths(`${year}-01`, monthOffset)}-01`;
+  const start = `${shiftMonth(`${year}-01`, monthOffset)}-01`;
   const end = dayjs(start).add(1, 'year').subtract(1, 'day').format(DATE_PATTERN);
   return {
     year,
