@@ -54,6 +54,11 @@ export function formatWeekdayDate(date: string): string {
   return formatDateParts(date, { weekday: 'short', day: 'numeric', month: 'short' });
 }
 
+/** Formats `YYYY-MM` as "January 2027". */
+export function formatMonth(month: string): string {
+  return formatDateParts(`${month}-01`, { month: 'long', year: 'numeric' });
+}
+
 function formatClockTime(timestamp: string, timeZone: string): string {
   return getDateFormat({ timeZone, timeStyle: 'short' }).format(new Date(timestamp));
 }

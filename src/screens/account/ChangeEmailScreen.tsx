@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { ConnectionNotice } from '../../components/feedback/ConnectionNotice';
+import { EmailField } from '../../components/forms/EmailField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { Card } from '../../components/ui/Card';
 import { convertToFailure } from '../../state/api/failure';
@@ -11,7 +12,6 @@ import {
 } from '../../state/api/generated/endpoints';
 import { useCurrentUser } from '../../state/session/sessionContext';
 import type { ScreenProps } from '../../types/navigation';
-import { EmailField } from './components/EmailField';
 import { FormIntro } from './components/FormIntro';
 import { ReauthenticationSheet } from './components/ReauthenticationSheet';
 

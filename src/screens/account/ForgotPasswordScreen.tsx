@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { ConnectionNotice } from '../../components/feedback/ConnectionNotice';
+import { EmailField } from '../../components/forms/EmailField';
 import { useSubmit } from '../../components/forms/useSubmit';
 import { Button } from '../../components/ui/Button';
 import { useRequestPasswordResetMutation } from '../../state/api/generated/endpoints';
 import type { ScreenProps } from '../../types/navigation';
 import { StepHeader } from './components/AuthHeaders';
 import { AuthLayout } from './components/AuthLayout';
-import { EmailField } from './components/EmailField';
 import { LinkPrompt } from './components/LinkPrompt';
 
 export function ForgotPasswordScreen({

@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { ConnectionNotice } from '../../components/feedback/ConnectionNotice';
 import { presentSuccess } from '../../components/feedback/toasts';
 import { useAction } from '../../components/feedback/useAction';
+import { CodeField } from '../../components/forms/CodeField';
 import { useSubmit } from '../../components/forms/useSubmit';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
@@ -14,7 +15,6 @@ import { useSessionActions } from '../../state/session/useSessionActions';
 import type { ScreenProps } from '../../types/navigation';
 import { StepHeader } from './components/AuthHeaders';
 import { AuthLayout } from './components/AuthLayout';
-import { CodeField } from './components/CodeField';
 import { LinkPrompt } from './components/LinkPrompt';
 import { PasswordField } from './components/PasswordField';
 

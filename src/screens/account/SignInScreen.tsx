@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ConnectionNotice } from '../../components/feedback/ConnectionNotice';
+import { EmailField } from '../../components/forms/EmailField';
 import { Notice } from '../../components/ui/Notice';
 import { TextButton } from '../../components/ui/TextButton';
 import { useDeviceSelector } from '../../state/hooks';
@@ -8,7 +9,6 @@ import type { ScreenProps } from '../../types/navigation';
 import { WelcomeHeader } from './components/AuthHeaders';
 import { AuthLayout } from './components/AuthLayout';
 import { CredentialButtons } from './components/CredentialButtons';
-import { EmailField } from './components/EmailField';
 import { LinkPrompt } from './components/LinkPrompt';
 import { PasswordField } from './components/PasswordField';
 import { useSignInForm } from './hooks/useSignInForm';

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { ConnectionNotice } from '../../components/feedback/ConnectionNotice';
+import { CodeField } from '../../components/forms/CodeField';
+import { EmailField } from '../../components/forms/EmailField';
 import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
 import { useDeviceSelector } from '../../state/hooks';
 import type { ScreenProps } from '../../types/navigation';
 import { StepHeader } from './components/AuthHeaders';
 import { AuthLayout } from './components/AuthLayout';
-import { CodeField } from './components/CodeField';
 import { CredentialButtons } from './components/CredentialButtons';
-import { EmailField } from './components/EmailField';
 import { LinkPrompt } from './components/LinkPrompt';
 import { NameField } from './components/NameField';
 import { PasswordField } from './components/PasswordField';

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { ConnectionNotice } from '../../components/feedback/ConnectionNotice';
+import { CodeField } from '../../components/forms/CodeField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useSubmit } from '../../components/forms/useSubmit';
 import { Column } from '../../components/layout/Stacks';
@@ -13,7 +14,6 @@ import { useDeviceDispatch, useDeviceSelector, useWorkspace } from '../../state/
 import { useCurrentUser } from '../../state/session/sessionContext';
 import { linkHandled } from '../../state/slices/linksSlice';
 import type { ScreenProps } from '../../types/navigation';
-import { CodeField } from '../account/components/CodeField';
 
 export function JoinCompanyScreen({ navigation }: ScreenProps<'JoinCompany'>): ReactElement {
   const { email, hasPendingInvite } = useCurrentUser();

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ConnectionNotice } from '../../components/feedback/ConnectionNotice';
 import { DateField } from '../../components/forms/DateField';
 import { FormScreen } from '../../components/forms/FormScreen';
+import { listOptions } from '../../components/forms/listOptions';
 import { SelectField } from '../../components/forms/SelectField';
 import { TextField } from '../../components/forms/TextField';
 import { requireText } from '../../components/forms/validators';
@@ -18,7 +19,7 @@ import { getQueryState } from '../../state/api/loadState';
 import type { ScreenProps } from '../../types/navigation';
 import { AmountField } from './components/AmountField';
 import { OpeningSignField } from './components/OpeningSignField';
-import { KIND_LABELS, listOptions } from './financeLabels';
+import { KIND_LABELS } from './financeLabels';
 import { useAccountEditor } from './hooks/useAccountEditor';
 
 const ACCOUNT_LIMITS = LIMITS.CreateCurrentAccountInput;

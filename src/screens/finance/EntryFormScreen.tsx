@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ConnectionNotice } from '../../components/feedback/ConnectionNotice';
 import { DateField } from '../../components/forms/DateField';
 import { FormScreen } from '../../components/forms/FormScreen';
+import { listOptions } from '../../components/forms/listOptions';
 import { SelectField } from '../../components/forms/SelectField';
 import { TextField } from '../../components/forms/TextField';
 import { Card } from '../../components/ui/Card';
@@ -14,7 +15,7 @@ import { hasMethod } from './amounts';
 import { AccountField } from './components/AccountField';
 import { DueDateFields } from './components/DueDateFields';
 import { EntryAmountFields } from './components/EntryAmountFields';
-import { ENTRY_LABELS, listOptions, METHOD_LABELS } from './financeLabels';
+import { ENTRY_LABELS, METHOD_LABELS } from './financeLabels';
 import { useEntryForm } from './hooks/useEntryForm';
 
 export function EntryFormScreen({ navigation, route }: ScreenProps<'EntryForm'>): ReactElement {

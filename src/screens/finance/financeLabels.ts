@@ -5,8 +5,6 @@ import type {
   FinanceMethod,
 } from '../../state/api/generated/endpoints';
 import type { Tone } from '../../theme';
-import type { Option } from '../../types/options';
-import { formatDateParts } from '../../utils/dates';
 import { formatMoney, type Currency } from '../../utils/money';
 
 interface EntryLabels {
@@ -56,15 +54,6 @@ export const METHOD_LABELS: Record<FinanceMethod, string> = {
   card: 'Card',
   other: 'Other',
 };
-
-export function listOptions<Value extends string>(labels: Record<Value, string>): Option<Value>[] {
-  return (Object.keys(labels) as Value[]).map(value => ({ value, label: labels[value] }));
-}
-
-/** Formats `YYYY-MM` as "January 2027". */
-export function formatMonth(month: string): string {
-  return formatDateParts(`${month}-01`, { month: 'long', year: 'numeric' });
-}
 
 export function describeOpeningSign(sign: number): string {
   return sign > 0 ? 'They owe us' : 'We owe them';

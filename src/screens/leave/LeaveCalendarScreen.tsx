@@ -11,7 +11,7 @@ import { getQueryState } from '../../state/api/loadState';
 import { useCurrentMember } from '../../state/session/sessionContext';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
-import { formatDateParts } from '../../utils/dates';
+import { formatDateParts, formatMonth } from '../../utils/dates';
 import { formatLongDate, shiftMonth } from './calendarDates';
 import { LeaveRequestRow } from './components/LeaveRequestRow';
 import { MonthGrid } from './components/MonthGrid';
@@ -57,11 +57,7 @@ export function LeaveCalendarScreen({ navigation }: ScreenProps<'LeaveCalendar'>
         header={
           <>
             <Card gap="xs" style={styles.calendar}>
-              <PeriodStepper
-                unit="month"
-                label={formatDateParts(firstDate, { month: 'long', year: 'numeric' })}
-                onStep={stepMonth}
-              />
+              <PeriodStepper unit="month" label={formatMonth(month)} onStep={stepMonth} />
               <MonthGrid
                 month={month}
                 data={data}

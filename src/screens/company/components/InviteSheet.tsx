@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { ConnectionNotice } from '../../../components/feedback/ConnectionNotice';
 import { presentSuccess } from '../../../components/feedback/toasts';
+import { EmailField } from '../../../components/forms/EmailField';
 import { SelectField } from '../../../components/forms/SelectField';
 import { useRecordId } from '../../../components/forms/useRecordId';
 import { useSubmit } from '../../../components/forms/useSubmit';
@@ -12,7 +13,6 @@ import {
   useCreateInviteMutation,
   type CreateInviteInput,
 } from '../../../state/api/generated/endpoints';
-import { EmailField } from '../../account/components/EmailField';
 import { ROLE_LABELS, ROLE_OPTIONS } from '../roleLabels';
 
 export function InviteSheet({

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { NO_MATCHES, type StatusViewProps } from '../../../components/feedback/StatusView';
+import { listOptions } from '../../../components/forms/listOptions';
 import { CardList } from '../../../components/lists/CardList';
 import { AddButton } from '../../../components/ui/AddButton';
 import { FilterChips } from '../../../components/ui/FilterChips';
@@ -10,7 +11,6 @@ import type {
   ListCurrentAccountsApiArg,
 } from '../../../state/api/generated/endpoints';
 import { useDebouncedValue } from '../../../utils/useDebouncedValue';
-import { listOptions } from '../financeLabels';
 import { useAccountList } from '../hooks/useAccountList';
 import { AccountRow } from './AccountRow';
 import { BalanceTiles } from './BalanceTiles';

@@ -8,7 +8,7 @@ import { Text } from '../../../components/ui/Text';
 import type { FinanceMonth } from '../../../state/api/generated/endpoints';
 import { useCurrentMember } from '../../../state/session/sessionContext';
 import { spacing } from '../../../theme';
-import { formatMonth } from '../financeLabels';
+import { formatMonth } from '../../../utils/dates';
 import { CashFlowChart } from './CashFlowChart';
 import { LegendRow } from './LegendRow';
 

@@ -5,10 +5,9 @@ import { Text } from '../../../components/ui/Text';
 import type { FinanceMonth } from '../../../state/api/generated/endpoints';
 import { useCurrentMember } from '../../../state/session/sessionContext';
 import { createStyles, fonts, GUTTER, spacing, useTheme } from '../../../theme';
-import { formatDateParts } from '../../../utils/dates';
+import { formatDateParts, formatMonth } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
 import { calculateAxisMaximum, formatAxisLabel } from '../chartScale';
-import { formatMonth } from '../financeLabels';
 
 const PLOT_HEIGHT = 120;
 const AXIS_WIDTH = 36;

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { DateField } from '../../../components/forms/DateField';
 import { FormScreen } from '../../../components/forms/FormScreen';
+import { listOptions } from '../../../components/forms/listOptions';
 import { SelectField } from '../../../components/forms/SelectField';
 import { TextField } from '../../../components/forms/TextField';
 import { requireText } from '../../../components/forms/validators';
@@ -15,10 +16,7 @@ import { getReachableStatuses } from '../taskSteps';
 import { AssigneeField } from './AssigneeField';
 
 const TASK_LIMITS = LIMITS.CreateTaskInput;
-const PRIORITY_OPTIONS = (['low', 'normal', 'high'] as const).map(value => ({
-  value,
-  label: PRIORITY_LABELS[value],
-}));
+const PRIORITY_OPTIONS = listOptions(PRIORITY_LABELS);
 
 export function TaskForm(options: TaskFormOptions): ReactElement {
   const navigation = useNavigation();

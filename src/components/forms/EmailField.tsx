@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import type { FieldPath, FieldValues } from 'react-hook-form';
-import type { FieldProps } from '../../../components/forms/fieldProps';
-import type { TextBoxProps } from '../../../components/forms/TextBox';
-import { TextField } from '../../../components/forms/TextField';
-import { LIMITS } from '../../../state/api/generated/limits';
+import { LIMITS } from '../../state/api/generated/limits';
+import type { FieldProps } from './fieldProps';
+import type { TextBoxProps } from './TextBox';
+import { TextField } from './TextField';
 
 function validateEmail(text: string): true | string {
   return /^[^\s@]+@[^\s@]+\.[^\s@]+$/.test(text.trim()) || 'Enter an address like name@company.com';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import type { FieldPath, FieldValues } from 'react-hook-form';
-import type { FieldProps } from '../../../components/forms/fieldProps';
-import type { TextBoxProps } from '../../../components/forms/TextBox';
-import { TextField } from '../../../components/forms/TextField';
-import { requireText } from '../../../components/forms/validators';
-import { LIMITS } from '../../../state/api/generated/limits';
+import { LIMITS } from '../../state/api/generated/limits';
+import type { FieldProps } from './fieldProps';
+import type { TextBoxProps } from './TextBox';
+import { TextField } from './TextField';
+import { requireText } from './validators';
 
 /** A code from a mail. The server ignores its letter case and separators. */
 export function CodeField<Values extends FieldValues, Name extends FieldPath<Values>>(
