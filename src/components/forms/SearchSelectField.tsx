@@ -5,11 +5,10 @@ import {
   type FieldPathValue,
   type FieldValues,
 } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 import { SearchSheet, type SearchSheetProps } from '../modals/SearchSheet';
-import { Touchable } from '../ui/Touchable';
-import { FieldBox, FieldFrame, PickedValue } from './FieldFrame';
+import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './fieldProps';
+import { PickerButton } from './PickerButton';
 
 type ChoiceProps<Value> = Pick<SearchSheetProps<Value>, 'options' | 'renderLeading'> & {
   placeholder?: string;
@@ -29,21 +28,16 @@ export function SearchSelectField<Values extends FieldValues, Name extends Field
   const [isOpen, setIsOpen] = useState(false);
   const selectedLabel = options.find(option => option.value === field.value)?.label;
 
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <FieldFrame {...labelProps} ref={field.ref} error={fieldState.error?.message}>
-      <Touchable
-        aria-label={`${labelProps.label}: ${selectedLabel ?? placeholder}`}
-        onPress={openSheet}
-      >
-        <FieldBox isFocused={isOpen} isInvalid={fieldState.invalid}>
-          <PickedValue text={selectedLabel} placeholder={placeholder} icon="chevron-down" />
-        </FieldBox>
-      </Touchable>
+      <PickerButton
+        label={labelProps.label}
+        text={selectedLabel}
+        placeholder={placeholder}
+        isOpen={isOpen}
+        isInvalid={fieldState.invalid}
+        onOpen={() => setIsOpen(true)}
+      />
       {isOpen && (
         <SearchSheet
           title={labelProps.label}

@@ -1,12 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { Keyboard } from 'react-native';
-import { FieldBox, FieldFrame, PickedValue } from '../../../components/forms/FieldFrame';
-import { Touchable } from '../../../components/ui/Touchable';
+import { FieldFrame } from '../../../components/forms/FieldFrame';
+import { PickerButton } from '../../../components/forms/PickerButton';
 import type { EntryFormValues } from '../hooks/useEntryForm';
 import { AccountPickerSheet } from './AccountPickerSheet';
-
-const PLACEHOLDER = 'Customer or supplier';
 
 export function AccountField({ control }: { control: Control<EntryFormValues> }): ReactElement {
   const { field, fieldState } = useController({
@@ -18,17 +15,14 @@ export function AccountField({ control }: { control: Control<EntryFormValues> })
   const [isOpen, setIsOpen] = useState(false);
   return (
     <FieldFrame ref={field.ref} label="Account" error={fieldState.error?.message}>
-      <Touchable
-        aria-label={`Account: ${accountName ?? PLACEHOLDER}`}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsOpen(true);
-        }}
-      >
-        <FieldBox isFocused={isOpen} isInvalid={fieldState.invalid}>
-          <PickedValue text={accountName} placeholder={PLACEHOLDER} icon="chevron-down" />
-        </FieldBox>
-      </Touchable>
+      <PickerButton
+        label="Account"
+        text={accountName}
+        placeholder="Customer or supplier"
+        isOpen={isOpen}
+        isInvalid={fieldState.invalid}
+        onOpen={() => setIsOpen(true)}
+      />
       {isOpen && (
         <AccountPickerSheet
           onSelect={account => {

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Column, Row } from '../../../components/layout/Stacks';
+import { StyleSheet, View } from 'react-native';
+import { Row } from '../../../components/layout/Stacks';
 import { Badge } from '../../../components/ui/Badge';
 import { Card } from '../../../components/ui/Card';
 import { IconDisc } from '../../../components/ui/IconDisc';
 import { Notice } from '../../../components/ui/Notice';
+import { PropertyList, PropertyRow } from '../../../components/ui/PropertyRow';
 import { Text } from '../../../components/ui/Text';
 import type { LeaveRequest } from '../../../state/api/generated/endpoints';
 import { useCurrentMember } from '../../../state/session/sessionContext';
 import { useMemberNames } from '../../../state/workingSet/members';
-import { createStyles, spacing } from '../../../theme';
 import { formatDateParts, formatFullTimestamp } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import { describeLeave, formatPeriod, LEAVE_TYPES, STATUS_BADGES } from '../leaveLabels';
@@ -22,21 +22,10 @@ function formatBoundary(date: string, suffix: string | false): string {
 }
 
 export function RequestSummary({ request }: { request: LeaveRequest }): ReactElement {
-  const styles = useStyles();
   const { company, today } = useCurrentMember();
   const getMemberName = useMemberNames();
   const { icon, tone } = LEAVE_TYPES[request.type];
   const { decidedBy, cancelledBy } = request;
-  const properties = [
-    ['First day', formatBoundary(request.start, request.startsAtMidday && 'from midday')],
-    ['Last day', formatBoundary(request.end, request.endsAtMidday && 'until midday')],
-    ['Added', formatFullTimestamp(request.createdAt, company.timeZone)],
-    [
-      request.status === 'rejected' ? 'Rejected by' : 'Approved by',
-      decidedBy && getMemberName(decidedBy),
-    ],
-    ['Cancelled by', cancelledBy && getMemberName(cancelledBy)],
-  ].filter(([, value]) => value);
 
   return (
     <Card>
@@ -57,18 +46,27 @@ export function RequestSummary({ request }: { request: LeaveRequest }): ReactEle
           {request.note}
         </Text>
       )}
-      <Column style={styles.properties}>
-        {properties.map(([label, value]) => (
-          <Row key={label} align="flex-start" accessible>
-            <Text variant="label" weight="regular" color="textSecondary">
-              {label}
-            </Text>
-            <Text variant="label" weight="semibold" align="right" style={styles.flexible}>
-              {value}
-            </Text>
-          </Row>
-        ))}
-      </Column>
+      <PropertyList>
+        <PropertyRow
+          label="First day"
+          value={formatBoundary(request.start, request.startsAtMidday && 'from midday')}
+        />
+        <PropertyRow
+          label="Last day"
+          value={formatBoundary(request.end, request.endsAtMidday && 'until midday')}
+        />
+        <PropertyRow
+          label="Added"
+          value={formatFullTimestamp(request.createdAt, company.timeZone)}
+        />
+        {!!decidedBy && (
+          <PropertyRow
+            label={request.status === 'rejected' ? 'Rejected by' : 'Approved by'}
+            value={getMemberName(decidedBy)}
+          />
+        )}
+        {!!cancelledBy && <PropertyRow label="Cancelled by" value={getMemberName(cancelledBy)} />}
+      </PropertyList>
       {!!request.decisionReason && (
         <Notice tone="error" icon="chatbubble-ellipses" message={request.decisionReason} />
       )}
@@ -76,7 +74,4 @@ export function RequestSummary({ request }: { request: LeaveRequest }): ReactEle
   );
 }
 
-const useStyles = createStyles(colors => ({
-  flexible: { flex: 1 },
-  properties: { paddingTop: spacing.lg, borderTopWidth: 1, borderTopColor: colors.divider },
-}));
+const styles = StyleSheet.create({ flexible: { flex: 1 } });

@@ -1,47 +1,19 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { SyncBadge } from '../../../components/feedback/SyncBadge';
 import { Column, Row } from '../../../components/layout/Stacks';
 import { Badge } from '../../../components/ui/Badge';
 import { Card } from '../../../components/ui/Card';
-import { Icon, type IconName } from '../../../components/ui/Icon';
+import { PropertyList, PropertyRow } from '../../../components/ui/PropertyRow';
 import { Text } from '../../../components/ui/Text';
 import { useCurrentMember } from '../../../state/session/sessionContext';
 import { useMemberNames } from '../../../state/workingSet/members';
 import { isOverdueTask, type LocalTask } from '../../../state/workingSet/tasks';
-import { createStyles, spacing } from '../../../theme';
 import { formatFullDate, formatShortTimestamp } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import { PRIORITY_LABELS, STATUS_BADGES } from '../taskLabels';
 
-interface TaskPropertyProps {
-  icon: IconName;
-  label: string;
-  value: string;
-  isUrgent?: boolean;
-}
-
-function TaskProperty({ icon, label, value, isUrgent }: TaskPropertyProps): ReactElement {
-  return (
-    <Row gap="sm" accessible>
-      <Icon name={icon} size={18} color="textTertiary" />
-      <Text variant="label" weight="regular" color="textSecondary">
-        {label}
-      </Text>
-      <Text
-        variant="label"
-        weight="semibold"
-        color={isUrgent ? 'error' : 'text'}
-        align="right"
-        style={useStyles().value}
-      >
-        {value}
-      </Text>
-    </Row>
-  );
-}
-
 export function TaskSummary({ task }: { task: LocalTask }): ReactElement {
-  const styles = useStyles();
   const { company, today } = useCurrentMember();
   const getMemberName = useMemberNames();
   const isOverdue = isOverdueTask(task, today);
@@ -63,25 +35,25 @@ export function TaskSummary({ task }: { task: LocalTask }): ReactElement {
           </Text>
         )}
       </Column>
-      <Column style={styles.properties}>
-        <TaskProperty
+      <PropertyList>
+        <PropertyRow
           icon="person-outline"
           label="Assignee"
           value={task.assigneeId ? getMemberName(task.assigneeId) : 'Unassigned'}
         />
-        <TaskProperty
+        <PropertyRow
           icon="calendar-outline"
           label="Due"
           value={task.dueDate ? formatFullDate(task.dueDate) : 'No due date'}
           isUrgent={isOverdue}
         />
-        <TaskProperty
+        <PropertyRow
           icon="flag-outline"
           label="Priority"
           value={PRIORITY_LABELS[task.priority]}
           isUrgent={task.priority === 'high'}
         />
-        <TaskProperty
+        <PropertyRow
           icon="add-circle-outline"
           label="Created"
           value={joinDetails(
@@ -89,13 +61,9 @@ export function TaskSummary({ task }: { task: LocalTask }): ReactElement {
             formatShortTimestamp(task.createdAt, company.timeZone),
           )}
         />
-      </Column>
+      </PropertyList>
     </Card>
   );
 }
 
-const useStyles = createStyles(colors => ({
-  badges: { flexWrap: 'wrap' },
-  properties: { paddingTop: spacing.lg, borderTopWidth: 1, borderTopColor: colors.divider },
-  value: { flex: 1 },
-}));
+const styles = StyleSheet.create({ badges: { flexWrap: 'wrap' } });

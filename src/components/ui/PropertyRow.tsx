@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import { createStyles, spacing } from '../../theme';
+import { Column, Row } from '../layout/Stacks';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface PropertyRowProps {
+  icon?: IconName;
+  label: string;
+  value: string;
+  isUrgent?: boolean;
+}
+
+export function PropertyRow({ icon, label, value, isUrgent }: PropertyRowProps): ReactElement {
+  return (
+    <Row gap="sm" accessible>
+      {icon && <Icon name={icon} size={18} color="textTertiary" />}
+      <Text variant="label" weight="regular" color="textSecondary">
+        {label}
+      </Text>
+      <Text
+        variant="label"
+        weight="semibold"
+        color={isUrgent ? 'error' : 'text'}
+        align="right"
+        style={useStyles().value}
+      >
+        {value}
+      </Text>
+    </Row>
+  );
+}
+
+/** The `PropertyRow`s of a `Card`, below a divider. */
+export function PropertyList({ children }: { children: ReactNode }): ReactElement {
+  return <Column style={useStyles().list}>{children}</Column>;
+}
+
+const useStyles = createStyles(colors => ({
+  list: { paddingTop: spacing.lg, borderTopWidth: 1, borderTopColor: colors.divider },
+  value: { flex: 1 },
+}));
