@@ -6,6 +6,7 @@ import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { CardList } from '../../components/lists/CardList';
 import { AddButton } from '../../components/ui/AddButton';
 import { SearchField } from '../../components/ui/SearchField';
+import { refreshStates } from '../../state/api/loadState';
 import type { ScreenProps } from '../../types/navigation';
 import { formatCount } from '../../utils/text';
 import { AddDocumentFlow, type AddDocumentStep } from './components/AddDocumentFlow';
@@ -55,11 +56,6 @@ export function ArchiveScreen({ navigation, route }: ScreenProps<'Archive'>): Re
     onPress: () => setAddStep('menu'),
   } as const;
 
-  async function refresh() {
-    const failures = await Promise.all([state.refresh(), folderState.refresh()]);
-    return failures.find(Boolean);
-  }
-
   return (
     <ScreenLayout
       header={
@@ -76,7 +72,7 @@ export function ArchiveScreen({ navigation, route }: ScreenProps<'Archive'>): Re
       }
     >
       <CardList
-        state={{ ...state, refresh }}
+        state={{ ...state, refresh: () => refreshStates([state, folderState]) }}
         sections={sections}
         getKey={item => item.id}
         renderRow={item =>

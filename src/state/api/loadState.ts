@@ -17,6 +17,12 @@ export interface LoadState {
 /** The state of data that exists only on the phone. */
 export const LOCAL_STATE: LoadState = { isLoaded: true, refresh: async () => undefined };
 
+/** Refreshes `states` together, and resolves with the first failure. */
+export async function refreshStates(states: LoadState[]): Promise<Failure | undefined> {
+  const failures = await Promise.all(states.map(state => state.refresh()));
+  return failures.find(Boolean);
+}
+
 interface QueryResult<Data> {
   data?: Data;
   currentData?: Data;

@@ -1,5 +1,5 @@
 import { generatedApi } from '../../../state/api/generated/endpoints';
-import type { LoadState } from '../../../state/api/loadState';
+import { refreshStates, type LoadState } from '../../../state/api/loadState';
 import { useAppDispatch } from '../../../state/hooks';
 import { stockItemSet } from '../../../state/workingSet/stockItems';
 import { taskSet } from '../../../state/workingSet/tasks';
@@ -12,10 +12,9 @@ export function useHomeState(): LoadState {
   return {
     isLoaded: states.every(state => state.isLoaded),
     failure: states.find(state => state.failure)?.failure,
-    async refresh() {
+    refresh() {
       dispatch(generatedApi.util.invalidateTags(['Home', 'Notifications']));
-      const failures = await Promise.all(states.map(state => state.refresh()));
-      return failures.find(Boolean);
+      return refreshStates(states);
     },
   };
 }

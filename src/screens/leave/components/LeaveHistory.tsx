@@ -5,7 +5,7 @@ import { RowGroup } from '../../../components/lists/RowGroup';
 import { IconDisc } from '../../../components/ui/IconDisc';
 import { useGetLeaveBalanceQuery, type LeaveBalance } from '../../../state/api/generated/endpoints';
 import { useListLeaveRequestsPagesInfiniteQuery } from '../../../state/api/generated/pagedEndpoints';
-import { getQueryState, usePagedList } from '../../../state/api/loadState';
+import { getQueryState, refreshStates, usePagedList } from '../../../state/api/loadState';
 import { useCurrentUser } from '../../../state/session/sessionContext';
 import type { LeaveYear } from '../hooks/useLeaveYear';
 import { BalanceCard } from './BalanceCard';
@@ -32,14 +32,9 @@ export function LeaveHistory({
     [isOwn, items],
   );
 
-  async function refresh() {
-    const failures = await Promise.all([balance.refresh(), listState.refresh()]);
-    return failures.find(Boolean);
-  }
-
   return (
     <CardList
-      state={{ ...listState, refresh }}
+      state={{ ...listState, refresh: () => refreshStates([balance, listState]) }}
       sections={sections}
       getKey={request => request.id}
       renderRow={request => <LeaveRequestRow request={request} />}
