@@ -1,4 +1,4 @@
-import { fillField, press, renderApp } from './renderApp';
+import { press, renderApp } from './renderApp';
 
 /** Starts the app as `member` and opens Leave, on an admin's `tab` if one is given. */
 export async function openLeave(member, tab?) {
@@ -8,9 +8,4 @@ export async function openLeave(member, tab?) {
     await press(tab, 'tab');
   }
   return device;
-}
-
-export async function pickDate(label, date) {
-  await press(new RegExp(`^${label}:`));
-  await fillField('Date picker', date);
 }

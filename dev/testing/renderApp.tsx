@@ -54,6 +54,11 @@ export async function fillField(label, text) {
   await applyChange(() => fireEvent.changeText(input, text));
 }
 
+export async function pickDate(label, date) {
+  await press(new RegExp(`^${label}:`));
+  await fillField('Date picker', date);
+}
+
 /** Starts the app signed in as `member` of `createTestCompany`, and opens `tab`. */
 export async function renderApp(member, tab?) {
   const device = await startApp(await createSignedInDevice(member));

@@ -1,5 +1,9 @@
 import { TEST_PASSWORD } from '../../dev/testLogins';
-import { addVirtualAuthenticator, openSettingsRow, waitForMailedCode } from '../support/account';
+import {
+  addVirtualAuthenticator,
+  openSettingsRow,
+  waitForMailedCode,
+} from '../support/accountSteps';
 import {
   addTestMember,
   createRecord,

@@ -7,7 +7,7 @@ import {
   openTemplate,
   publishTemplate,
   startFieldDrag,
-} from '../support/forms';
+} from '../support/formSteps';
 
 const VEHICLE = { key: 'vehicle', label: 'Vehicle', type: 'choice', options: ['Van 1', 'Van 2'] };
 const ODOMETER = { key: 'odometer', label: 'Odometer', type: 'number', required: true };

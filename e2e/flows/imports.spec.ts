@@ -1,6 +1,6 @@
 import { addTestMember, createRecord, createTestCompany } from '../support/backend';
 import { expect, test } from '../support/fixtures';
-import { chooseSpreadsheet, openAccountImport, openStockImport } from '../support/imports';
+import { chooseSpreadsheet, openAccountImport, openStockImport } from '../support/importSteps';
 
 test('imports a stock count from a Windows CSV file', async ({ openApp }) => {
   const admin = await createTestCompany();

@@ -1,6 +1,6 @@
 import { addTestMember, createTestCompany } from '../support/backend';
 import { expect, test } from '../support/fixtures';
-import { fillLeaveRequest, getJuneDate, openLeave } from '../support/leave';
+import { fillLeaveRequest, getJuneDate, openLeave } from '../support/leaveSteps';
 
 test('acceptance 9: an approved Monday to Friday makes 5 days used and 9 remaining', async ({
   openApp,

@@ -1,5 +1,5 @@
 import { TEST_PASSWORD } from '../../dev/testLogins';
-import { addVirtualAuthenticator, openSettingsRow } from '../support/account';
+import { addVirtualAuthenticator, openSettingsRow } from '../support/accountSteps';
 import { createRecord, createTestCompany, runQuery, signInSeededUser } from '../support/backend';
 import { test } from '../support/fixtures';
 import { capture } from './capture';

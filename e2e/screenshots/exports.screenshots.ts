@@ -1,6 +1,6 @@
 import { createRecord, createTestCompany, runQuery, signInSeededUser } from '../support/backend';
 import { test } from '../support/fixtures';
-import { openTemplate } from '../support/forms';
+import { openTemplate } from '../support/formSteps';
 import { capture } from './capture';
 
 test('finance exports', async ({ openApp }) => {

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createRecord, createTestCompany, signInSeededUser } from '../support/backend';
 import { test } from '../support/fixtures';
-import { choosePhoto, openBuilder, openTemplate, publishTemplate } from '../support/forms';
+import { choosePhoto, openBuilder, openTemplate, publishTemplate } from '../support/formSteps';
 import { capture } from './capture';
 
 test('forms and submissions', async ({ openApp }) => {

@@ -1,6 +1,6 @@
 import { createRecord, createTestCompany } from '../support/backend';
 import { expect, test } from '../support/fixtures';
-import { chooseSpreadsheet, openAccountImport, openStockImport } from '../support/imports';
+import { chooseSpreadsheet, openAccountImport, openStockImport } from '../support/importSteps';
 import { capture } from './capture';
 
 const STOCK_FILE = `Product,Item code,EAN,Unit,Reorder level,On hand

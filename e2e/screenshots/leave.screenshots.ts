@@ -5,7 +5,7 @@ import {
   signInSeededUser,
 } from '../support/backend';
 import { test } from '../support/fixtures';
-import { fillLeaveRequest, getJuneDate, openLeave } from '../support/leave';
+import { fillLeaveRequest, getJuneDate, openLeave } from '../support/leaveSteps';
 import { capture } from './capture';
 
 test('own leave', async ({ openApp }) => {

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { confirmWithPassword, openSettingsRow } from '../../../dev/testing/factories/account';
+import { confirmWithPassword, openSettingsRow } from '../../../dev/testing/accountSteps';
 import { fillField, press } from '../../../dev/testing/renderApp';
 import { createTestCompany } from '../../../dev/testing/testCompany';
 import { createFieldError } from '../../../server/src/http/apiError.ts';

@@ -4,7 +4,7 @@ import {
   openSettingsRow,
   overrideUser,
   TEST_CREDENTIAL,
-} from '../../../dev/testing/factories/account';
+} from '../../../dev/testing/accountSteps';
 import { fillField, press } from '../../../dev/testing/renderApp';
 import { createTestCompany } from '../../../dev/testing/testCompany';
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { enablePasskeys, TEST_CREDENTIAL } from '../../../dev/testing/factories/account';
+import { enablePasskeys, TEST_CREDENTIAL } from '../../../dev/testing/accountSteps';
 import {
   applyChange,
   createSignedInDevice,

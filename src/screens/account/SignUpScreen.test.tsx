@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { enablePasskeys } from '../../../dev/testing/factories/account';
+import { enablePasskeys } from '../../../dev/testing/accountSteps';
 import { fillField, press, startApp } from '../../../dev/testing/renderApp';
 import { createTestCompany } from '../../../dev/testing/testCompany';
 import { createTestDevice } from '../../../dev/testing/testServices';

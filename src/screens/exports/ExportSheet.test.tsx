@@ -4,7 +4,7 @@ import { createTestAccount } from '../../../dev/testing/factories/finance';
 import {
   advanceTime,
   applyChange,
-  fillField,
+  pickDate,
   press,
   renderApp,
 } from '../../../dev/testing/renderApp';
@@ -60,8 +60,7 @@ it('starts from the period that the statement shows', async () => {
 it('marks a custom period that ends before it starts', async () => {
   const { handler } = await openSheet();
   await press('Custom', 'radio');
-  await press(/^To:/);
-  await fillField('Date picker', '2026-06-01');
+  await pickDate('To', '2026-06-01');
 
   await press('Share PDF file');
 
@@ -72,8 +71,7 @@ it('marks a custom period that ends before it starts', async () => {
 it('ignores invalid custom dates once a preset is chosen', async () => {
   const { shareFile } = await openSheet();
   await press('Custom', 'radio');
-  await press(/^To:/);
-  await fillField('Date picker', '2026-06-01');
+  await pickDate('To', '2026-06-01');
   await press('Share PDF file');
   await press('This year', 'radio');
 

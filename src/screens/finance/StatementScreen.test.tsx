@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createTestAccount, createTestEntry } from '../../../dev/testing/factories/finance';
-import { applyChange, fillField, press, renderApp } from '../../../dev/testing/renderApp';
+import { applyChange, fillField, pickDate, press, renderApp } from '../../../dev/testing/renderApp';
 import { createTestCompany } from '../../../dev/testing/testCompany';
 
 async function openStatement(values = {}) {
@@ -36,8 +36,7 @@ it('offers the period again when it holds no entries', async () => {
 it('marks a period that ends before it starts', async () => {
   await openStatement();
   await press('All dates');
-  await press(/^To:/);
-  await fillField('Date picker', '2026-06-01');
+  await pickDate('To', '2026-06-01');
 
   await press('Show these dates');
 

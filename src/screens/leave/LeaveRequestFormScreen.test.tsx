@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { openLeave, pickDate } from '../../../dev/testing/leaveSteps';
-import { applyChange, press } from '../../../dev/testing/renderApp';
+import { openLeave } from '../../../dev/testing/leaveSteps';
+import { applyChange, pickDate, press } from '../../../dev/testing/renderApp';
 import { createTestCompany } from '../../../dev/testing/testCompany';
 
 /** Opens the form and picks Monday 18 to Wednesday 20 January. */

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { openLeave, pickDate } from '../../../dev/testing/leaveSteps';
-import { fillField, press } from '../../../dev/testing/renderApp';
+import { openLeave } from '../../../dev/testing/leaveSteps';
+import { fillField, pickDate, press } from '../../../dev/testing/renderApp';
 import { createTestCompany } from '../../../dev/testing/testCompany';
 
 async function openWorkingCalendar() {

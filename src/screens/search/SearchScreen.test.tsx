@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { v4 as generateUuid } from 'uuid';
+import { createTestAccount } from '../../../dev/testing/factories/finance';
 import { createTestItem } from '../../../dev/testing/factories/stock';
 import { createTestTask, finishTestTask } from '../../../dev/testing/factories/tasks';
 import { applyChange, fillField, press, renderApp } from '../../../dev/testing/renderApp';
@@ -39,9 +39,7 @@ it("adds the server's matches to the phone's without repeating one", async () =>
 it('finds the working set and a cached account while offline', async () => {
   const { finance } = createTestCompany();
   createTestItem(finance, { name: 'Cedar plank' });
-  finance.call('createCurrentAccount', {
-    createCurrentAccountInput: { id: generateUuid(), name: 'Cédar Workshop', kind: 'customer' },
-  });
+  createTestAccount(finance, { name: 'Cédar Workshop' });
   const device = await renderApp(finance, 'Finance');
   await press('Home', 'tab');
   await applyChange(() => device.setOnline(false));

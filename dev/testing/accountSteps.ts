@@ -1,6 +1,6 @@
-import { copyAsJson } from '../../fakeApi/fakeBackend';
-import { TEST_PASSWORD } from '../../testLogins';
-import { createSignedInDevice, fillField, press, startApp } from '../renderApp';
+import { copyAsJson } from '../fakeApi/fakeBackend';
+import { TEST_PASSWORD } from '../testLogins';
+import { createSignedInDevice, fillField, press, startApp } from './renderApp';
 
 export const TEST_CREDENTIAL = { id: 'Y3JlZGVudGlhbA' };
 
