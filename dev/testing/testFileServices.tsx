@@ -19,7 +19,7 @@ export async function createLocalFile(fileStorage, values = {}) {
   };
 }
 
-export function createLocalPhoto(fileStorage, values = {}) {
+function createLocalPhoto(fileStorage, values = {}) {
   return createLocalFile(fileStorage, { name: 'Photo.jpg', mimeType: 'image/jpeg', ...values });
 }
 

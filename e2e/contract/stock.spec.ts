@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from './fixtures';
 
-const TAPE = { name: 'Packing tape', sku: 'PK-1', unit: 'rolls', initialQuantity: '10' };
+const TAPE = { name: 'Packing tape', sku: 'PK-1', unit: 'rolls', quantity: '10' };
 
 test('returns a movement with the item as it now stands', async ({ admin }) => {
   const item = await admin.create('/stock/items', TAPE);

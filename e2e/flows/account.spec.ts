@@ -104,7 +104,7 @@ test('deletes an account, whose records then name a former member', async ({ ope
     name: 'Packing tape',
     sku: 'PK-1',
     unit: 'rolls',
-    initialQuantity: '5',
+    quantity: '5',
   });
   const app = await openApp(staff);
   await openSettingsRow(app, /^Delete account/);

@@ -7,7 +7,7 @@ test('acceptance 2: issuing 6 of 10 makes the Home low-stock count 1', async ({ 
     name: 'Packing tape',
     sku: 'PK-1',
     unit: 'rolls',
-    initialQuantity: '10',
+    quantity: '10',
     minQuantity: '5',
   });
   const app = await openApp(admin);

@@ -8,7 +8,7 @@ test('imports a stock count from a Windows CSV file', async ({ openApp }) => {
     name: 'Packing tape',
     sku: 'PK-1',
     unit: 'rolls',
-    initialQuantity: '4',
+    quantity: '4',
   });
   const app = await openApp(admin);
   await openStockImport(app);

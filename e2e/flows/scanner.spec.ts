@@ -11,7 +11,7 @@ async function openStock(openApp) {
     { name: 'Oil filter', sku: qr.text },
     { name: 'Tissues', sku: 'OF-1', barcode: `0${upcA.text}` },
   ]) {
-    await createRecord(admin, '/stock/items', { ...item, unit: 'pcs', initialQuantity: '10' });
+    await createRecord(admin, '/stock/items', { ...item, unit: 'pcs', quantity: '10' });
   }
   const app = await openApp(admin);
   await app.openTab('Stock');

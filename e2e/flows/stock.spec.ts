@@ -37,7 +37,7 @@ test('adds an item with an initial quantity', async ({ openApp }) => {
 });
 
 test('acceptance 2: issuing 6 of 10 leaves 4 and flags the item as low', async ({ openApp }) => {
-  const { app } = await openItem(openApp, { initialQuantity: '10', minQuantity: '5' });
+  const { app } = await openItem(openApp, { quantity: '10', minQuantity: '5' });
 
   await issueRolls(app, '6');
 
@@ -46,7 +46,7 @@ test('acceptance 2: issuing 6 of 10 leaves 4 and flags the item as low', async (
 });
 
 test('acceptance 3: issuing 5 of 4 is refused and leaves the quantity', async ({ openApp }) => {
-  const { app, getStoredItem } = await openItem(openApp, { initialQuantity: '4' });
+  const { app, getStoredItem } = await openItem(openApp, { quantity: '4' });
 
   await issueRolls(app, '5');
 

@@ -2,25 +2,25 @@ import { TEST_PASSWORD } from '../../dev/testLogins';
 import { addVirtualAuthenticator, openSettingsRow } from '../support/accountSteps';
 import { createRecord, createTestCompany, runQuery, signInSeededUser } from '../support/backend';
 import { test } from '../support/fixtures';
-import { capture } from './capture';
+import { captureScreen } from './capture';
 
 const LONG_EMAIL = 'maximiliane.featherstonehaugh@northern-harbor-supply.example';
 
 test('account sign-in', async ({ openApp }) => {
   const app = await openApp();
   await app.waitForText('Sign in with a passkey');
-  await capture(app, 'account-sign-in');
+  await captureScreen(app, 'account-sign-in');
   await app.fillField('E-mail', LONG_EMAIL);
   await app.press('Use a password');
   await app.fillField('Password', 'wrong password');
   await app.press('Sign in');
   await app.waitForText('Wrong e-mail or password');
-  await capture(app, 'account-sign-in-refused');
+  await captureScreen(app, 'account-sign-in-refused');
   await app.press('Forgot password?');
-  await capture(app, 'account-password-forgotten');
+  await captureScreen(app, 'account-password-forgotten');
   await app.press('Send code');
   await app.waitForText('Check your e-mail');
-  await capture(app, 'account-password-reset');
+  await captureScreen(app, 'account-password-reset');
 });
 
 test('account sign-in after expiry', async ({ openApp }) => {
@@ -28,33 +28,33 @@ test('account sign-in after expiry', async ({ openApp }) => {
   await runQuery('delete from session_tokens where user_id = $1', [admin.userId]);
   const app = await openApp(admin);
   await app.waitForText(/Your sign-in has ended/);
-  await capture(app, 'account-sign-in-expired');
+  await captureScreen(app, 'account-sign-in-expired');
 });
 
 test('account sign-up', async ({ openApp }) => {
   const app = await openApp();
   await app.press('Create an account');
-  await capture(app, 'account-sign-up');
+  await captureScreen(app, 'account-sign-up');
   const invitedApp = await openApp(undefined, { link: '/links/invite/7K3QD-M9XWA', offline: '' });
   await invitedApp.waitForText('Join your company');
   await invitedApp.press('Use a password');
   await invitedApp.press('Create account');
-  await capture(invitedApp, 'account-sign-up-invited-invalid');
+  await captureScreen(invitedApp, 'account-sign-up-invited-invalid');
 });
 
 test('account profile', async ({ openApp }) => {
   const app = await openApp(await signInSeededUser('finance'));
   await openSettingsRow(app, /^Profile/);
-  await capture(app, 'account-profile');
+  await captureScreen(app, 'account-profile');
   await app.press(/^Change e-mail/);
   await app.fillField('New e-mail', LONG_EMAIL);
-  await capture(app, 'account-email-change');
+  await captureScreen(app, 'account-email-change');
   await app.press('Continue');
   await app.fillField('Password', TEST_PASSWORD);
-  await capture(app, 'account-email-reauthentication');
+  await captureScreen(app, 'account-email-reauthentication');
   await app.press('Send code');
   await app.waitForText('Check your e-mail');
-  await capture(app, 'account-email-code');
+  await captureScreen(app, 'account-email-code');
 });
 
 test('account security', async ({ openApp }) => {
@@ -63,19 +63,19 @@ test('account security', async ({ openApp }) => {
   await addVirtualAuthenticator(app);
   await openSettingsRow(app, /^Security/);
   await app.waitForText('No passkeys yet');
-  await capture(app, 'account-security-empty');
+  await captureScreen(app, 'account-security-empty');
   await app.press('Add a passkey');
   await app.fillField('Password', TEST_PASSWORD);
   await app.press('Continue');
   await app.press('Remove Passkey');
-  await capture(app, 'account-security-remove');
+  await captureScreen(app, 'account-security-remove');
   await runQuery('update users set password_hash = null where id = $1', [admin.userId]);
   await app.restart();
   await openSettingsRow(app, /^Security/);
   await app.waitForText(/your only way in/);
-  await capture(app, 'account-security-last-credential');
+  await captureScreen(app, 'account-security-last-credential');
   await app.press(/^Set a password/);
-  await capture(app, 'account-password-set');
+  await captureScreen(app, 'account-password-set');
 });
 
 test('account deletion', async ({ openApp }) => {
@@ -88,12 +88,12 @@ test('account deletion', async ({ openApp }) => {
   });
   const app = await openApp(admin);
   await openSettingsRow(app, /^Delete account/);
-  await capture(app, 'account-delete');
+  await captureScreen(app, 'account-delete');
   await app.press('Delete my account');
   await app.fillField('Password', TEST_PASSWORD);
   await app.press('Delete for good');
   await app.getByRole('button', /^Transfer admin/).waitFor();
-  await capture(app, 'account-delete-sole-admin');
+  await captureScreen(app, 'account-delete-sole-admin');
 });
 
 test('account crash', async ({ openApp }) => {
@@ -112,5 +112,5 @@ test('account crash', async ({ openApp }) => {
   );
   await openSettingsRow(app, /^Security/);
   await report;
-  await capture(app, 'account-crash');
+  await captureScreen(app, 'account-crash');
 });

@@ -2,37 +2,37 @@ import { createAttachmentTarget, createTestDocument } from '../../server/test/fa
 import { openArchive, pickPdf, saveInFolder } from '../support/archiveSteps';
 import { createTestCompany, signInSeededUser } from '../support/backend';
 import { test } from '../support/fixtures';
-import { capture } from './capture';
+import { captureScreen } from './capture';
 
 test('archive list and viewer', async ({ openApp }) => {
   const app = await openArchive(await openApp(await signInSeededUser('admin')));
   await app.waitForText('Recent');
-  await capture(app, 'archive-list');
+  await captureScreen(app, 'archive-list');
   await app.press(/^Baltic invoice 2291/);
   await app.page.locator('canvas').first().waitFor();
-  await capture(app, 'archive-pdf');
+  await captureScreen(app, 'archive-pdf');
   await app.press('Details', 'tab');
   await app.waitForText('Attached to');
-  await capture(app, 'archive-details');
+  await captureScreen(app, 'archive-details');
   await app.press(/^Packing tape/);
   await app.waitForText('Attachments');
-  await capture(app, 'archive-attachments');
+  await captureScreen(app, 'archive-attachments');
   await app.press('Attach a document');
-  await capture(app, 'archive-sources');
+  await captureScreen(app, 'archive-sources');
   await app.press(/^Choose from the archive/);
   await app.waitForText('Fire inspection');
-  await capture(app, 'archive-picker');
+  await captureScreen(app, 'archive-picker');
 });
 
 test('archive folder and form', async ({ openApp }) => {
   const app = await openArchive(await openApp(await signInSeededUser('admin')));
   await app.press(/^Receipts/);
   await app.getField('Search this folder').waitFor();
-  await capture(app, 'archive-folder');
+  await captureScreen(app, 'archive-folder');
   await app.getByRole('button', /^Fuel/).first().click();
-  await capture(app, 'archive-image');
+  await captureScreen(app, 'archive-image');
   await app.press('Edit document');
-  await capture(app, 'archive-edit');
+  await captureScreen(app, 'archive-edit');
 });
 
 test('archive uploads', async ({ openApp }) => {
@@ -43,7 +43,7 @@ test('archive uploads', async ({ openApp }) => {
     await saveInFolder(app);
   }
   await app.waitForText('No documents yet');
-  await capture(app, 'archive-empty');
+  await captureScreen(app, 'archive-empty');
   await addDocument('Supply agreement.pdf');
   await app.waitForText('Done');
   await addDocument('Price list.pdf', { buffer: Buffer.from('plain text') });
@@ -56,10 +56,10 @@ test('archive uploads', async ({ openApp }) => {
   for (const name of ['Warehouse lease.pdf', 'Cleaning contract.pdf', 'Fire inspection.pdf']) {
     await addDocument(name);
   }
-  await capture(app, 'archive-uploads');
+  await captureScreen(app, 'archive-uploads');
   await app.press(/^Price list/);
   await app.press('Edit');
-  await capture(app, 'archive-upload-edit');
+  await captureScreen(app, 'archive-upload-edit');
 });
 
 test('archive with long names', async ({ openApp }) => {
@@ -80,17 +80,17 @@ test('archive with long names', async ({ openApp }) => {
   });
   const app = await openArchive(await openApp(admin));
   await app.waitForText('Recent');
-  await capture(app, 'archive-list-long');
+  await captureScreen(app, 'archive-list-long');
   await app.press(/^Framework/);
   await app.press('Details', 'tab');
-  await capture(app, 'archive-details-long');
+  await captureScreen(app, 'archive-details-long');
   await app.press('Delete document');
-  await capture(app, 'archive-delete');
+  await captureScreen(app, 'archive-delete');
 });
 
 test('archive link to a missing document', async ({ openApp }) => {
   const admin = await createTestCompany();
   const app = await openApp(admin, { link: `/links/document/${admin.userId}` });
   await app.waitForText('Can’t find this document');
-  await capture(app, 'archive-not-found');
+  await captureScreen(app, 'archive-not-found');
 });

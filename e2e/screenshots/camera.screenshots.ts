@@ -1,6 +1,6 @@
 import { createTestCompany } from '../support/backend';
 import { expect, test } from '../support/fixtures';
-import { capture } from './capture';
+import { captureScreen } from './capture';
 
 test('scanning two pages with the camera', async ({ openApp }) => {
   const app = await openApp(await createTestCompany());
@@ -12,20 +12,20 @@ test('scanning two pages with the camera', async ({ openApp }) => {
   await app.press(/^Archive/);
   await openCamera();
   await app.waitForText('Camera access is off');
-  await capture(app, 'camera-denied');
+  await captureScreen(app, 'camera-denied');
   await app.press('Close');
 
   await app.page.context().grantPermissions(['camera']);
   await openCamera();
   await app.press('Take picture');
   await app.waitForText('Retake');
-  await capture(app, 'camera-review');
+  await captureScreen(app, 'camera-review');
   await app.press('Add page');
-  await capture(app, 'camera-second-page');
+  await captureScreen(app, 'camera-second-page');
   await app.press('Take picture');
   await app.waitForText('Retake');
   await app.getByRole('img', 'The picture you took').first().dblclick({ force: true });
-  await capture(app, 'camera-review-zoomed');
+  await captureScreen(app, 'camera-review-zoomed');
   await app.press('Done');
 
   await app.fillField('Title', 'Delivery note');
@@ -34,5 +34,5 @@ test('scanning two pages with the camera', async ({ openApp }) => {
   await app.waitForText('Done');
   await app.press(/Delivery note/);
   await expect(app.getByRole('document', 'PDF pages').locator('canvas')).toHaveCount(2);
-  await capture(app, 'camera-scanned-pdf');
+  await captureScreen(app, 'camera-scanned-pdf');
 });

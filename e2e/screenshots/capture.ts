@@ -42,7 +42,7 @@ async function findSeriousViolations(page) {
 }
 
 /** Saves the current screen at each size, light and dark, and checks its accessibility. */
-export async function capture({ page }, name) {
+export async function captureScreen({ page }, name) {
   await page.mouse.move(0, 0);
   for (const phone of PHONES) {
     await emulatePhone(page, phone);

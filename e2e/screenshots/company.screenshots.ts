@@ -9,7 +9,7 @@ import {
   signUpUser,
 } from '../support/backend';
 import { test } from '../support/fixtures';
-import { capture } from './capture';
+import { captureScreen } from './capture';
 
 const LONG_COMPANY_NAME =
   'Northumberland Marine Engineering and Harbour Supplies Cooperative Limited';
@@ -25,34 +25,34 @@ test('company setup', async ({ openApp }) => {
   await createRecord(await createTestCompany(), '/invites', { email: user.email, role: 'staff' });
   const app = await openApp(user);
   await app.waitForText('You’ve been invited');
-  await capture(app, 'company-join');
+  await captureScreen(app, 'company-join');
   await app.press('Skip for now');
-  await capture(app, 'company-create');
+  await captureScreen(app, 'company-create');
   await app.press('Create company');
-  await capture(app, 'company-create-invalid');
+  await captureScreen(app, 'company-create-invalid');
   await app.press(/^Time zone/);
   await app.fillField('Search', 'central euro');
-  await capture(app, 'company-time-zones');
+  await captureScreen(app, 'company-time-zones');
 });
 
 test('company settings', async ({ openApp }) => {
   const app = await openApp(await signInSeededUser('admin'));
   await app.openTab('More');
-  await capture(app, 'company-more');
+  await captureScreen(app, 'company-more');
   await app.press(/^Settings/);
-  await capture(app, 'company-settings');
+  await captureScreen(app, 'company-settings');
   await app.press(/^Theme/);
-  await capture(app, 'company-theme');
+  await captureScreen(app, 'company-theme');
   await dismissModal(app);
   await app.press(/^Company details/);
   await app.waitForText('EUR · Euro');
-  await capture(app, 'company-edit');
+  await captureScreen(app, 'company-edit');
   await app.press('Close');
   await app.press('Leave company');
-  await capture(app, 'company-sole-admin');
+  await captureScreen(app, 'company-sole-admin');
   await app.press('Delete the company');
   await app.waitForText('What is deleted');
-  await capture(app, 'company-delete');
+  await captureScreen(app, 'company-delete');
 });
 
 test('company members', async ({ openApp }) => {
@@ -60,7 +60,7 @@ test('company members', async ({ openApp }) => {
   await app.openTab('More');
   await app.press(/^Members/);
   await app.waitForText('4 people');
-  await capture(app, 'members-list');
+  await captureScreen(app, 'members-list');
   for (const [action, expectedText, name] of [
     ['Change role', 'Save role', 'members-role'],
     [/^Transfer admin/, 'Cancel', 'members-transfer'],
@@ -69,11 +69,11 @@ test('company members', async ({ openApp }) => {
     await app.press(/^Ben Okafor/);
     await app.press(action);
     await app.waitForText(expectedText);
-    await capture(app, name);
+    await captureScreen(app, name);
     await dismissModal(app);
   }
   await app.press('Invite member');
-  await capture(app, 'members-invite');
+  await captureScreen(app, 'members-invite');
 });
 
 test('company invitations', async ({ openApp }) => {
@@ -83,7 +83,7 @@ test('company invitations', async ({ openApp }) => {
   await app.press(/^Members/);
   await app.press(/^Invitations/);
   await app.waitForText('Bring your team in');
-  await capture(app, 'invites-empty');
+  await captureScreen(app, 'invites-empty');
   const createInvite = email => createRecord(admin, '/invites', { email, role: 'staff' });
   await runQuery('update invites set expires_at = now() where id = $1', [
     (await createInvite('lena@harbor.example')).id,
@@ -92,14 +92,14 @@ test('company invitations', async ({ openApp }) => {
   await createInvite('maximiliane.featherstonehaugh@northumberland-marine.example');
   await createInvite('ines@harbor.example');
   await app.waitForText('ines@harbor.example');
-  await capture(app, 'invites-list');
+  await captureScreen(app, 'invites-list');
   await app.press(/^ines@/);
-  await capture(app, 'invites-actions');
+  await captureScreen(app, 'invites-actions');
   await app.press(/^Share a code/);
   await app.waitForText('Invitation code');
-  await capture(app, 'invites-code');
+  await captureScreen(app, 'invites-code');
   await app.page.goto(`${getEnvironment().apiUrl}/links/invite/7K3QD-M9XWA`);
-  await capture(app, 'invites-link-page');
+  await captureScreen(app, 'invites-link-page');
 });
 
 test('company with long names', async ({ openApp }) => {
@@ -113,10 +113,10 @@ test('company with long names', async ({ openApp }) => {
   });
   const app = await openApp(await signInUser(member));
   await app.openTab('More');
-  await capture(app, 'company-more-long');
+  await captureScreen(app, 'company-more-long');
   await app.press(/^Settings/);
   await app.getByRole('button', 'Delete account').scrollIntoViewIfNeeded();
-  await capture(app, 'company-settings-long');
+  await captureScreen(app, 'company-settings-long');
   await app.press('Leave company');
-  await capture(app, 'company-leave-long');
+  await captureScreen(app, 'company-leave-long');
 });

@@ -1,21 +1,21 @@
 import { createRecord, createTestCompany, runQuery, signInSeededUser } from '../support/backend';
 import { test } from '../support/fixtures';
 import { openTemplate } from '../support/formSteps';
-import { capture } from './capture';
+import { captureScreen } from './capture';
 
 test('finance exports', async ({ openApp }) => {
   const app = await openApp(await signInSeededUser('finance'));
   await app.openTab('Finance');
   await app.press('Finance options');
-  await capture(app, 'exports-finance-menu');
+  await captureScreen(app, 'exports-finance-menu');
   await app.press(/^Export balances/);
   await app.waitForText('Format');
-  await capture(app, 'exports-balances');
+  await captureScreen(app, 'exports-balances');
   await app.page.keyboard.press('Escape');
   await app.press(/Cedar Workshop/);
   await app.press('Share statement');
   await app.press('Last 3 months', 'radio');
-  await capture(app, 'exports-statement');
+  await captureScreen(app, 'exports-statement');
   await app.page.keyboard.press('Escape');
   await app
     .getByRole('button', /Collection.+/)
@@ -23,7 +23,7 @@ test('finance exports', async ({ openApp }) => {
     .first()
     .click();
   await app.press('Share receipt');
-  await capture(app, 'exports-receipt');
+  await captureScreen(app, 'exports-receipt');
 });
 
 test('exporting offline', async ({ openApp }) => {
@@ -32,7 +32,7 @@ test('exporting offline', async ({ openApp }) => {
   await app.press('Export submissions');
   await app.setOnline(false);
   await app.waitForText('Exporting needs a connection.');
-  await capture(app, 'exports-offline');
+  await captureScreen(app, 'exports-offline');
 });
 
 test('company export', async ({ openApp }) => {
@@ -40,12 +40,12 @@ test('company export', async ({ openApp }) => {
   await app.openTab('More');
   await app.press(/^Settings/);
   await app.press('Delete company');
-  await capture(app, 'exports-before-deletion');
+  await captureScreen(app, 'exports-before-deletion');
   await app.press(/^Export company/);
   // The request is never answered, so the sheet stays in its running state.
   await app.page.route('**/exports/company*', () => {});
   await app.press('Share ZIP file');
-  await capture(app, 'exports-company-running');
+  await captureScreen(app, 'exports-company-running');
 });
 
 test('a statement beyond the limit', async ({ openApp }) => {
@@ -66,5 +66,5 @@ test('a statement beyond the limit', async ({ openApp }) => {
   await app.press('Custom', 'radio');
   await app.press('Share PDF file');
   await app.waitForText(/Choose a shorter period/);
-  await capture(app, 'exports-too-large');
+  await captureScreen(app, 'exports-too-large');
 });

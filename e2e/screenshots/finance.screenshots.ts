@@ -1,6 +1,6 @@
 import { createRecord, createTestCompany, signInSeededUser } from '../support/backend';
 import { test } from '../support/fixtures';
-import { capture } from './capture';
+import { captureScreen } from './capture';
 
 async function openFinance(openApp, user?, faults?) {
   const app = await openApp(user ?? (await signInSeededUser('finance')), faults);
@@ -11,83 +11,83 @@ async function openFinance(openApp, user?, faults?) {
 test('finance accounts', async ({ openApp }) => {
   const app = await openFinance(openApp);
   await app.waitForText('Baltic Packaging');
-  await capture(app, 'finance-accounts');
+  await captureScreen(app, 'finance-accounts');
   await app.press('Search accounts');
   await app.fillField('Search name, tax ID or phone', 'zebra');
   await app.waitForText('No matches');
-  await capture(app, 'finance-no-matches');
+  await captureScreen(app, 'finance-no-matches');
   await app.press('Close search');
   await app.press('Archived', 'radio');
   await app.press(/Quay Print Shop/);
   await app.waitForText('Purchase');
-  await capture(app, 'finance-statement-archived');
+  await captureScreen(app, 'finance-statement-archived');
 });
 
 test('finance insights', async ({ openApp }) => {
   const app = await openFinance(openApp);
   await app.openTab('Insights');
   await app.waitForText('Last 12 months');
-  await capture(app, 'finance-insights');
+  await captureScreen(app, 'finance-insights');
   await app.getText('See overdue accounts').scrollIntoViewIfNeeded();
-  await capture(app, 'finance-insights-ageing');
+  await captureScreen(app, 'finance-insights-ageing');
   await app.press('See overdue accounts');
   await app.press(/Alder Builders/);
   await app.waitForText('Sale');
-  await capture(app, 'finance-statement-overdue');
+  await captureScreen(app, 'finance-statement-overdue');
   await app.press('Account options');
-  await capture(app, 'finance-account-menu');
+  await captureScreen(app, 'finance-account-menu');
 });
 
 test('finance statement', async ({ openApp }) => {
   const app = await openFinance(openApp);
   await app.press(/Cedar Workshop/);
   await app.waitForText('Voided');
-  await capture(app, 'finance-statement');
+  await captureScreen(app, 'finance-statement');
   await app.press('All dates');
-  await capture(app, 'finance-statement-period');
+  await captureScreen(app, 'finance-statement-period');
   await app.press('Last 3 months', 'radio');
   await app.press(/Voided/);
   await app.waitForText('Voided by');
-  await capture(app, 'finance-entry-voided');
+  await captureScreen(app, 'finance-entry-voided');
   await app.press('Back');
   await app.press(/\+€2,810.50/);
   await app.waitForText('Due date');
-  await capture(app, 'finance-entry');
+  await captureScreen(app, 'finance-entry');
   await app.press('Void entry');
-  await capture(app, 'finance-entry-void');
+  await captureScreen(app, 'finance-entry-void');
 });
 
 test('finance entry forms', async ({ openApp }) => {
   const app = await openFinance(openApp);
   await app.press(/Cedar Workshop/);
   await app.press('Other entries');
-  await capture(app, 'finance-entry-types');
+  await captureScreen(app, 'finance-entry-types');
   await app.press(/^Sale Adds/);
   await app.press('Record sale');
-  await capture(app, 'finance-sale-invalid');
+  await captureScreen(app, 'finance-sale-invalid');
   await app.press('Close');
   await app.press('Collection');
   await app.fillField('Amount', '1500');
-  await capture(app, 'finance-collection');
+  await captureScreen(app, 'finance-collection');
   await app.setOnline(false);
   await app.press('Record collection');
-  await capture(app, 'finance-collection-offline');
+  await captureScreen(app, 'finance-collection-offline');
 });
 
 test('empty finance', async ({ openApp }) => {
   const app = await openFinance(openApp, await createTestCompany());
   await app.waitForText('No accounts yet');
-  await capture(app, 'finance-empty');
+  await captureScreen(app, 'finance-empty');
   await app.openTab('Insights');
-  await capture(app, 'finance-insights-empty');
+  await captureScreen(app, 'finance-insights-empty');
   await app.openTab('Accounts');
   await app.press('Add account');
   await app.fillField('Name', 'Juniper Studio');
-  await capture(app, 'finance-account-new');
+  await captureScreen(app, 'finance-account-new');
   await app.press('Save account');
   await app.press(/Juniper Studio/);
   await app.waitForText('No entries yet');
-  await capture(app, 'finance-statement-empty');
+  await captureScreen(app, 'finance-statement-empty');
 });
 
 test('finance with long names and large amounts', async ({ openApp }) => {
@@ -112,18 +112,18 @@ test('finance with long names and large amounts', async ({ openApp }) => {
   }
   const app = await openFinance(openApp, admin);
   await app.waitForText('owes you');
-  await capture(app, 'finance-accounts-long');
+  await captureScreen(app, 'finance-accounts-long');
   await app.openTab('Insights');
-  await capture(app, 'finance-insights-long');
+  await captureScreen(app, 'finance-insights-long');
   await app.press(/Northern/);
   await app.waitForText('September 2020');
-  await capture(app, 'finance-statement-long');
+  await captureScreen(app, 'finance-statement-long');
 });
 
 test('finance error', async ({ openApp }) => {
   const app = await openFinance(openApp, undefined, { status: '500' });
   await app.waitForText('Couldn’t load this');
-  await capture(app, 'finance-error');
+  await captureScreen(app, 'finance-error');
 });
 
 test('finance quick action', async ({ openApp }) => {
@@ -131,8 +131,8 @@ test('finance quick action', async ({ openApp }) => {
   await app.press('Collection');
   await app.press(/^Account:/);
   await app.waitForText('Baltic Packaging');
-  await capture(app, 'finance-account-picker');
+  await captureScreen(app, 'finance-account-picker');
   await app.press(/Alder Builders/);
   await app.press(/^Full balance/);
-  await capture(app, 'finance-collection-with-account');
+  await captureScreen(app, 'finance-collection-with-account');
 });

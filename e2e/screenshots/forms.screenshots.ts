@@ -2,24 +2,24 @@ import { readFile } from 'node:fs/promises';
 import { createRecord, createTestCompany, signInSeededUser } from '../support/backend';
 import { test } from '../support/fixtures';
 import { choosePhoto, openBuilder, openTemplate, publishTemplate } from '../support/formSteps';
-import { capture } from './capture';
+import { captureScreen } from './capture';
 
 test('forms and submissions', async ({ openApp }) => {
   const app = await openApp(await signInSeededUser('admin'));
   await app.openTab('Forms');
   await app.waitForText('Vehicle check');
-  await capture(app, 'forms-list');
+  await captureScreen(app, 'forms-list');
   await app.press(/Vehicle check/);
   await app.waitForText('Submissions');
-  await capture(app, 'forms-template');
+  await captureScreen(app, 'forms-template');
   await app.getByRole('button', /Van 2/).first().click();
   await app.waitForText('Answers');
-  await capture(app, 'forms-submission');
+  await captureScreen(app, 'forms-submission');
   await app.press('Back');
   await app.press('Manage form');
   await app.press('Retire form');
   await app.waitForText('Retire Vehicle check?');
-  await capture(app, 'forms-retire');
+  await captureScreen(app, 'forms-retire');
 });
 
 test('form builder', async ({ openApp }) => {
@@ -27,12 +27,12 @@ test('form builder', async ({ openApp }) => {
   await openTemplate(app, /Vehicle check/);
   await openBuilder(app);
   await app.waitForText('Fields');
-  await capture(app, 'forms-builder');
+  await captureScreen(app, 'forms-builder');
   await app.press('Preview');
-  await capture(app, 'forms-preview');
+  await captureScreen(app, 'forms-preview');
   await app.press('Back to editing');
   await app.press(/^Vehicle/);
-  await capture(app, 'forms-field');
+  await captureScreen(app, 'forms-field');
 });
 
 test('filling a form', async ({ openApp }) => {
@@ -42,24 +42,24 @@ test('filling a form', async ({ openApp }) => {
   await app.selectOption('Vehicle', 'Van 2');
   await app.press('Lights work', 'checkbox');
   await app.press('Submit');
-  await capture(app, 'forms-fill-invalid');
+  await captureScreen(app, 'forms-fill-invalid');
   await app.setOnline(false);
   await app.fillField('Odometer (km)', '48210');
   await choosePhoto(app, 'Damage', await readFile('dev/seed/van-damage.jpg'));
-  await capture(app, 'forms-fill-photo');
+  await captureScreen(app, 'forms-fill-photo');
   await app.press('Submit');
   await app.waitForText('pending sync');
-  await capture(app, 'forms-template-pending');
+  await captureScreen(app, 'forms-template-pending');
 });
 
 test('no forms', async ({ openApp }) => {
   const app = await openApp(await createTestCompany());
   await app.openTab('Forms');
   await app.waitForText('No forms yet');
-  await capture(app, 'forms-empty');
+  await captureScreen(app, 'forms-empty');
   await app.press('Add form');
   await app.press('Publish version 1');
-  await capture(app, 'forms-builder-new');
+  await captureScreen(app, 'forms-builder-new');
 });
 
 test('a form with long names and large values', async ({ openApp }) => {
@@ -86,9 +86,9 @@ test('a form with long names and large values', async ({ openApp }) => {
   const app = await openApp(admin);
   await openTemplate(app, /Quarterly/);
   await app.press(/Forty-foot/);
-  await capture(app, 'forms-submission-long');
+  await captureScreen(app, 'forms-submission-long');
   await app.press('Back');
   await openBuilder(app);
   await app.waitForText('Fields');
-  await capture(app, 'forms-builder-long');
+  await captureScreen(app, 'forms-builder-long');
 });

@@ -5,23 +5,23 @@ import {
   signInSeededUser,
 } from '../support/backend';
 import { test } from '../support/fixtures';
-import { capture } from './capture';
+import { captureScreen } from './capture';
 
 for (const role of ['admin', 'staff']) {
   test(`home of role ${role}`, async ({ openApp }) => {
     const app = await openApp(await signInSeededUser(role));
     await app.waitForText('Needs attention');
-    await capture(app, `home-${role}`);
+    await captureScreen(app, `home-${role}`);
   });
 }
 
 test('home of a new company', async ({ openApp }) => {
   const app = await openApp(await createTestCompany());
   await app.waitForText('Add a customer or supplier');
-  await capture(app, 'home-new-company');
+  await captureScreen(app, 'home-new-company');
   await app.press('Notifications');
   await app.waitForText('You’re all caught up');
-  await capture(app, 'home-notifications-empty');
+  await captureScreen(app, 'home-notifications-empty');
 });
 
 test('home with long names and a large balance', async ({ openApp }) => {
@@ -37,13 +37,13 @@ test('home with long names and a large balance', async ({ openApp }) => {
     await addTestMember(admin, 'admin', 'Maximiliane-Charlotte Featherstonehaugh'),
   );
   await app.waitForText('you owe');
-  await capture(app, 'home-long');
+  await captureScreen(app, 'home-long');
 });
 
 test('home after a server error', async ({ openApp }) => {
   const app = await openApp(await signInSeededUser('finance'), { status: '500' });
   await app.waitForText(/^Couldn’t load Home/);
-  await capture(app, 'home-error');
+  await captureScreen(app, 'home-error');
 });
 
 // Opening the list marks it as read, so it uses a company of its own.
@@ -58,7 +58,7 @@ test('notifications', async ({ openApp }) => {
     name: 'Packing tape 48 mm',
     sku: 'PK-0048',
     unit: 'rolls',
-    initialQuantity: '10',
+    quantity: '10',
     minQuantity: '5',
   });
   await createRecord(staff, `/stock/items/${item.id}/movements`, { type: 'issue', quantity: '6' });
@@ -73,5 +73,5 @@ test('notifications', async ({ openApp }) => {
   const app = await openApp(admin);
   await app.press('Notifications, 2 unread');
   await app.waitForText('Earlier');
-  await capture(app, 'home-notifications');
+  await captureScreen(app, 'home-notifications');
 });

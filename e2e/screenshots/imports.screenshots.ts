@@ -1,7 +1,7 @@
 import { createRecord, createTestCompany } from '../support/backend';
 import { expect, test } from '../support/fixtures';
 import { chooseSpreadsheet, openAccountImport, openStockImport } from '../support/importSteps';
-import { capture } from './capture';
+import { captureScreen } from './capture';
 
 const STOCK_FILE = `Product,Item code,EAN,Unit,Reorder level,On hand
 Packing tape 48 mm,PK-0048,4006381333931,rolls,5,36
@@ -25,31 +25,31 @@ test('stock import', async ({ openApp }) => {
     name: 'Packing tape',
     sku: 'PK-0048',
     unit: 'rolls',
-    initialQuantity: '4',
+    quantity: '4',
   });
   await createRecord(admin, '/stock/items', {
     name: 'Pallet wrap',
     sku: 'PK-0500',
     unit: 'rolls',
-    initialQuantity: '18',
+    quantity: '18',
   });
   const app = await openApp(admin);
   await openStockImport(app);
   await app.waitForText('Bring in your spreadsheet');
-  await capture(app, 'imports-start');
+  await captureScreen(app, 'imports-start');
   await chooseSpreadsheet(app, {
     name: 'Warehouse stock list, January (final).csv',
     content: STOCK_FILE,
   });
   await app.waitForText('First rows');
-  await capture(app, 'imports-preview');
+  await captureScreen(app, 'imports-preview');
   await app.press(/^Quantity/);
-  await capture(app, 'imports-column');
+  await captureScreen(app, 'imports-column');
   await app.press(/^On hand/);
   await expect(app.getByRole('button', 'Import 3 items')).not.toHaveAttribute('aria-busy', 'true');
   await app.press('Import 3 items');
   await app.waitForText('Import complete');
-  await capture(app, 'imports-complete');
+  await captureScreen(app, 'imports-complete');
 });
 
 test('account import', async ({ openApp }) => {
@@ -60,13 +60,13 @@ test('account import', async ({ openApp }) => {
     content: Buffer.from(ACCOUNTS_FILE, 'latin1'),
   });
   await app.waitForText('Choose');
-  await capture(app, 'imports-unmatched');
+  await captureScreen(app, 'imports-unmatched');
   await app.press(/^Name/);
   await app.press(/^Kunde/);
   await app.waitForText('Exactly 1250');
-  await capture(app, 'imports-questions');
+  await captureScreen(app, 'imports-questions');
   await app.press('Exactly 1250');
   await app.waitForText('5 rows to fix');
   await app.press('See all');
-  await capture(app, 'imports-faults');
+  await captureScreen(app, 'imports-faults');
 });

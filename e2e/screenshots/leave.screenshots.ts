@@ -6,77 +6,77 @@ import {
 } from '../support/backend';
 import { test } from '../support/fixtures';
 import { fillLeaveRequest, getJuneDate, openLeave } from '../support/leaveSteps';
-import { capture } from './capture';
+import { captureScreen } from './capture';
 
 test('own leave', async ({ openApp }) => {
   const app = await openLeave(openApp, await signInSeededUser('staff'));
   await app.waitForText('My requests');
-  await capture(app, 'leave-staff');
+  await captureScreen(app, 'leave-staff');
   await app.press(/Pending$/);
   await app.press('Cancel request');
-  await capture(app, 'leave-cancel');
+  await captureScreen(app, 'leave-cancel');
   await app.press('Keep it');
   await app.press('Back');
   await fillLeaveRequest(app, getJuneDate(1), getJuneDate(5));
   await app.waitForText(/working days$/);
-  await capture(app, 'leave-form');
+  await captureScreen(app, 'leave-form');
 });
 
 test('leave approvals', async ({ openApp }) => {
   const app = await openLeave(openApp, await signInSeededUser('admin'));
   await app.waitForText('My requests');
-  await capture(app, 'leave-mine');
+  await captureScreen(app, 'leave-mine');
   await app.openTab(/^Approvals/);
-  await capture(app, 'leave-approvals');
+  await captureScreen(app, 'leave-approvals');
   await app.press(/^Ben Okafor/);
   await app.waitForText('Cancel request');
-  await capture(app, 'leave-request');
+  await captureScreen(app, 'leave-request');
   await app.press('Reject');
   await app.press('Reject request');
-  await capture(app, 'leave-reject');
+  await captureScreen(app, 'leave-reject');
 });
 
 test('team leave', async ({ openApp }) => {
   const app = await openLeave(openApp, await signInSeededUser('admin'));
   await app.openTab('Team');
   await app.waitForText('Clara Nowak');
-  await capture(app, 'leave-team');
+  await captureScreen(app, 'leave-team');
   await app.press(/^Clara Nowak/);
   await app.waitForText('Set for this member');
-  await capture(app, 'leave-member');
+  await captureScreen(app, 'leave-member');
   await app.press(/^Entitlement/);
-  await capture(app, 'leave-entitlement');
+  await captureScreen(app, 'leave-entitlement');
   await app.page.keyboard.press('Escape');
   await app.press('Record leave');
   await app.waitForText(/working days?$/);
-  await capture(app, 'leave-record');
+  await captureScreen(app, 'leave-record');
 });
 
 test('leave calendars', async ({ openApp }) => {
   const app = await openLeave(openApp, await signInSeededUser('admin'));
   await app.press('Who’s away');
   await app.waitForText(/(Annual|Sick) · /);
-  await capture(app, 'leave-calendar');
+  await captureScreen(app, 'leave-calendar');
   await app.getByRole('checkbox', /away$/).last().click();
-  await capture(app, 'leave-calendar-day');
+  await captureScreen(app, 'leave-calendar-day');
   await app.press('Working days and holidays');
   await app.waitForText('May Day');
-  await capture(app, 'leave-working-calendar');
+  await captureScreen(app, 'leave-working-calendar');
   await app.press('Add holiday');
-  await capture(app, 'leave-holiday');
+  await captureScreen(app, 'leave-holiday');
 });
 
 test('empty leave', async ({ openApp }) => {
   const app = await openLeave(openApp, await createTestCompany({ defaultLeaveDays: 2 }));
   await app.waitForText('No leave yet');
-  await capture(app, 'leave-empty');
+  await captureScreen(app, 'leave-empty');
   await app.openTab('Approvals');
-  await capture(app, 'leave-approvals-empty');
+  await captureScreen(app, 'leave-approvals-empty');
   await app.openTab('Mine');
   await fillLeaveRequest(app, getJuneDate(1), getJuneDate(3));
   await app.press('Send request');
   await app.waitForText('2 days remaining');
-  await capture(app, 'leave-form-refused');
+  await captureScreen(app, 'leave-form-refused');
 });
 
 test('leave with long texts and an overdrawn balance', async ({ openApp }) => {
@@ -94,7 +94,7 @@ test('leave with long texts and an overdrawn balance', async ({ openApp }) => {
   await admin.put(`/leave/members/${member.userId}/entitlements/2025`, { entitledDays: 10.5 });
   const app = await openLeave(openApp, admin);
   await app.openTab('Approvals · 1');
-  await capture(app, 'leave-approvals-long');
+  await captureScreen(app, 'leave-approvals-long');
   await app.press(/^Maximiliane/);
   await app.press('Reject');
   await app.fillField(
@@ -103,7 +103,7 @@ test('leave with long texts and an overdrawn balance', async ({ openApp }) => {
   );
   await app.press('Reject request');
   await app.waitForText('Rejected by');
-  await capture(app, 'leave-request-rejected');
+  await captureScreen(app, 'leave-request-rejected');
 });
 
 for (const [name, faults, expectedText] of [
@@ -113,6 +113,6 @@ for (const [name, faults, expectedText] of [
   test(`leave ${name}`, async ({ openApp }) => {
     const app = await openLeave(openApp, await signInSeededUser('staff'), faults);
     await app.waitForText(expectedText);
-    await capture(app, `leave-${name}`);
+    await captureScreen(app, `leave-${name}`);
   });
 }

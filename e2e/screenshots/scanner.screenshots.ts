@@ -2,7 +2,7 @@ import { BARCODE_SYMBOLS } from '../../dev/testing/barcodeSymbols';
 import { createRecord, createTestCompany, signInSeededUser } from '../support/backend';
 import { installBarcodeVideo } from '../support/barcodeVideo';
 import { test } from '../support/fixtures';
-import { capture } from './capture';
+import { captureScreen } from './capture';
 
 const { ean13, upcA, code128 } = BARCODE_SYMBOLS;
 
@@ -13,20 +13,20 @@ test('scanner counting an item with a long name', async ({ openApp }) => {
     sku: 'HW-0450',
     barcode: ean13.text,
     unit: 'pcs',
-    initialQuantity: '3400',
+    quantity: '3400',
   });
   const app = await openApp(admin);
   const showSymbol = await installBarcodeVideo(app);
   await app.press('Scan item');
   await app.waitForText('Point at a barcode or QR code');
-  await capture(app, 'scanner-ready');
+  await captureScreen(app, 'scanner-ready');
   await app.press('Adjust', 'radio');
   await showSymbol(ean13);
   await app.fillField('Counted quantity', '3380');
-  await capture(app, 'scanner-movement');
+  await captureScreen(app, 'scanner-movement');
   await app.press(/^Save count/);
   await app.waitForText('1 saved');
-  await capture(app, 'scanner-saved');
+  await captureScreen(app, 'scanner-saved');
 });
 
 test('scanner with an archived item and an unknown code', async ({ openApp }) => {
@@ -35,15 +35,15 @@ test('scanner with an archived item and an unknown code', async ({ openApp }) =>
   await app.press('Scan item');
   await showSymbol(code128);
   await app.waitForText('Fax paper is archived');
-  await capture(app, 'scanner-archived');
+  await captureScreen(app, 'scanner-archived');
   await app.press(/Scan another/);
   await showSymbol(upcA);
   await app.waitForText('No item has this code');
-  await capture(app, 'scanner-unknown');
+  await captureScreen(app, 'scanner-unknown');
   await app.press(/Link to an existing item/);
   await app.waitForText('Pallet wrap');
-  await capture(app, 'scanner-link');
+  await captureScreen(app, 'scanner-link');
   await app.press(/Pallet wrap/);
   await app.waitForText('Replace');
-  await capture(app, 'scanner-link-replace');
+  await captureScreen(app, 'scanner-link-replace');
 });

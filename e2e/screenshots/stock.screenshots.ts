@@ -1,19 +1,19 @@
 import { createRecord, createTestCompany, signInSeededUser } from '../support/backend';
 import { test } from '../support/fixtures';
-import { capture } from './capture';
+import { captureScreen } from './capture';
 
 test('stock list', async ({ openApp }) => {
   const app = await openApp(await signInSeededUser('admin'));
   await app.openTab('Stock');
   await app.waitForText('Pallet wrap');
-  await capture(app, 'stock-list');
+  await captureScreen(app, 'stock-list');
   await app.fillField('Search name or SKU', 'anvil');
-  await capture(app, 'stock-no-matches');
+  await captureScreen(app, 'stock-no-matches');
   await app.press('Clear search');
   await app.press('Archived', 'radio');
   await app.press(/Fax paper/);
   await app.waitForText('No movements yet');
-  await capture(app, 'stock-item-archived');
+  await captureScreen(app, 'stock-item-archived');
 });
 
 test('stock item', async ({ openApp }) => {
@@ -21,39 +21,39 @@ test('stock item', async ({ openApp }) => {
   await app.openTab('Stock');
   await app.press(/Packing tape/);
   await app.waitForText('Issued');
-  await capture(app, 'stock-item');
+  await captureScreen(app, 'stock-item');
   await app.press('Issue');
   await app.fillField('Quantity', '5');
   await app.fillField('Note (optional)', 'Order 1043');
   await app.press('Issue 5 rolls');
-  await capture(app, 'stock-movement-refused');
+  await captureScreen(app, 'stock-movement-refused');
   await app.page.keyboard.press('Escape');
-  await capture(app, 'stock-movement-discard');
+  await captureScreen(app, 'stock-movement-discard');
   await app.press('Discard');
   await app.press('Edit item');
-  await capture(app, 'stock-item-edit');
+  await captureScreen(app, 'stock-item-edit');
 });
 
 test('stock menus', async ({ openApp }) => {
   const app = await openApp(await signInSeededUser('admin'));
   await app.openTab('Stock');
   await app.press('Stock options');
-  await capture(app, 'stock-menu');
+  await captureScreen(app, 'stock-menu');
   await app.page.keyboard.press('Escape');
   await app.press(/Packing tape/);
   await app.press('Item options');
-  await capture(app, 'stock-item-menu');
+  await captureScreen(app, 'stock-item-menu');
 });
 
 test('empty stock', async ({ openApp }) => {
   const app = await openApp(await createTestCompany());
   await app.openTab('Stock');
   await app.waitForText('No items yet');
-  await capture(app, 'stock-empty');
+  await captureScreen(app, 'stock-empty');
   await app.press('Add item');
   await app.fillField('Minimum quantity', '1,250');
   await app.press('Save item');
-  await capture(app, 'stock-item-new-invalid');
+  await captureScreen(app, 'stock-item-new-invalid');
 });
 
 test('stock with long names and large quantities', async ({ openApp }) => {
@@ -62,15 +62,15 @@ test('stock with long names and large quantities', async ({ openApp }) => {
     name: 'Stainless steel countersunk self-tapping screws with Torx drive, marine grade A4',
     sku: 'HW-STAINLESS-COUNTERSUNK-TORX-A4-0450',
     unit: 'half pallets',
-    initialQuantity: '999999999.999',
+    quantity: '999999999.999',
   });
   const app = await openApp(admin);
   await app.openTab('Stock');
   await app.waitForText('1 item');
-  await capture(app, 'stock-list-long');
+  await captureScreen(app, 'stock-list-long');
   await app.press(/Stainless/);
   await app.waitForText('Received');
-  await capture(app, 'stock-item-long');
+  await captureScreen(app, 'stock-item-long');
 });
 
 for (const [name, faults, expectedText] of [
@@ -82,6 +82,6 @@ for (const [name, faults, expectedText] of [
     const app = await openApp(await signInSeededUser('staff'), faults);
     await app.openTab('Stock');
     await app.waitForText(expectedText);
-    await capture(app, `stock-${name}`);
+    await captureScreen(app, `stock-${name}`);
   });
 }

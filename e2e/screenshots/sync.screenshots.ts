@@ -1,6 +1,6 @@
 import { addTestMember, createRecord, createTestCompany, runQuery } from '../support/backend';
 import { test } from '../support/fixtures';
-import { capture } from './capture';
+import { captureScreen } from './capture';
 
 async function queueMovement(app, action, quantity) {
   await app.press(action);
@@ -15,7 +15,7 @@ test('sync', async ({ openApp }) => {
     name: 'Packing tape 48 mm',
     sku: 'PK-0048',
     unit: 'rolls',
-    initialQuantity: '10',
+    quantity: '10',
   });
   const app = await openApp(staff);
   await app.openTab('Stock');
@@ -23,22 +23,22 @@ test('sync', async ({ openApp }) => {
   await app.waitForText('Received');
   await app.setOnline(false);
   await app.press('View');
-  await capture(app, 'sync-empty');
+  await captureScreen(app, 'sync-empty');
 
   await app.press('Back');
   await queueMovement(app, 'Issue', '8');
   await queueMovement(app, 'Receive', '2');
-  await capture(app, 'stock-item-pending');
+  await captureScreen(app, 'stock-item-pending');
   await app.press('View');
-  await capture(app, 'sync-pending');
+  await captureScreen(app, 'sync-pending');
 
   await createRecord(admin, `/stock/items/${item.id}/movements`, { type: 'issue', quantity: '7' });
   await app.setOnline(true);
   await app.waitForText('Not enough stock · 3 on record');
-  await capture(app, 'sync-rejected');
+  await captureScreen(app, 'sync-rejected');
 
   await runQuery("update memberships set status = 'removed' where user_id = $1", [staff.userId]);
   await app.restart();
   await app.waitForText('Access ended');
-  await capture(app, 'sync-membership-ended');
+  await captureScreen(app, 'sync-membership-ended');
 });

@@ -5,49 +5,49 @@ import {
   signInSeededUser,
 } from '../support/backend';
 import { test } from '../support/fixtures';
-import { capture } from './capture';
+import { captureScreen } from './capture';
 
 test('task lists', async ({ openApp }) => {
   const app = await openApp(await signInSeededUser('staff'));
   await app.openTab('Tasks');
   await app.openTab('All');
   await app.waitForText('Send the price list');
-  await capture(app, 'tasks-all');
+  await captureScreen(app, 'tasks-all');
   await app.openTab('By status');
   await app.press('Done', 'radio');
   await app.press('Search tasks');
   await app.fillField('Search title or description', 'count');
   await app.waitForText(/^Stock count/);
-  await capture(app, 'tasks-done-search');
+  await captureScreen(app, 'tasks-done-search');
   await app.press('Close search');
   await app.openTab('Mine');
   await app.setOnline(false);
   await app.press('Start: Order packing tape');
-  await capture(app, 'tasks-mine-offline');
+  await captureScreen(app, 'tasks-mine-offline');
 });
 
 test('task', async ({ openApp }) => {
   const app = await openApp(await signInSeededUser('admin'));
   await app.press(/^Send the price list/);
   await app.waitForText('Newest first');
-  await capture(app, 'tasks-detail');
+  await captureScreen(app, 'tasks-detail');
   await app.press('Cancel task');
-  await capture(app, 'tasks-cancel');
+  await captureScreen(app, 'tasks-cancel');
   await app.press('Keep task');
   await app.press('Edit task');
-  await capture(app, 'tasks-edit');
+  await captureScreen(app, 'tasks-edit');
   await app.press(/^Assignee/);
-  await capture(app, 'tasks-assignee');
+  await captureScreen(app, 'tasks-assignee');
 });
 
 test('empty tasks', async ({ openApp }) => {
   const app = await openApp(await createTestCompany());
   await app.openTab('Tasks');
   await app.waitForText('No open tasks');
-  await capture(app, 'tasks-empty');
+  await captureScreen(app, 'tasks-empty');
   await app.press('Add task');
   await app.press('Save task');
-  await capture(app, 'tasks-new-invalid');
+  await captureScreen(app, 'tasks-new-invalid');
 });
 
 test('task with long texts', async ({ openApp }) => {
@@ -73,9 +73,9 @@ test('task with long texts', async ({ openApp }) => {
     'Two of the notes are missing a signature, so I asked the driver to go back tomorrow.',
   );
   await app.press('Send comment');
-  await capture(app, 'tasks-detail-long');
+  await captureScreen(app, 'tasks-detail-long');
   await app.press('Back');
   await app.openTab('Tasks');
   await app.openTab('All');
-  await capture(app, 'tasks-list-long');
+  await captureScreen(app, 'tasks-list-long');
 });

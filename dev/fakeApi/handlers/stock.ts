@@ -66,7 +66,7 @@ export function createStockHandlers(): FakeHandlers {
         query,
       );
     },
-    createStockItem({ createStockItemInput: { initialQuantity = '0', ...input } }, caller) {
+    createStockItem({ createStockItemInput: { quantity = '0', ...input } }, caller) {
       caller.applyOnce(input.id, () => {
         const defaults = {
           quantity: '0',
@@ -77,12 +77,8 @@ export function createStockHandlers(): FakeHandlers {
           updatedAt: '',
         };
         const item = saveItem({ ...defaults, ...input, companyId: caller.companyId }, caller);
-        if (initialQuantity !== '0') {
-          applyMovement(
-            item,
-            { id: generateUuid(), type: 'receive', quantity: initialQuantity },
-            caller,
-          );
+        if (quantity !== '0') {
+          applyMovement(item, { id: generateUuid(), type: 'receive', quantity }, caller);
         }
       });
       return getRecord(items, input.id, caller);

@@ -8,7 +8,7 @@ export function createTestItem(member, values = {}) {
       name: 'Packing tape',
       sku: id.slice(0, 8),
       unit: 'rolls',
-      initialQuantity: '10',
+      quantity: '10',
       ...values,
     },
   });

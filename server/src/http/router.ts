@@ -19,7 +19,7 @@ export type Router = OpenAPIHono<AppEnv>;
 
 const MAX_REPORTED_ISSUE_COUNT = 100;
 
-export function createValidationError(error: z.ZodError): ApiError {
+function createValidationError(error: z.ZodError): ApiError {
   const entries = error.issues
     .slice(0, MAX_REPORTED_ISSUE_COUNT)
     .map(issue => [issue.path.join('.'), issue.message] as const);

@@ -45,7 +45,7 @@ it('counts a task that is queued offline', async () => {
 
 it('opens the low items from their tile', async () => {
   const { staff } = createTestCompany();
-  createTestItem(staff, { initialQuantity: '4', minQuantity: '5' });
+  createTestItem(staff, { quantity: '4', minQuantity: '5' });
   await renderApp(staff);
 
   await press('Low stock, 1, of 1 item');

@@ -18,7 +18,7 @@ async function openSettings(member) {
 }
 
 async function issueStockOffline(member) {
-  const item = createTestItem(member, { initialQuantity: '10' });
+  const item = createTestItem(member, { quantity: '10' });
   const device = await renderApp(member, 'Stock');
   await applyChange(() => device.setOnline(false));
   await press(/Packing tape/);

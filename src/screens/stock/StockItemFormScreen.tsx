@@ -88,9 +88,7 @@ export function StockItemFormScreen({
           label="Minimum quantity"
           hint="At or below this, the item is flagged as low."
         />
-        {!editedItem && (
-          <TextField {...quantityProps} name="initialQuantity" label="In stock now" />
-        )}
+        {!editedItem && <TextField {...quantityProps} name="quantity" label="In stock now" />}
       </Card>
       {isAdmin && editedItem?.archived === false && (
         <ArchiveItemButton item={editedItem} onArchived={navigation.goBack} />

@@ -5,7 +5,7 @@ import { createTestCompany } from '../../../dev/testing/testCompany';
 
 async function openItem(initialQuantity) {
   const { staff, admin } = createTestCompany();
-  const item = createTestItem(staff, { initialQuantity });
+  const item = createTestItem(staff, { quantity: initialQuantity });
   const device = await renderApp(staff, 'Stock');
   await press(/Packing tape/);
   return {

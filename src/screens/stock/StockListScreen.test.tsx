@@ -24,8 +24,8 @@ it('finds an item regardless of letter case and accents', async () => {
 
 it('lists only items at or below their minimum under Low stock', async () => {
   const { staff } = createTestCompany();
-  createTestItem(staff, { name: 'Gloves', initialQuantity: '5', minQuantity: '5' });
-  createTestItem(staff, { name: 'Hex bolt', initialQuantity: '6', minQuantity: '5' });
+  createTestItem(staff, { name: 'Gloves', quantity: '5', minQuantity: '5' });
+  createTestItem(staff, { name: 'Hex bolt', quantity: '6', minQuantity: '5' });
   await renderApp(staff, 'Stock');
 
   await press('Low stock · 1', 'radio');
@@ -36,7 +36,7 @@ it('lists only items at or below their minimum under Low stock', async () => {
 
 it("shows a colleague's movement live", async () => {
   const { staff, admin } = createTestCompany();
-  const item = createTestItem(staff, { initialQuantity: '10' });
+  const item = createTestItem(staff, { quantity: '10' });
   await renderApp(staff, 'Stock');
 
   await applyChange(() => createTestMovement(admin, item, { type: 'issue', quantity: '3' }));

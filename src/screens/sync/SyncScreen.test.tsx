@@ -16,7 +16,7 @@ const COUNT = { action: 'Adjust', field: 'Counted quantity', quantity: '98' };
 /** Queues a movement of an item with 100 in stock, while offline. */
 async function queueMovement({ action, field, quantity }) {
   const company = createTestCompany();
-  const item = createTestItem(company.staff, { initialQuantity: '100' });
+  const item = createTestItem(company.staff, { quantity: '100' });
   const device = await renderApp(company.staff, 'Stock');
   await applyChange(() => device.setOnline(false));
   await press(/Packing tape/);

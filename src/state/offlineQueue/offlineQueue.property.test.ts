@@ -58,7 +58,7 @@ function createUnreliableNetwork(member) {
 
 async function createSimulation() {
   const { backend, admin } = createTestCompany();
-  const items = [1, 2].map(() => createTestItem(admin, { initialQuantity: '3' }));
+  const items = [1, 2].map(() => createTestItem(admin, { quantity: '3' }));
   const task = admin.call('createTask', {
     createTaskInput: { id: generateUuid(), title: 'Count aisle B' },
   });

@@ -14,7 +14,7 @@ afterEach(() => jest.clearAllTimers());
 
 async function setUpQueue() {
   const { backend, admin, staff } = createTestCompany();
-  const item = createTestItem(admin, { initialQuantity: '10' });
+  const item = createTestItem(admin, { quantity: '10' });
   const device = createTestDevice(backend);
   const workspace = await openTestWorkspace(device, admin);
   return {
@@ -71,7 +71,7 @@ it.each([429, 500, 503])('retries by itself after a %i', async status => {
 
 it('sends other records past a write that keeps failing', async () => {
   const { admin, device, item, submitMovement, getServerQuantity } = await setUpQueue();
-  const otherItem = createTestItem(admin, { initialQuantity: '10' });
+  const otherItem = createTestItem(admin, { quantity: '10' });
   device.setOnline(false);
   await submitMovement('issue', '1');
   await submitMovement('issue', '2', otherItem);

@@ -16,7 +16,7 @@ function buildIssue(item, quantity) {
 /** Queues the writes of `buildWrites` offline, for an item with 10 in stock, and reconnects. */
 async function setUpRejection(buildWrites = item => [buildIssue(item, '11')]) {
   const { backend, admin } = createTestCompany();
-  const item = createTestItem(admin, { initialQuantity: '10' });
+  const item = createTestItem(admin, { quantity: '10' });
   const device = createTestDevice(backend);
   const { queue, store } = await openTestWorkspace(device, admin);
   device.setOnline(false);

@@ -30,9 +30,9 @@ function applyWrite(
 ): LocalStockItem | undefined {
   switch (write.kind) {
     case 'createStockItem': {
-      const { initialQuantity = '0', minQuantity = '0', barcode = null, ...values } = write.payload;
+      const { quantity = '0', minQuantity = '0', barcode = null, ...values } = write.payload;
       const defaults = { archived: false, revision: 0, updatedAt: write.createdAt };
-      return item ?? { ...defaults, ...values, quantity: initialQuantity, minQuantity, barcode };
+      return item ?? { ...defaults, ...values, quantity, minQuantity, barcode };
     }
     case 'updateStockItem':
       return item && { ...item, ...write.payload };

@@ -114,7 +114,7 @@ it('holds no password hash, token or invitation code', async () => {
 
 it('holds nothing of another company', async () => {
   const otherAdmin = await createTestCompany(server);
-  await createTestItem(otherAdmin, { name: 'Foreign item', initialQuantity: '1' });
+  await createTestItem(otherAdmin, { name: 'Foreign item', quantity: '1' });
   await createTestDocument(otherAdmin, { title: 'Foreign document' });
 
   const entries = await fetchZipEntries(await createTestCompany(server));

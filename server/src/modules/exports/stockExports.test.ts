@@ -19,7 +19,7 @@ describe('items', () => {
       name: '=1+1',
       sku: '0042',
       barcode: '036000291452',
-      initialQuantity: '12.5',
+      quantity: '12.5',
     });
 
     expect(await fetchSheetRows(admin, 'stock-items')).toEqual([
@@ -38,7 +38,7 @@ describe('items', () => {
 describe('movements', () => {
   it('writes an issue as a negative change', async () => {
     const admin = await createTestCompany(server);
-    const item = await createTestItem(admin, { initialQuantity: '10' });
+    const item = await createTestItem(admin, { quantity: '10' });
     await postMovement(admin, item, { type: 'issue', quantity: '2.5' });
 
     expect(await fetchCsvRecords(admin, 'stock-movements')).toMatchObject([
@@ -87,8 +87,8 @@ describe('movements', () => {
 
   it('lists only the movements of the given item', async () => {
     const admin = await createTestCompany(server);
-    const item = await createTestItem(admin, { name: 'Nuts', initialQuantity: '1' });
-    await createTestItem(admin, { name: 'Bolts', initialQuantity: '1' });
+    const item = await createTestItem(admin, { name: 'Nuts', quantity: '1' });
+    await createTestItem(admin, { name: 'Bolts', quantity: '1' });
 
     expect(await fetchCsvRecords(admin, 'stock-movements', { itemId: item.id })).toMatchObject([
       { Item: 'Nuts' },

@@ -20,8 +20,8 @@ it("counts only the caller's open tasks", async () => {
 
 it('counts the items at or below their minimum that are not archived', async () => {
   const admin = await createTestCompany(server);
-  await createTestItem(admin, { initialQuantity: '5', minQuantity: '5' });
-  await createTestItem(admin, { initialQuantity: '5.001', minQuantity: '5' });
+  await createTestItem(admin, { quantity: '5', minQuantity: '5' });
+  await createTestItem(admin, { quantity: '5.001', minQuantity: '5' });
   const archivedItem = await createTestItem(admin, { minQuantity: '5' });
   await admin.patch(`/stock/items/${archivedItem.id}`, { archived: true });
 

@@ -17,7 +17,7 @@ async function createCompanyWithItem(values = {}) {
     sku: 'PK-1',
     barcode: '036000291452',
     minQuantity: '2',
-    initialQuantity: '10',
+    quantity: '10',
     ...values,
   });
   return { admin, item };
@@ -231,7 +231,7 @@ describe.each(['format=xlsx', 'format=csv', 'format=csv&locale=de'])('with %s', 
     const { admin } = await createCompanyWithItem({
       name: '=1+1',
       sku: '0042',
-      initialQuantity: '1.125',
+      quantity: '1.125',
     });
     await createTestItem(admin, { name: `'+ Größe; 3", Болт`, sku: '-7', unit: '@' });
     await createTestItem(admin, { name: 'Total', sku: '1E5' });

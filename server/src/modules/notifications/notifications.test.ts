@@ -48,7 +48,7 @@ it('does not notify the member who caused the change', async () => {
 
 it('notifies admins once when an item falls to its minimum and further', async () => {
   const { admin, staff } = await setUpTeam();
-  const item = await createTestItem(admin, { initialQuantity: '6', minQuantity: '5' });
+  const item = await createTestItem(admin, { quantity: '6', minQuantity: '5' });
 
   await postMovement(staff, item, { type: 'issue', quantity: '1' });
   await postMovement(staff, item, { type: 'issue', quantity: '1' });

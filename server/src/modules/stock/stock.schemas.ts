@@ -10,7 +10,7 @@ import {
 } from '../../http/schemas.ts';
 import { formatThousandths, parseThousandths } from './stock.rules.ts';
 
-export const QuantitySchema = z
+const QuantitySchema = z
   .string()
   .max(13)
   .regex(/^\d{1,9}(\.\d{1,3})?$/, 'must be a decimal string of up to 9 digits and 3 decimals')
@@ -56,7 +56,7 @@ export const CreateStockItemInputSchema = z
     id: IdSchema,
     ...itemFields,
     minQuantity: QuantitySchema.default('0'),
-    initialQuantity: QuantitySchema.default('0').describe('Stored as a receive movement.'),
+    quantity: QuantitySchema.default('0').describe('Stored as a receive movement.'),
   })
   .openapi('CreateStockItemInput');
 export type CreateStockItemInput = z.infer<typeof CreateStockItemInputSchema>;

@@ -64,7 +64,7 @@ export function createStockItem(
   context: MemberContext,
   input: CreateStockItemInput,
 ): Promise<WriteResult<StockItem>> {
-  const { id, initialQuantity, barcode = null, ...values } = input;
+  const { id, quantity, barcode = null, ...values } = input;
   return runIdempotentWrite(context, {
     id,
     request: ['createStockItem', input],
@@ -77,8 +77,8 @@ export function createStockItem(
         archived: false,
         updatedAt,
       });
-      if (initialQuantity !== '0') {
-        const receipt = { id: randomUUID(), type: 'receive', quantity: initialQuantity } as const;
+      if (quantity !== '0') {
+        const receipt = { id: randomUUID(), type: 'receive', quantity } as const;
         item = (await applyMovement(transaction, item, receipt)).item;
       }
       emitStockChanged(transaction, item);

@@ -9,7 +9,7 @@ const server = setUpTestServer();
 describe('POST /stock/items', () => {
   it('stores the initial quantity as a movement', async () => {
     const admin = await createTestCompany(server);
-    const item = await createTestItem(admin, { initialQuantity: '12.500' });
+    const item = await createTestItem(admin, { quantity: '12.500' });
 
     const { body } = await admin.get(`/stock/items/${item.id}/movements`);
 
@@ -66,7 +66,7 @@ describe('PATCH /stock/items/{id}', () => {
 
   it('never writes the quantity', async () => {
     const admin = await createTestCompany(server);
-    const item = await createTestItem(admin, { initialQuantity: '10' });
+    const item = await createTestItem(admin, { quantity: '10' });
 
     const { body } = await admin.patch(`/stock/items/${item.id}`, { quantity: '99' });
 

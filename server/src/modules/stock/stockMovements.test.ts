@@ -9,7 +9,7 @@ const server = setUpTestServer();
 
 async function setUpItem(initialQuantity) {
   const admin = await createTestCompany(server);
-  const item = await createTestItem(admin, { initialQuantity });
+  const item = await createTestItem(admin, { quantity: initialQuantity });
   return {
     admin,
     item,

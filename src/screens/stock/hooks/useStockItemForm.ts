@@ -19,7 +19,7 @@ import { buildBarcodeKey, buildSkuKey } from '../../../utils/stock';
 import { buildCreateItemWrite, buildUpdateItemWrite } from '../stockWrites';
 
 export type ItemFormValues = Record<
-  'name' | 'sku' | 'barcode' | 'unit' | 'minQuantity' | 'initialQuantity',
+  'name' | 'sku' | 'barcode' | 'unit' | 'minQuantity' | 'quantity',
   string
 >;
 
@@ -39,7 +39,7 @@ function buildFormValues(item: Partial<CreateStockItemInput>): ItemFormValues {
     barcode: item.barcode ?? '',
     unit: item.unit ?? 'pcs',
     minQuantity: formatDecimalInput(item.minQuantity ?? ''),
-    initialQuantity: formatDecimalInput(item.initialQuantity ?? ''),
+    quantity: formatDecimalInput(item.quantity ?? ''),
   };
 }
 
@@ -68,7 +68,7 @@ export function useStockItemForm(
 
   const submit = useSubmit(form, {
     failureTitle: 'Couldn’t save the item.',
-    async save({ name, sku, barcode, unit, minQuantity, initialQuantity }) {
+    async save({ name, sku, barcode, unit, minQuantity, quantity }) {
       const fields = {
         name: name.trim(),
         sku: sku.trim(),
@@ -81,7 +81,7 @@ export function useStockItemForm(
         : buildCreateItemWrite({
             id,
             ...fields,
-            initialQuantity: getDecimalValue(initialQuantity),
+            quantity: getDecimalValue(quantity),
           });
       await submitWrite(write, rejectedWrite);
       onSaved();
