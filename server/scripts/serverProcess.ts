@@ -4,7 +4,11 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 
 /** The arguments of `npm start`. They need `npm run build` first. */
-const COMPILED_SERVER_ARGUMENTS = ['--enable-source-maps', 'dist/main.js'];
+const COMPILED_SERVER_ARGUMENTS = [
+  '--enable-source-maps',
+  '--max-old-space-size=1024',
+  'dist/main.js',
+];
 
 export interface ServerProcessOptions {
   databaseUrl: string;
