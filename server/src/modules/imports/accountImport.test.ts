@@ -73,6 +73,38 @@ it('matches by tax id, and keeps the balance and the values of blank cells', asy
   expect(await listAccounts(admin)).toEqual([{ ...account, name: 'Cedar Joinery' }]);
 });
 
+it.each([
+  ['its leading zeros', '0094019245', '94019245'],
+  ['its country prefix', 'DE 123456789', '123456789'],
+])('matches by name when the tax id lacks %s', async (_form, taxId, importedTaxId) => {
+  const admin = await createTestCompany(server);
+  const account = await createTestAccount(admin, { taxId, openingBalanceMinor: 100 });
+
+  await importRows(admin, `Cedar Workshop;;${importedTaxId};;1`);
+
+  expect(await listAccounts(admin)).toEqual([account]);
+});
+
+it('keeps a phone number whose leading zero a spreadsheet dropped', async () => {
+  const admin = await createTestCompany(server);
+  const account = await createTestAccount(admin, { phone: '05321234567' });
+
+  await importRows(admin, 'Cedar Workshop;;;5321234567');
+
+  expect(await listAccounts(admin)).toEqual([account]);
+});
+
+it.each(['1.250,-', '1’250.–', '€ 1250,--'])(
+  'reads the whole amount %s as positive',
+  async text => {
+    const admin = await createTestCompany(server);
+
+    await importRows(admin, `Cedar;;;;${text}`);
+
+    expect(await listAccounts(admin)).toMatchObject([{ balanceMinor: 125_000 }]);
+  },
+);
+
 it('matches an account without a tax id by name', async () => {
   const admin = await createTestCompany(server);
   const { id } = await createTestAccount(admin);

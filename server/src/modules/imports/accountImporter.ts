@@ -10,7 +10,7 @@ import {
 } from '../finance/financeBulk.service.ts';
 import { buildTaxKey, createAccountMatcher } from './accountMatcher.ts';
 import type { FieldDefinition, Importer } from './importer.ts';
-import type { RowReader } from './rowReader.ts';
+import { dropLeadingZeros, type RowReader } from './rowReader.ts';
 
 const SCHEMAS = CreateCurrentAccountInputSchema.shape;
 
@@ -74,12 +74,13 @@ export const accountImporter: Importer<BulkAccountValues, CurrentAccount> = {
       if (!name && !stored) {
         row.addFault('name', 'missing');
       }
+      const isStoredPhone = phone === dropLeadingZeros(stored?.phone ?? '');
       // A blank cell keeps the stored value. So does any cell for a stored tax id or balance.
       const values = {
         name: name ?? stored?.name ?? '',
         kind: kind ?? stored?.kind ?? 'both',
         taxId: (buildTaxKey(stored?.taxId) ? undefined : taxId) ?? stored?.taxId ?? null,
-        phone: phone ?? stored?.phone ?? null,
+        phone: (isStoredPhone ? undefined : phone) ?? stored?.phone ?? null,
         balanceMinor: stored?.balanceMinor ?? openingMinor ?? 0,
         archived: stored?.archived ?? false,
       };

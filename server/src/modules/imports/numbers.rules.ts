@@ -6,6 +6,8 @@ const NUMBER_PATTERNS: Record<DecimalMark, RegExp> = {
   comma: /^(\d*|[1-9]\d{0,2}(?:[. '’]\d{3})+)(?:,(\d*))?$/,
 };
 const NEGATIVE_PATTERN = /^-(.+)$|^(.+)-$|^\((.+)\)$/;
+/** In `250,-` the dash stands for no cents, not for a sign. */
+const ZERO_FRACTION_DASH = /(?<=\d[.,])[-–]{1,2}(?!\d)/;
 
 /** The value of a text under each decimal mark with which it is a number. */
 type NumberReadings = Partial<Record<DecimalMark, number>>;
@@ -16,6 +18,7 @@ export function listNumberReadings(text: string, currency: string): NumberReadin
     .toUpperCase()
     .replace(currency, '')
     .replace(/\p{Sc}/u, ' ')
+    .replace(ZERO_FRACTION_DASH, '0')
     .replace(/[−–]/, '-')
     .replace(/\s+/g, ' ')
     .trim();

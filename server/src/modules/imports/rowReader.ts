@@ -35,6 +35,11 @@ export function formatCell(cell: Cell = ''): string {
   return typeof cell === 'string' ? cell : cell.date;
 }
 
+/** Returns a code of digits as a spreadsheet saves it after reading it as a number. */
+export function dropLeadingZeros(code: string): string {
+  return code.replace(/^0+(?=\d+$)/, '');
+}
+
 /** Reads one row's cells by field and collects their faults. A blank or faulty cell is undefined. */
 export class RowReader {
   readonly rowNumber: number;

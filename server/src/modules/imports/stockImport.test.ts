@@ -89,6 +89,16 @@ describe('new items', () => {
     ).toBe(1);
   });
 
+  it('are faulty when a code has a NUL character', async () => {
+    const admin = await createTestCompany(server);
+
+    const report = await previewImport(admin, 'stock-items', `${content}\nRope,R\u00001`, {
+      encoding: 'utf-8',
+    });
+
+    expect(report.faults).toMatchObject([{ field: 'sku', cause: 'invalid_characters' }]);
+  });
+
   it('make the members refetch', async () => {
     const admin = await createTestCompany(server);
     const { getEvents } = await connectSocket(server, await addTestMember(server, admin, 'staff'));
@@ -123,6 +133,28 @@ describe('an existing item', () => {
     expect((await admin.get('/stock/items?search=brown')).body.items).toEqual([
       { ...item, name: 'Brown tape', revision: item.revision + 1, updatedAt: expect.any(String) },
     ]);
+  });
+
+  it('keeps a barcode whose leading zero a spreadsheet dropped', async () => {
+    const { admin, item } = await createCompanyWithItem();
+
+    await runImport(admin, 'stock-items', 'SKU,Barcode\nPK-1,36000291452');
+
+    expect(await listItems(admin)).toEqual([item]);
+  });
+
+  it('is not created again when a spreadsheet dropped the leading zeros of its SKU', async () => {
+    const { admin } = await createCompanyWithItem({ name: 'Tape', sku: '0042' });
+
+    const report = await previewImport(admin, 'stock-items', 'Name,SKU\nTape,42');
+
+    expect(report.faults).toMatchObject([{ field: 'sku', cause: 'digits_lost' }]);
+  });
+
+  it('allows an item of another name to have its SKU without the leading zeros', async () => {
+    const { admin } = await createCompanyWithItem({ name: 'Tape', sku: '0042' });
+
+    expect((await runImport(admin, 'stock-items', 'Name,SKU\nRope,42')).newCount).toBe(1);
   });
 
   it('is adjusted once by a repeated stock count', async () => {
@@ -192,6 +224,16 @@ describe('columns', () => {
     );
 
     expect(report.columns.filter(column => column.isUnresolved)).toMatchObject([{ field }]);
+  });
+
+  it('of an unknown header are not taken from a later row that has a note', async () => {
+    const report = await previewImport(
+      await createTestCompany(server),
+      'stock-items',
+      'Lager Nord\nArtikel;Nummer;\nLeim;L-1;\nSeil;S-1;bestellt\nBand;B-1;',
+    );
+
+    expect(report.headerRowNumber).toBe(2);
   });
 
   it('can be chosen and left out', async () => {

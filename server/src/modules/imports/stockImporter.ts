@@ -7,11 +7,12 @@ import {
 import { CreateStockItemInputSchema, type StockItem } from '../stock/stock.schemas.ts';
 import {
   findItemsByCodes,
+  findZeroPaddedSkus,
   storeStockItems,
   type BulkItemValues,
 } from '../stock/stockBulk.service.ts';
 import type { FieldDefinition, Importer } from './importer.ts';
-import type { RowReader } from './rowReader.ts';
+import { dropLeadingZeros, type RowReader } from './rowReader.ts';
 
 const DEFAULT_UNIT = 'pcs';
 /** The length of a UPC-A code whose leading zero a number cell has dropped. */
@@ -69,10 +70,22 @@ function readQuantity(row: RowReader, field: 'quantity' | 'minQuantity'): string
   return thousandths === undefined ? undefined : formatThousandths(thousandths);
 }
 
+/** Leaves out text with a NUL character, which PostgreSQL rejects and `readText` reports. */
+function listCodes(rows: RowReader[], field: 'sku' | 'barcode'): string[] {
+  return rows.map(row => row.getText(field)).filter(code => !code.includes('\0'));
+}
+
+function isSameBarcode(storedBarcode: string, barcode: string): boolean {
+  return (
+    buildBarcodeKey(storedBarcode) === buildBarcodeKey(barcode) ||
+    dropLeadingZeros(storedBarcode) === barcode
+  );
+}
+
 /** Another spelling of the stored barcode is no change. */
 function readBarcode(row: RowReader, storedBarcode: string | null): string | null {
   const barcode = row.readText('barcode', SCHEMAS.barcode);
-  if (!barcode || (storedBarcode && buildBarcodeKey(storedBarcode) === buildBarcodeKey(barcode))) {
+  if (!barcode || (storedBarcode && isSameBarcode(storedBarcode, barcode))) {
     return storedBarcode;
   }
   if (row.isNumberCell('barcode') && barcode.length === SHORTENED_UPC_LENGTH) {
@@ -106,9 +119,12 @@ export const stockImporter: Importer<BulkItemValues, StockItem> = {
 
   async createPlanner(context, rows, { isStockCount = false }) {
     const items = await findItemsByCodes(context, {
-      skus: rows.map(row => row.getText('sku')),
-      barcodes: rows.map(row => row.getText('barcode')),
+      skus: listCodes(rows, 'sku'),
+      barcodes: listCodes(rows, 'barcode'),
     });
+    const namesByUnpaddedSku = new Map(
+      (await findZeroPaddedSkus(context)).map(({ sku, name }) => [dropLeadingZeros(sku), name]),
+    );
     const itemsBySku = new Map(items.map(item => [buildSkuKey(item.sku), item]));
     const itemsByBarcode = new Map(
       items.map(item => [item.barcode && buildBarcodeKey(item.barcode), item]),
@@ -124,6 +140,9 @@ export const stockImporter: Importer<BulkItemValues, StockItem> = {
         if (!values[field]) {
           row.addFault(field, 'missing');
         }
+      }
+      if (!stored && namesByUnpaddedSku.get(values.sku) === values.name) {
+        row.addFault('sku', 'digits_lost');
       }
       row.claimKey('sku', skuKey, rowNumbersBySku);
       if (values.barcode && values.barcode !== stored?.barcode) {

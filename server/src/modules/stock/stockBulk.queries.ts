@@ -33,6 +33,18 @@ export function findItemsByCodes(
     .execute();
 }
 
+export function findZeroPaddedSkus({
+  db,
+  companyId,
+}: CompanyScope): Promise<Pick<StockItem, 'sku' | 'name'>[]> {
+  return db
+    .selectFrom('stockItems')
+    .select(['sku', 'name'])
+    .where('companyId', '=', companyId)
+    .where('skuKey', 'like', '0%')
+    .execute();
+}
+
 export async function upsertItems({ db }: CompanyScope, items: StockItem[]): Promise<void> {
   await writeInBatches(db, items, batch =>
     db

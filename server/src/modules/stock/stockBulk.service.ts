@@ -8,7 +8,7 @@ import { calculateMovement, isLowStock } from './stock.rules.ts';
 import type { StockItem, StockMovement } from './stock.schemas.ts';
 import { insertMovements, upsertItems } from './stockBulk.queries.ts';
 
-export { findItemsByCodes } from './stockBulk.queries.ts';
+export { findItemsByCodes, findZeroPaddedSkus } from './stockBulk.queries.ts';
 
 const MAX_NOTIFICATION_COUNT = 20;
 

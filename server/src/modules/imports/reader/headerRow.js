@@ -1,4 +1,4 @@
-import { deburr, maxBy } from 'es-toolkit';
+import { deburr, maxBy, medianBy } from 'es-toolkit';
 
 /** The number of non-empty rows among which the header is looked for. */
 export const HEADER_SEARCH_ROW_COUNT = 30;
@@ -18,12 +18,15 @@ export function buildHeaderKey(header) {
  * Rates how much `cells` look like the header: by known headers, or else by cells that hold words.
  * @param {unknown[]} cells
  * @param {string[]} headerKeys
+ * @param {number} maxWordCount
  */
-function scoreHeader(cells, headerKeys) {
+function scoreHeader(cells, headerKeys, maxWordCount) {
   const words = cells.filter(cell => typeof cell === 'string').filter(cell => /\p{L}/u.test(cell));
   const matchCount = new Set(words.map(buildHeaderKey).filter(key => headerKeys.includes(key)))
     .size;
-  return matchCount > 1 ? MAX_COLUMN_COUNT + matchCount : words.length + matchCount / 2;
+  return matchCount > 1
+    ? MAX_COLUMN_COUNT + matchCount
+    : Math.min(words.length, maxWordCount) + matchCount / 2;
 }
 
 /**
@@ -33,7 +36,13 @@ function scoreHeader(cells, headerKeys) {
  * @param {string[]} headerKeys
  */
 export function findHeader(candidates, headerKeys) {
+  // A note beyond the usual cell count must not make a record outscore the header above it.
+  const medianCellCount = medianBy(
+    candidates,
+    ({ cells }) => cells.filter(cell => cell !== '').length,
+  );
+  const maxWordCount = Math.max(2, Math.floor(medianCellCount));
   return maxBy(candidates, ({ cells }) =>
-    scoreHeader(cells.slice(0, MAX_COLUMN_COUNT), headerKeys),
+    scoreHeader(cells.slice(0, MAX_COLUMN_COUNT), headerKeys, maxWordCount),
   );
 }
