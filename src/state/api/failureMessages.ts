@@ -71,7 +71,7 @@ const MESSAGES: Record<FailureCode, string | ((failure: Failure) => string)> = {
   export_too_large: 'That is too much for one file.',
   import_too_large: 'A file can have at most 20,000 rows and 10 MB.',
   import_has_errors: 'Some rows need fixing first.',
-  import_unreadable: 'This isn’t a CSV or XLSX file that can be read.',
+  import_unreadable: 'This isn’t a readable CSV or XLSX file with a header row.',
 };
 
 /** Returns the reason for `failure` in the users' words. */

@@ -6,7 +6,11 @@ import { buildHeaderKey } from './reader/headerRow.js';
 import type { TableRow } from './reader/tableReader.ts';
 import { formatCell } from './rowReader.ts';
 
-const TOTAL_LABEL = /^((grand|sub)?totals?|totale|totaal|sum|summe|gesamt|toplam|итого)$/;
+const TOTAL_WORDS = '(grand|sub)?totals?|totale|totaal|sum|summe|gesamt|toplam|итого';
+/** Only these may follow, because "Total Roofing" is a company. */
+const TOTAL_SUBJECTS =
+  'account|amount|balance|creditor|customer|debtor|due|item|outstanding|owed|payable|quantity|receivable|stock|supplier';
+const TOTAL_LABEL = new RegExp(`^(${TOTAL_WORDS})((${TOTAL_SUBJECTS})s?)*$`);
 
 /** Gives each field the column that `choices` name, or else the one with its likeliest header. */
 export function matchColumns(

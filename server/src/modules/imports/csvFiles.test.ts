@@ -37,6 +37,9 @@ describe('a saved file', () => {
       'another column order': CLEAN.replace(/^(.*?),(.*)$/gm, '$2,$1'),
       'an extra column': CLEAN.replace(/^(?=.)/gm, 'Shelf,'),
       'a totals row': `${CLEAN}Total:,,,15.5\n`,
+      'a totals row with a longer label': `${CLEAN}Total stock,,,15.5\n`,
+      'a space before a quoted cell': CLEAN.replace(',T-1,', ', "T-1",'),
+      "Excel's text formula": CLEAN.replace('0042', '="0042"'),
       'a repeated header': `${CLEAN}Name,SKU,Unit,Quantity\n`,
     }),
   )('with %s gives the same rows', async (_form, content) => {
@@ -46,6 +49,15 @@ describe('a saved file', () => {
         { values: { name: 'Café crème', sku: '0042', unit: 'kg', quantity: '12.5' } },
         { values: { name: 'Thé à la menthe', sku: 'T-1', unit: 'box', quantity: '3' } },
       ],
+    });
+  });
+
+  it('is refused without a header row', async () => {
+    const { body } = await postImport(admin, 'accounts', 'Cedar;Customer;10\nBirch;Supplier;20');
+
+    expect(body).toMatchObject({
+      code: 'import_unreadable',
+      message: expect.stringContaining('header'),
     });
   });
 

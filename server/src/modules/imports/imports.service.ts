@@ -25,6 +25,9 @@ const MAX_REPORTED_FAULT_COUNT = 1000;
 
 /** Bounds the child processes, memory and database connections that imports hold at once. */
 const importSemaphore = new Semaphore(2);
+/** Bounds the uploaded files that wait in memory for their turn. */
+const MAX_PENDING_IMPORT_COUNT = 10;
+let pendingImportCount = 0;
 
 function requireNoFaults({ columns, faults }: ImportPlan<unknown, unknown>): void {
   const entries = [
@@ -108,6 +111,12 @@ export async function importFile<Values extends object, Stored extends Values>(
     tooLargeCode: 'import_too_large',
     consumeFile: buffer,
   });
+  if (pendingImportCount >= MAX_PENDING_IMPORT_COUNT) {
+    throw new ApiError('rate_limited', `${pendingImportCount} imports are pending`, {
+      retryAfterSeconds: 30,
+    });
+  }
+  pendingImportCount += 1;
   await importSemaphore.acquire();
   try {
     const table = await readTable(bytes, {
@@ -119,6 +128,7 @@ export async function importFile<Values extends object, Stored extends Values>(
     const plan = await (query.dryRun ? planImport : storeTable)(context, importer, table, query);
     return { ...describeFile(bytes, table, query), ...describePlan(plan) };
   } finally {
+    pendingImportCount -= 1;
     importSemaphore.release();
   }
 }

@@ -57,7 +57,11 @@ export function readCsv(bytes, { headerKeys, ...options }) {
     .decode(bytes, encoding)
     .replace(/\r\n?/g, '\n')
     .replace(/^"?sep=."?\n/i, '');
-  const { data, errors } = Papa.parse(text, { delimiter: findDelimiter(text, headerKeys) });
+  const { data, errors } = Papa.parse(text, {
+    delimiter: findDelimiter(text, headerKeys),
+    // The parser keeps the quotes of `a, "b"`, and of `="0042"`, which keeps zeros in Excel.
+    transform: cell => cell.replace(/^(?:\s+|=)"([^"]*)"\s*$/, '$1'),
+  });
   const quoteErrorIndexes = new Set(
     errors.filter(({ type }) => type === 'Quotes').map(({ row }) => row),
   );

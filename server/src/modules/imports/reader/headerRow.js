@@ -30,6 +30,16 @@ function scoreHeader(cells, headerKeys, maxWordCount) {
 }
 
 /**
+ * Whether the best candidate for the header is a record: it has a number and too few known headers.
+ * @param {unknown[]} cells
+ * @param {string[]} headerKeys
+ */
+export function isRecordRow(cells, headerKeys) {
+  const hasNumber = cells.some(cell => /^-?\d[\d.,\s]*$/.test(String(cell)));
+  return hasNumber && scoreHeader(cells, headerKeys, 0) < MAX_COLUMN_COUNT;
+}
+
+/**
  * Returns the first of the candidates whose cells look most like the header.
  * @template {{ cells: unknown[] }} Candidate
  * @param {Candidate[]} candidates

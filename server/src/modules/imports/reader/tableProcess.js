@@ -3,7 +3,7 @@
 import process from 'node:process';
 import { buffer } from 'node:stream/consumers';
 import { readCsv } from './csvReader.js';
-import { findHeader, HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT } from './headerRow.js';
+import { findHeader, HEADER_SEARCH_ROW_COUNT, isRecordRow, MAX_COLUMN_COUNT } from './headerRow.js';
 import { InflationLimitError, readWorkbook } from './workbookReader.js';
 
 /** @import { Cell, RawSheet, ReadOptions, ReadResult, TableRow } from './tableReader.ts' */
@@ -61,7 +61,11 @@ async function extractTable(bytes, options) {
     .filter((_, index) => index === (options.sheetIndex ?? index))
     .flatMap(sheet => sheet.rows.slice(0, HEADER_SEARCH_ROW_COUNT).map(row => ({ ...row, sheet })));
   const header = findHeader(candidates, options.headerKeys);
-  if (!header || /[^\P{Cc}\s]/u.test(header.cells.join())) {
+  if (
+    !header ||
+    isRecordRow(header.cells, options.headerKeys) ||
+    /[^\P{Cc}\s]/u.test(header.cells.join())
+  ) {
     return { code: 'import_unreadable', message: 'file has no header row of text' };
   }
   const { sheet, rowNumber, cells } = header;
