@@ -14,23 +14,35 @@ async function awaitResponse(
   progressEvent: 'progress' | 'uploadProgress',
   { signal, onProgress }: TransferOptions,
 ) {
-  void task[progressEvent]((byteCount, totalBytes) =>
-    onProgress(totalBytes > 0 ? byteCount / totalBytes : 0),
-  );
+  let reportedBytes = 0;
+  void task[progressEvent]((byteCount, totalBytes) => {
+    reportedBytes = Math.max(reportedBytes, byteCount);
+    onProgress(totalBytes > 0 ? byteCount / totalBytes : 0);
+  });
   signal.addEventListener('abort', () => void task.cancel());
   const body = await task;
   const { status, headers: rawHeaders } = body.info();
   // Header names keep the case in which they were sent, which HTTP/2 lowers.
   const headers: Record<string, string> = mapKeys(rawHeaders, (_value, name) => name.toLowerCase());
-  return { body, headers, response: { status, requestId: headers['x-request-id'] ?? null } };
+  return {
+    body,
+    headers,
+    reportedBytes,
+    response: { status, requestId: headers['x-request-id'] ?? null },
+  };
 }
 
 /** On iOS, blob-util reports success although a full disk has cut the file short. */
-async function requireWholeFile(absolutePath: string, headers: Record<string, string>) {
+async function requireWholeFile(
+  absolutePath: string,
+  headers: Record<string, string>,
+  reportedBytes: number,
+) {
   const expectedSize = headers['content-encoding'] ? undefined : headers['content-length'];
   const { size } = await BlobUtil.fs.stat(absolutePath);
-  if (expectedSize !== undefined && size !== Number(expectedSize)) {
-    throw new Error(`stored ${size} of ${expectedSize} bytes`);
+  // A streamed export has no length, so the bytes that the transfer reported are its lower bound.
+  if (expectedSize === undefined ? size < reportedBytes : size !== Number(expectedSize)) {
+    throw new Error(`stored ${size} of ${expectedSize ?? reportedBytes} bytes`);
   }
 }
 
@@ -65,11 +77,15 @@ export const nativeFileTransfer: FileTransfer = {
         options.url,
         options.headers,
       );
-      const { body, headers, response } = await awaitResponse(task, 'progress', options);
+      const { body, headers, reportedBytes, response } = await awaitResponse(
+        task,
+        'progress',
+        options,
+      );
       if (!isSuccessResponse(response)) {
         return { ...response, text: await body.text() };
       }
-      await requireWholeFile(temporaryPath, headers)
+      await requireWholeFile(temporaryPath, headers, reportedBytes)
         .then(() => removeIfPresent(resolveStoragePath(path)))
         .then(() => BlobUtil.fs.mv(temporaryPath, resolveStoragePath(path)))
         .catch(rethrowAsStorageError);
