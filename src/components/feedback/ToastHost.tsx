@@ -5,6 +5,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { ANIMATION_DURATION_MS, createStyles, GUTTER, radii, shadows, spacing } from '../../theme';
+import { ADD_BUTTON_SIZE } from '../ui/AddButton';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
@@ -20,7 +21,7 @@ function ToastView({ kind, title, detail, action }: ToastContent): ReactElement 
     <Animated.View
       role="alert"
       entering={FadeIn.duration(ANIMATION_DURATION_MS)}
-      style={styles.toast}
+      style={[styles.toast, kind === 'success' && !action && styles.compactToast]}
     >
       <Icon name={ICONS[kind]} size={22} color={kind === 'error' ? 'toastError' : 'toastAction'} />
       <View style={styles.text}>
@@ -110,5 +111,7 @@ const useStyles = createStyles(colors => ({
     backgroundColor: colors.toast,
     boxShadow: shadows.floating,
   },
-  text: { flex: 1, paddingVertical: 14 },
+  // Leaves the add button uncovered.
+  compactToast: { alignSelf: 'center', marginHorizontal: GUTTER + ADD_BUTTON_SIZE + spacing.xs },
+  text: { flexGrow: 1, flexShrink: 1, paddingVertical: 14 },
 }));
