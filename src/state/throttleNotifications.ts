@@ -1,5 +1,6 @@
 import type { StoreEnhancer } from '@reduxjs/toolkit';
 import throttle from 'lodash/throttle';
+import { AppState } from 'react-native';
 
 const NOTIFICATION_INTERVAL_MS = 100;
 
@@ -16,7 +17,13 @@ export const throttleNotifications: StoreEnhancer =
       ...store,
       subscribe(listener) {
         const notifyListener = throttle(listener, NOTIFICATION_INTERVAL_MS);
-        const unsubscribe = store.subscribe(notifyListener);
+        const unsubscribe = store.subscribe(() => {
+          notifyListener();
+          // Timers stop in the background.
+          if (AppState.currentState === 'background') {
+            notifyListener.flush();
+          }
+        });
         return () => {
           unsubscribe();
           notifyListener.flush();

@@ -27,7 +27,7 @@ export async function fetchSheetRows(member, path, query = {}) {
 }
 
 /** Returns the text of each page, with single spaces between words and lines. */
-async function readPdfPages(bytes) {
+export async function readPdfPages(bytes) {
   const { text } = await extractText(new Uint8Array(bytes));
   return text.map(page => page.replace(/\s+/g, ' '));
 }
