@@ -2,6 +2,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../src/app/App';
 import { dismissToast } from '../../src/components/feedback/toasts';
+import { NOTIFICATION_INTERVAL_MS } from '../../src/state/throttleNotifications';
 import { copyAsJson } from '../fakeApi/fakeBackend';
 import { storeSignIn } from '../storeSignIn';
 import { createTestDevice } from './testServices';
@@ -11,8 +12,8 @@ const SETTLE_DURATION_MS = 300;
 
 export async function advanceTime(durationMs = SETTLE_DURATION_MS) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
-  // Effects that the elapsed time triggered may have scheduled a frame.
-  await act(() => jest.advanceTimersByTimeAsync(20));
+  // Effects that the elapsed time triggered may have scheduled a frame or a store notification.
+  await act(() => jest.advanceTimersByTimeAsync(NOTIFICATION_INTERVAL_MS));
 }
 
 /** Runs `change`, such as a colleague's write or a network change, and lets the app react. */

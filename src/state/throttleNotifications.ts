@@ -2,7 +2,7 @@ import type { StoreEnhancer } from '@reduxjs/toolkit';
 import throttle from 'lodash/throttle';
 import { AppState } from 'react-native';
 
-const NOTIFICATION_INTERVAL_MS = 100;
+export const NOTIFICATION_INTERVAL_MS = 100;
 
 /**
  * Notifies a subscriber of a change at once, and of a burst of changes once per interval. Screens

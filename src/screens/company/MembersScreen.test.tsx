@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { getMemberships } from '../../../dev/testing/factories/company';
 import { createTestTask } from '../../../dev/testing/factories/tasks';
 import { applyChange, fillField, press, renderApp } from '../../../dev/testing/renderApp';
@@ -85,7 +85,9 @@ it('offers to reassign the open tasks of a member who has left', async () => {
   await openMembers(admin);
 
   await press('Reassign');
-  await press('Farah Haddad');
+  await applyChange(() =>
+    fireEvent.press(within(screen.getByLabelText('Reassign to')).getByText('Farah Haddad')),
+  );
 
   expect(admin.call('getTask', { id }).assigneeId).toBe(finance.userId);
 });
