@@ -1,5 +1,7 @@
 // `npm run dev`: the database, the server, a mail printer, Metro for the phone and the preview.
+import { once } from 'node:events';
 import { existsSync } from 'node:fs';
+import { createServer } from 'node:net';
 import path from 'node:path';
 import concurrently from 'concurrently';
 import { MAIL_FROM, waitUntilHealthy } from './servers/apiServer.mts';
@@ -8,6 +10,7 @@ import { startSmtpServer } from './servers/smtpServer.mts';
 import { TEST_LOGINS, TEST_PASSWORD } from './testLogins.ts';
 
 const API_PORT = 3000;
+const METRO_PORT = 8081;
 const PREVIEW_PORT = 8090;
 
 function exitWithMessage(message: string): never {
@@ -15,6 +18,17 @@ function exitWithMessage(message: string): never {
   process.exit(1);
 }
 
+async function requireFreePort(port: number): Promise<void> {
+  const server = createServer().listen(port);
+  await once(server, 'listening').catch(error =>
+    exitWithMessage(
+      `Cannot listen on port ${port} (${error.code}). Stop the process that uses it.`,
+    ),
+  );
+  await once(server.close(), 'close');
+}
+
+await Promise.all([API_PORT, METRO_PORT, PREVIEW_PORT].map(requireFreePort));
 if (!existsSync('server/node_modules')) {
   exitWithMessage("The server's packages are missing. Run: npm ci --prefix server");
 }
@@ -72,7 +86,7 @@ console.log(`
 Firmhand is running. Ctrl-C stops it.
   Preview  ${previewUrl} (the first load takes about a minute)
   API      ${apiUrl}
-  Metro    http://localhost:8081
+  Metro    http://localhost:${METRO_PORT}
 
 Test logins, all with the password ${TEST_PASSWORD}
 ${logins.join('\n')}

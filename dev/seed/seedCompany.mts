@@ -48,6 +48,7 @@ export async function seedCompanyOnce(apiUrl: string, databaseUrl: string): Prom
   if ((await runQuery(databaseUrl, 'select from users limit 1')).rowCount) {
     return;
   }
+  console.log('Seeding Harbor Supply. If this is interrupted, drop the database and start again.');
   const team = await createTeam(apiUrl, databaseUrl);
   await Promise.all(
     [seedStock, seedTasks, seedFinance, seedForms, seedLeave, seedInvites].map(seed => seed(team)),

@@ -45,6 +45,8 @@ export async function startPreviewServer(
   const apiProxy = createProxyMiddleware({ target: apiUrl });
   const server = express()
     .get(BUNDLE_PATH, serveBundle)
+    // A mailed link opens the preview, as it opens an installed app.
+    .get('/links/:kind/:value', (request, response) => response.redirect(`/#${request.path}`))
     .use(express.static('dev/preview/public'))
     .use('/fonts', express.static('src/assets/fonts'), express.static(path.dirname(ICON_FONT_PATH)))
     .use('/pdfjs', express.static('server/node_modules/unpdf/dist'))
