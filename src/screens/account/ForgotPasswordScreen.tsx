@@ -35,7 +35,7 @@ export function ForgotPasswordScreen({
       header={
         <StepHeader
           title="Forgot your password?"
-          subtitle="Or lost your passkey? A mailed code gets you back in."
+          subtitle="Or lost your passkey? An e-mailed code gets you back in."
         />
       }
     >

@@ -59,14 +59,14 @@ export function JoinCompanyScreen({ navigation }: ScreenProps<'JoinCompany'>): R
             {hasPendingInvite ? 'You’ve been invited' : 'Have an invitation?'}
           </Text>
           <Text variant="rowTitle" weight="regular" color="textSecondary" align="center">
-            Use the code from the invitation mail to <Text variant="rowTitle">{email}</Text>.
+            Use the code from the invitation sent to <Text variant="rowTitle">{email}</Text>.
           </Text>
         </Column>
         <CodeField
           control={form.control}
           name="code"
           label="Invitation code"
-          hint="No mail? Ask the admin to share a code."
+          hint="No e-mail? Ask the admin to share a code."
           enterKeyHint="go"
           onSubmitEditing={() => submit.run()}
         />

@@ -1,7 +1,27 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestAccount } from '../../../dev/testing/factories/finance';
 import { applyChange, fillField, press, renderApp } from '../../../dev/testing/renderApp';
 import { createTestCompany } from '../../../dev/testing/testCompany';
+
+const SUPPLIER_INDEX = 1;
+
+it.each([
+  ['We owe them', ''],
+  ['They owe us', '50'],
+])(
+  'selects "%s" when Supplier is chosen with the opening amount "%s"',
+  async (expectedLabel, amount) => {
+    await renderApp(createTestCompany().finance, 'Finance');
+    await press('Add account');
+    await fillField('Opening balance (optional)', amount);
+
+    await applyChange(() =>
+      fireEvent(screen.getByLabelText('Type'), 'valueChange', SUPPLIER_INDEX),
+    );
+
+    expect(screen.getByRole('radio', { name: expectedLabel })).toBeChecked();
+  },
+);
 
 it('creates an account with an opening balance that the company owes', async () => {
   await renderApp(createTestCompany().finance, 'Finance');

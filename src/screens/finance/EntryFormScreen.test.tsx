@@ -91,3 +91,16 @@ it("asks for the account when opened from Home's quick action", async () => {
 
   expect(screen.getByText('Choose an account')).toBeOnTheScreen();
 });
+
+it('offers to add an account that the search does not find', async () => {
+  const { finance } = createTestCompany();
+  createTestAccount(finance);
+  await renderApp(finance);
+  await press('Collection');
+  await press(/^Account:/);
+  await fillField('Search accounts', 'Pier Cafe');
+
+  await press('Add account');
+
+  expect(screen.getByText('New account')).toBeOnTheScreen();
+});

@@ -106,7 +106,7 @@ it('publishes one version when Retry follows a lost response', async () => {
 
   await press('Retry');
 
-  expect(screen.getByText('Version 2 is published.')).toBeOnTheScreen();
+  expect(screen.getByText('Version 2 published')).toBeOnTheScreen();
   expect(getStoredTemplate()).toMatchObject({ version: 2, status: 'published' });
 });
 

@@ -37,6 +37,16 @@ it("lists a colleague's task under All and not under Mine", async () => {
   expect(screen.getByText('Count aisle B')).toBeOnTheScreen();
 });
 
+it("leads from an empty Mine to the team's tasks", async () => {
+  const { staff, admin } = createTestCompany();
+  createTestTask(staff);
+  await renderApp(admin, 'Tasks');
+
+  await press('See the team’s tasks');
+
+  expect(screen.getByText('Count aisle B')).toBeOnTheScreen();
+});
+
 it('finds a task by its description regardless of letter case and accents', async () => {
   const { staff } = createTestCompany();
   createTestTask(staff, { title: 'Job 1', description: 'Deliver to the café' });

@@ -3,6 +3,7 @@ import { NO_MATCHES, type StatusViewProps } from '../../components/feedback/Stat
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { CardList } from '../../components/lists/CardList';
 import { AddButton } from '../../components/ui/AddButton';
+import { TextButton } from '../../components/ui/TextButton';
 import type { TaskStatus } from '../../state/api/generated/endpoints';
 import { useAppSelector } from '../../state/hooks';
 import { useCurrentUser } from '../../state/session/sessionContext';
@@ -57,6 +58,7 @@ export function TaskListScreen({ navigation, route }: TabRouteProps<'Tasks'>): R
   const openTasks = useAppSelector(state =>
     view === 'mine' ? selectOpenTasksOfAssignee(state, userId) : selectOpenTasks(state),
   );
+  const hasTeamTasks = useAppSelector(state => selectOpenTasks(state).length > 0);
   const { state, sections } = useTaskSections(
     openTasks,
     view === 'status' ? status : undefined,
@@ -71,6 +73,16 @@ export function TaskListScreen({ navigation, route }: TabRouteProps<'Tasks'>): R
     icon: 'add',
     onPress: () => navigation.navigate('TaskForm'),
   } as const;
+  const emptyStatus: StatusViewProps = {
+    ...EMPTY_STATUSES[listName],
+    action: addAction,
+    children: view === 'mine' && hasTeamTasks && (
+      <TextButton
+        label="See the team’s tasks"
+        onPress={() => navigation.setParams({ view: 'all' })}
+      />
+    ),
+  };
 
   return (
     <ScreenLayout
@@ -90,7 +102,7 @@ export function TaskListScreen({ navigation, route }: TabRouteProps<'Tasks'>): R
         getKey={task => task.id}
         renderRow={task => <TaskRow task={task} showsAssignee={view !== 'mine'} />}
         scrollResetKey={listName + deferredSearch}
-        empty={deferredSearch ? NO_MATCHES : { ...EMPTY_STATUSES[listName], action: addAction }}
+        empty={deferredSearch ? NO_MATCHES : emptyStatus}
         header={
           view === 'status' && (
             <StatusChips openTasks={openTasks} value={status} onChange={setStatus} />

@@ -32,7 +32,7 @@ export function DocumentRow({
     fixedCacheKey: document.id,
   });
   const expiryBadge = getExpiryBadge(document.expiryDate, today);
-  const tag = trailingControl ? undefined : document.tags[0];
+  const tag = document.tags[0];
   const trailingBadge = isJustUploaded ? (
     <Badge label="Done" tone="primary" icon="checkmark" />
   ) : (
@@ -46,7 +46,9 @@ export function DocumentRow({
         formatShortTimestamp(document.at, company.timeZone),
       )}
       leading={<FileThumbnail source={document} />}
-      trailing={trailingBadge && <Row style={styles.trailing}>{trailingBadge}</Row>}
+      trailing={
+        !trailingControl && trailingBadge && <Row style={styles.trailing}>{trailingBadge}</Row>
+      }
       trailingControl={trailingControl}
       onPress={onPress ?? (() => navigation.navigate('Document', { documentId: document.id }))}
     >

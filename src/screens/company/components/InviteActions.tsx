@@ -55,7 +55,7 @@ export function InviteActions({
         },
         invite.status === 'pending' && {
           title: 'Share a code',
-          detail: 'For when the mail doesn’t arrive',
+          detail: 'For when the e-mail doesn’t arrive',
           icon: 'share-outline',
           tone: 'info',
           onPress: () => createCode.run(invite),

@@ -43,7 +43,7 @@ export function InviteCodeSheet({
       </View>
       <Text variant="detail" color="textTertiary">
         Valid until {formatFullTimestamp(expiresAt, company.timeZone)}. It replaces any code shared
-        before; the one in the mail still works.
+        before; the one in the e-mail still works.
       </Text>
     </Sheet>
   );

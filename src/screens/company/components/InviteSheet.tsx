@@ -41,7 +41,7 @@ export function InviteSheet({
     <Sheet
       controller={sheet}
       title="Invite a member"
-      subtitle="They get a mail with a code that works for 7 days."
+      subtitle="They get an e-mail with a code that works for 7 days."
       hasChanges={form.formState.isDirty}
       footer={<Button label="Send invitation" isLoading={submit.isRunning} onPress={submit.run} />}
     >

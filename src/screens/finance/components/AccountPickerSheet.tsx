@@ -57,7 +57,7 @@ export function AccountPickerSheet({ onSelect, onClose }: AccountPickerSheetProp
           <AccountRow account={account} onPress={() => selectAccount(account)} />
         )}
         scrollResetKey={sentSearch}
-        empty={sentSearch ? NO_MATCHES : noAccounts}
+        empty={sentSearch ? { ...NO_MATCHES, action: noAccounts.action } : noAccounts}
       />
     </Sheet>
   );

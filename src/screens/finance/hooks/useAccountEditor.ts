@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { presentSuccess } from '../../../components/feedback/toasts';
 import type { Action } from '../../../components/feedback/useAction';
@@ -45,6 +45,15 @@ export function useAccountEditor(
       openingDate: today,
     },
   });
+
+  // The company usually owes a supplier. The sign of an amount that is already typed is kept.
+  const isSupplier = form.watch('kind') === 'supplier';
+  const { getValues, setValue } = form;
+  useEffect(() => {
+    if (getValues('openingAmount') === '') {
+      setValue('openingSign', isSupplier ? -1 : 1);
+    }
+  }, [getValues, setValue, isSupplier]);
 
   const submit = useSubmit(form, {
     failureTitle: 'Couldn’t save the account.',

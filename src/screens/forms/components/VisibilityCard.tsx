@@ -31,8 +31,8 @@ export function VisibilityCard({ template }: { template: FormTemplate }): ReactE
         label="Everyone can see submissions"
         hint={
           form.watch('isOn')
-            ? 'All members see them, earlier ones too.'
-            : 'Members see only their own.'
+            ? 'On: all members see them, earlier ones too.'
+            : 'Off: members see only their own.'
         }
       />
     </Card>

@@ -82,7 +82,7 @@ export function useFillForm(
         if (!failure) {
           presentToast(
             isSent
-              ? { kind: 'success', title: 'Submitted.' }
+              ? { kind: 'success', title: 'Form submitted' }
               : { kind: 'pending', title: 'Saved. It will be sent automatically.' },
           );
         }

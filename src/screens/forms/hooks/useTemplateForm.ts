@@ -81,7 +81,7 @@ export function useTemplateForm(
       if (savedTemplate.status !== 'published') {
         await writes.publishTemplate();
       }
-      presentSuccess(`Version ${savedTemplate.version} is published.`);
+      presentSuccess(`Version ${savedTemplate.version} published`);
       onDone();
     },
   });

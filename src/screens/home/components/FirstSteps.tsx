@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { MenuRow, type MenuRowProps } from '../../../components/lists/MenuRow';
 import { RowGroup } from '../../../components/lists/RowGroup';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
@@ -12,6 +12,7 @@ import { useCurrentMember } from '../../../state/session/sessionContext';
 import { selectStockItems } from '../../../state/workingSet/stockItems';
 import { selectTasks } from '../../../state/workingSet/tasks';
 import { addDays } from '../../../utils/dates';
+import { InviteSheet } from '../../company/components/InviteSheet';
 
 const NEW_COMPANY_DAY_COUNT = 30;
 
@@ -19,6 +20,7 @@ const NEW_COMPANY_DAY_COUNT = 30;
 export function FirstSteps(): ReactElement | null {
   const { navigate } = useNavigation();
   const { company, today, isAdmin, canSeeFinance } = useCurrentMember();
+  const [isInviting, setIsInviting] = useState(false);
   const isNewCompany = company.createdAt >= addDays(today, -NEW_COMPANY_DAY_COUNT);
   const hasItems = useAppSelector(state => selectStockItems(state).length > 0);
   const hasLocalTasks = useAppSelector(state => selectTasks(state).length > 0);
@@ -67,7 +69,7 @@ export function FirstSteps(): ReactElement | null {
         detail: 'Everyone gets their own sign-in',
         icon: 'person-add-outline',
         tone: 'secondary',
-        onPress: () => navigate('Invites'),
+        onPress: () => setIsInviting(true),
       },
   ];
   const remainingSteps = steps.filter(step => !!step);
@@ -83,6 +85,9 @@ export function FirstSteps(): ReactElement | null {
           <MenuRow key={step.title} {...step} />
         ))}
       </RowGroup>
+      {isInviting && (
+        <InviteSheet onSent={() => navigate('Invites')} onClose={() => setIsInviting(false)} />
+      )}
     </>
   );
 }

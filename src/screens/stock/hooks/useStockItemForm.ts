@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import { presentSuccess } from '../../../components/feedback/toasts';
 import type { Action } from '../../../components/feedback/useAction';
 import { useQueuedWrite } from '../../../components/feedback/useQueuedWrite';
 import { useRecordId } from '../../../components/forms/useRecordId';
@@ -83,7 +84,11 @@ export function useStockItemForm(
             ...fields,
             quantity: getDecimalValue(quantity),
           });
-      await submitWrite(write, rejectedWrite);
+      const { isSent } = await submitWrite(write, rejectedWrite);
+      // The new row may be far down the list behind the form.
+      if (isSent && !editedItem) {
+        presentSuccess('Item added');
+      }
       onSaved();
     },
   });
