@@ -29,6 +29,8 @@ interface CameraCaptureProps {
   mode: keyof typeof TEXTS;
   /** Offered when the camera cannot be used. On iOS, stay mounted until its picker has closed. */
   alternative?: TextButtonProps;
+  /** While `onDone` processes the pictures, they cannot be changed or discarded. */
+  isBusy?: boolean;
   /** Receives the uncompressed pictures, in order. */
   onDone(pictures: LocalFile[]): void;
   onClose(): void;
@@ -38,6 +40,7 @@ interface CameraCaptureProps {
 export function CameraCapture({
   mode,
   alternative,
+  isBusy = false,
   onDone,
   onClose,
 }: CameraCaptureProps): ReactElement {
@@ -73,7 +76,7 @@ export function CameraCapture({
     <FullScreenModal
       title={title}
       action={isReviewing ? undefined : controller.torchButton}
-      onClose={isScan && pages.length > 0 ? () => setIsConfirmingClose(true) : onClose}
+      onClose={isScan && pages.length > 0 ? () => setIsConfirmingClose(!isBusy) : onClose}
     >
       <CameraGate controller={controller} purpose={purpose} alternative={alternative}>
         <View style={styles.viewfinder}>
@@ -99,13 +102,14 @@ export function CameraCapture({
           )}
         </View>
         <View style={styles.controls}>
-          {isReviewing ? (
+          {isReviewing || isBusy ? (
             <Row gap="sm">
               <Button
                 label="Retake"
                 variant="tinted"
                 tone="neutral"
                 isFlexible
+                isDisabled={isBusy}
                 onPress={retakePage}
               />
               {isScan && pages.length < MAX_PAGE_COUNT && (
@@ -113,10 +117,16 @@ export function CameraCapture({
                   label="Add page"
                   variant="tinted"
                   isFlexible
+                  isDisabled={isBusy}
                   onPress={() => setIsReviewing(false)}
                 />
               )}
-              <Button label={doneLabel} isFlexible onPress={() => onDone(pages)} />
+              <Button
+                label={doneLabel}
+                isFlexible
+                isLoading={isBusy}
+                onPress={() => onDone(pages)}
+              />
             </Row>
           ) : (
             <CaptureControls

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
 import { ConnectionNotice } from '../../components/feedback/ConnectionNotice';
 import { presentSuccess } from '../../components/feedback/toasts';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -22,6 +23,9 @@ export function DeleteAccountScreen(): ReactElement {
   const [deleteAccount] = useDeleteAccountMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   const [soleAdminCompanyIds, setSoleAdminCompanyIds] = useState<string[]>();
+
+  // The user may return from making another member an admin.
+  useFocusEffect(useCallback(() => setSoleAdminCompanyIds(undefined), []));
 
   async function deleteAndSignOut(reauthentication: Reauthentication) {
     try {

@@ -51,6 +51,18 @@ it('adds a holiday', async () => {
   });
 });
 
+it('refuses a new holiday on the date of another', async () => {
+  const { setHoliday } = await openWorkingCalendar();
+  await press('Add holiday');
+  await pickDate('Date', '2027-05-01');
+  await fillField('Name', 'Spring fair');
+
+  await press('Save holiday');
+
+  expect(screen.getByText('May Day is already on this date')).toBeOnTheScreen();
+  expect(setHoliday).not.toHaveBeenCalled();
+});
+
 it('removes a holiday after asking', async () => {
   const { removeHoliday } = await openWorkingCalendar();
 

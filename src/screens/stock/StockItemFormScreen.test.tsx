@@ -107,3 +107,16 @@ it('removes the barcode when its field is emptied', async () => {
 
   expect(staff.call('getStockItem', { id }).barcode).toBeNull();
 });
+
+it('queues no write for an unchanged item', async () => {
+  const { staff } = createTestCompany();
+  createTestItem(staff);
+  const device = await renderApp(staff, 'Stock');
+  await press(/Packing tape/);
+  await press('Edit item');
+  await applyChange(() => device.setOnline(false));
+
+  await press('Save item');
+
+  expect(screen.queryByText(/1 change waiting/)).toBeNull();
+});

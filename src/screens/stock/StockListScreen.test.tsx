@@ -57,3 +57,27 @@ it('loads the list on Retry after a server error', async () => {
 
   expect(screen.getByText('Packing tape')).toBeOnTheScreen();
 });
+
+it("clears an earlier search before Home's tile opens the list", async () => {
+  const { staff } = createTestCompany();
+  createTestItem(staff, { minQuantity: '1000' });
+  await renderApp(staff, 'Stock');
+  await fillField('Search name or SKU', 'glue');
+  await press('Home', 'tab');
+
+  await press(/^Low stock, 1/);
+
+  expect(screen.getByText('Packing tape')).toBeOnTheScreen();
+});
+
+it('keeps the search while an item is open', async () => {
+  const { staff } = createTestCompany();
+  createTestItem(staff);
+  await renderApp(staff, 'Stock');
+  await fillField('Search name or SKU', 'tape');
+  await press(/Packing tape/);
+
+  await press('Back');
+
+  expect(screen.getByLabelText('Search name or SKU')).toHaveDisplayValue('tape');
+});

@@ -20,6 +20,7 @@ import type { TabRouteProps } from '../../types/navigation';
 import { formatNumber } from '../../utils/numbers';
 import { filterBySearch } from '../../utils/search';
 import { formatCount, joinDetails } from '../../utils/text';
+import { useTabSearch } from '../../utils/useTabSearch';
 import { StockItemRow } from './components/StockItemRow';
 import { StockMenu } from './components/StockMenu';
 import { StockSearchField } from './components/StockSearchField';
@@ -47,7 +48,7 @@ export function StockListScreen({ navigation, route }: TabRouteProps<'Stock'>): 
   const filter = route.params?.filter ?? 'all';
   const { isAdmin } = useCurrentMember();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const [search, setSearch] = useState('');
+  const [search, setSearch] = useTabSearch();
   const deferredSearch = useDeferredValue(search);
   const state = useRecordSetState(stockItemSet);
   const itemsByFilter = {

@@ -9,6 +9,7 @@ import { useAppSelector } from '../../state/hooks';
 import { useCurrentUser } from '../../state/session/sessionContext';
 import { selectOpenTasks, selectOpenTasksOfAssignee } from '../../state/workingSet/tasks';
 import type { TabRouteProps } from '../../types/navigation';
+import { useTabSearch } from '../../utils/useTabSearch';
 import { StatusChips } from './components/StatusChips';
 import { TaskListHeader } from './components/TaskListHeader';
 import { TaskRow } from './components/TaskRow';
@@ -53,7 +54,7 @@ export function TaskListScreen({ navigation, route }: TabRouteProps<'Tasks'>): R
   const view = route.params?.view ?? 'mine';
   const userId = useCurrentUser().id;
   const [status, setStatus] = useState<TaskStatus>('todo');
-  const [search, setSearch] = useState('');
+  const [search, setSearch] = useTabSearch();
   const deferredSearch = useDeferredValue(search.trim());
   const openTasks = useAppSelector(state =>
     view === 'mine' ? selectOpenTasksOfAssignee(state, userId) : selectOpenTasks(state),

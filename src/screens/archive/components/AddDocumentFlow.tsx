@@ -58,6 +58,7 @@ export function AddDocumentFlow({
       <CameraCapture
         mode="pages"
         alternative={{ label: 'Choose a file instead', onPress: () => addPick.run('file') }}
+        isBusy={addScan.isRunning}
         onDone={addScan.run}
         onClose={close}
       />

@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { ConnectionNotice } from '../../../components/feedback/ConnectionNotice';
@@ -8,7 +9,11 @@ import { requireText } from '../../../components/forms/validators';
 import { Sheet } from '../../../components/modals/Sheet';
 import { useSheet } from '../../../components/modals/useSheet';
 import { Button } from '../../../components/ui/Button';
-import { useSetHolidayMutation, type Holiday } from '../../../state/api/generated/endpoints';
+import {
+  useGetWorkingCalendarQuery,
+  useSetHolidayMutation,
+  type Holiday,
+} from '../../../state/api/generated/endpoints';
 import { LIMITS } from '../../../state/api/generated/limits';
 import { formatFullDate } from '../../../utils/dates';
 
@@ -23,6 +28,17 @@ export function HolidaySheet({ holiday, onSaved, onClose }: HolidaySheetProps): 
   const sheet = useSheet(onClose);
   const [setHoliday] = useSetHolidayMutation();
   const form = useForm({ defaultValues: holiday ?? { date: '', name: '' } });
+  const chosenDate = form.watch('date');
+  const { currentData: calendar } = useGetWorkingCalendarQuery(
+    { year: dayjs(chosenDate).year() },
+    { skip: !chosenDate },
+  );
+
+  function validateUniqueDate(date: string) {
+    const otherHoliday = calendar?.holidays.find(other => other.date === date);
+    return otherHoliday ? `${otherHoliday.name} is already on this date` : true;
+  }
+
   const submit = useSubmit(form, {
     failureTitle: 'Couldn’t save the holiday.',
     async save({ date, name }) {
@@ -46,7 +62,7 @@ export function HolidaySheet({ holiday, onSaved, onClose }: HolidaySheetProps): 
           control={form.control}
           name="date"
           label="Date"
-          rules={{ required: 'Choose the date' }}
+          rules={{ required: 'Choose the date', validate: validateUniqueDate }}
         />
       )}
       <TextField

@@ -1,3 +1,4 @@
+import isEmpty from 'lodash/isEmpty';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { presentSuccess } from '../../../components/feedback/toasts';
@@ -77,17 +78,21 @@ export function useStockItemForm(
         unit: unit.trim(),
         minQuantity: getDecimalValue(minQuantity),
       };
-      const write = editedItem
-        ? buildUpdateItemWrite(editedItem, pickChanges(fields, editedItem), 'Item edited')
-        : buildCreateItemWrite({
-            id,
-            ...fields,
-            quantity: getDecimalValue(quantity),
-          });
-      const { isSent } = await submitWrite(write, rejectedWrite);
-      // The new row may be far down the list behind the form.
-      if (isSent && !editedItem) {
-        presentSuccess('Item added');
+      if (editedItem) {
+        const changes = pickChanges(fields, editedItem);
+        if (rejectedWrite || !isEmpty(changes)) {
+          await submitWrite(
+            buildUpdateItemWrite(editedItem, changes, 'Item edited'),
+            rejectedWrite,
+          );
+        }
+      } else {
+        const write = buildCreateItemWrite({ id, ...fields, quantity: getDecimalValue(quantity) });
+        const { isSent } = await submitWrite(write, rejectedWrite);
+        // The new row may be far down the list behind the form.
+        if (isSent) {
+          presentSuccess('Item added');
+        }
       }
       onSaved();
     },
