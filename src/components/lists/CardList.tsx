@@ -5,6 +5,7 @@ import type { LoadState } from '../../state/api/loadState';
 import { createStyles, GUTTER, radii, spacing, useTheme } from '../../theme';
 import { LoadPlaceholder } from '../feedback/LoadPlaceholder';
 import { StatusView, type StatusViewProps } from '../feedback/StatusView';
+import { FreezeOnBlur } from '../layout/FreezeOnBlur';
 import { Column } from '../layout/Stacks';
 import { useBottomInset } from '../layout/useBottomInset';
 import { useRefreshControl } from '../layout/useRefreshControl';
@@ -98,23 +99,25 @@ export function CardList<Item>({
   }
 
   return (
-    <FlashList
-      ref={listRef}
-      data={entries}
-      renderItem={renderEntry}
-      getItemType={entry => entry.type}
-      keyExtractor={entry => (entry.type === 'row' ? getKey(entry.item) : entry.props.title)}
-      ListHeaderComponent={header ? <Column style={styles.block}>{header}</Column> : null}
-      ListEmptyComponent={renderEmpty()}
-      ListFooterComponent={renderFooter()}
-      onEndReached={state.loadMore}
-      onEndReachedThreshold={1}
-      refreshControl={useRefreshControl(state.refresh)}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={Keyboard.dismiss}
-      contentContainerStyle={{ padding: GUTTER, paddingBottom }}
-    />
+    <FreezeOnBlur>
+      <FlashList
+        ref={listRef}
+        data={entries}
+        renderItem={renderEntry}
+        getItemType={entry => entry.type}
+        keyExtractor={entry => (entry.type === 'row' ? getKey(entry.item) : entry.props.title)}
+        ListHeaderComponent={header ? <Column style={styles.block}>{header}</Column> : null}
+        ListEmptyComponent={renderEmpty()}
+        ListFooterComponent={renderFooter()}
+        onEndReached={state.loadMore}
+        onEndReachedThreshold={1}
+        refreshControl={useRefreshControl(state.refresh)}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
+        contentContainerStyle={{ padding: GUTTER, paddingBottom }}
+      />
+    </FreezeOnBlur>
   );
 }
 
