@@ -7,6 +7,12 @@ const TEST_FILES = ['**/*.test.{ts,tsx}'];
 /** Forbids imports from `higherLayers` of src/, and from what only an entry point may import. */
 function restrictImports(higherLayers, { allowsNative = false } = {}) {
   const patterns = [
+    {
+      regex: '^react$',
+      importNames: ['startTransition', 'useDeferredValue', 'useTransition'],
+      message:
+        'FlashList changes its layout while rendering, and crashes if a render is abandoned.',
+    },
     { regex: '^(\\.\\./)+(dev|e2e|server)/', message: 'src/ imports only from src/.' },
     !allowsNative && { regex: '^\\..*/native/', message: 'Only index.js imports native services.' },
     higherLayers.length > 0 && {

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { NO_MATCHES, type StatusViewProps } from '../../components/feedback/StatusView';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
@@ -7,6 +7,7 @@ import { Notice } from '../../components/ui/Notice';
 import { SearchField } from '../../components/ui/SearchField';
 import { useIsOnline } from '../../state/hooks';
 import { useCurrentMember } from '../../state/session/sessionContext';
+import { useDebouncedValue } from '../../utils/useDebouncedValue';
 import { useCompanySearch } from './hooks/useCompanySearch';
 import { useMatchSections } from './hooks/useMatchSections';
 
@@ -14,7 +15,7 @@ export function SearchScreen(): ReactElement {
   const { company, canSeeFinance } = useCurrentMember();
   const isOnline = useIsOnline();
   const [text, setText] = useState('');
-  const query = useDeferredValue(text.trim());
+  const query = useDebouncedValue(text.trim(), 0);
   const { matches, state, isLocalOnly } = useCompanySearch(query);
   const sections = useMatchSections(matches);
   const prompt: StatusViewProps = {

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { NO_MATCHES, type StatusViewProps } from '../../components/feedback/StatusView';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
@@ -21,6 +21,7 @@ import { formatNumber } from '../../utils/numbers';
 import { filterBySearch } from '../../utils/search';
 import { formatCount, joinDetails } from '../../utils/text';
 import { useTabSearch } from '../../utils/useTabSearch';
+import { useDebouncedValue } from '../../utils/useDebouncedValue';
 import { StockItemRow } from './components/StockItemRow';
 import { StockMenu } from './components/StockMenu';
 import { StockSearchField } from './components/StockSearchField';
@@ -49,7 +50,7 @@ export function StockListScreen({ navigation, route }: TabRouteProps<'Stock'>): 
   const { isAdmin } = useCurrentMember();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [search, setSearch] = useTabSearch();
-  const deferredSearch = useDeferredValue(search);
+  const deferredSearch = useDebouncedValue(search, 0);
   const state = useRecordSetState(stockItemSet);
   const itemsByFilter = {
     all: useAppSelector(selectActiveStockItems),

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { NO_MATCHES, type StatusViewProps } from '../../components/feedback/StatusView';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { CardList } from '../../components/lists/CardList';
@@ -10,6 +10,7 @@ import { useCurrentUser } from '../../state/session/sessionContext';
 import { selectOpenTasks, selectOpenTasksOfAssignee } from '../../state/workingSet/tasks';
 import type { TabRouteProps } from '../../types/navigation';
 import { useTabSearch } from '../../utils/useTabSearch';
+import { useDebouncedValue } from '../../utils/useDebouncedValue';
 import { StatusChips } from './components/StatusChips';
 import { TaskListHeader } from './components/TaskListHeader';
 import { TaskRow } from './components/TaskRow';
@@ -55,7 +56,7 @@ export function TaskListScreen({ navigation, route }: TabRouteProps<'Tasks'>): R
   const userId = useCurrentUser().id;
   const [status, setStatus] = useState<TaskStatus>('todo');
   const [search, setSearch] = useTabSearch();
-  const deferredSearch = useDeferredValue(search.trim());
+  const deferredSearch = useDebouncedValue(search.trim(), 0);
   const openTasks = useAppSelector(state =>
     view === 'mine' ? selectOpenTasksOfAssignee(state, userId) : selectOpenTasks(state),
   );
