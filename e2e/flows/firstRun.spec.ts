@@ -24,7 +24,7 @@ test('acceptance 1: a first sign-up shows zero tiles and every empty state', asy
     'My open tasks, 0, none overdue',
     'Low stock, 0, no items yet',
     'Leave to approve, 0, nothing waiting',
-    'Net balance, €0.00, balanced',
+    'Net balance, €0.00, settled',
   ]) {
     await expect(app.getByRole('button', tileName)).toBeVisible();
   }

@@ -34,7 +34,7 @@ test('imports accounts after a faulty row is fixed', async ({ openApp }) => {
   const content = 'Name,Kind,Opening balance\nBaltic Packaging,partner,(250)';
 
   await chooseSpreadsheet(app, { name: 'Accounts.csv', content });
-  await app.waitForText('Row 2 · Kind · “partner”');
+  await app.waitForText('Row 2 · Type · “partner”');
   await chooseSpreadsheet(
     app,
     { name: 'Accounts.csv', content: content.replace('partner', 'supplier') },

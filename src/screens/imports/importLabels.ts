@@ -15,7 +15,7 @@ export const FIELD_LABELS: Record<ImportField, string> = {
   unit: 'Unit',
   minQuantity: 'Minimum',
   quantity: 'Quantity',
-  kind: 'Kind',
+  kind: 'Type',
   taxId: 'Tax ID',
   phone: 'Phone',
   openingBalance: 'Opening balance',

@@ -45,7 +45,7 @@ function StockItemDetail({
         empty={{
           icon: 'swap-vertical',
           title: 'No movements yet',
-          message: 'Receive stock to start this item’s history.',
+          message: 'Receipts, issues and counts show up here.',
         }}
       />
       {movementType && (

@@ -1,8 +1,9 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useAction } from '../../components/feedback/useAction';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { CardList } from '../../components/lists/CardList';
+import { ConfirmDialog } from '../../components/modals/ConfirmDialog';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { useServices } from '../../services/services';
@@ -19,6 +20,7 @@ export function MembershipEndedScreen(): ReactElement {
   const { endedCompany } = useSession();
   const writes = useAppSelector(selectQueuedWrites);
   const sections = useMemo(() => [{ title: 'Not synced', items: writes }], [writes]);
+  const [isConfirming, setIsConfirming] = useState(false);
   const hasWrites = writes.length > 0;
   const leave = useAction(
     'Couldn’t clear the company’s data.',
@@ -45,8 +47,9 @@ export function MembershipEndedScreen(): ReactElement {
           )}
           <Button
             label={hasWrites ? 'Discard and continue' : 'Continue'}
+            tone={hasWrites ? 'error' : 'primary'}
             isLoading={leave.isRunning}
-            onPress={leave.run}
+            onPress={hasWrites ? () => setIsConfirming(true) : leave.run}
           />
         </>
       }
@@ -72,6 +75,16 @@ export function MembershipEndedScreen(): ReactElement {
           message: 'You were removed, or the company was deleted.',
         }}
       />
+      {isConfirming && (
+        <ConfirmDialog
+          title="Discard these changes?"
+          message="They’ll be removed from this phone for good."
+          confirmLabel="Discard"
+          isLoading={leave.isRunning}
+          onConfirm={leave.run}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
     </ScreenLayout>
   );
 }

@@ -119,6 +119,7 @@ describe('a removed member', () => {
     const { listKeys } = await reconnectAfterRemoval();
 
     await press('Discard and continue');
+    await press('Discard');
 
     expect(await listKeys()).toEqual([]);
   });

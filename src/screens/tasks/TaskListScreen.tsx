@@ -7,8 +7,13 @@ import { TextButton } from '../../components/ui/TextButton';
 import type { TaskStatus } from '../../state/api/generated/endpoints';
 import { useAppSelector } from '../../state/hooks';
 import { useCurrentUser } from '../../state/session/sessionContext';
-import { selectOpenTasks, selectOpenTasksOfAssignee } from '../../state/workingSet/tasks';
+import {
+  getTaskSearchText,
+  selectOpenTasks,
+  selectOpenTasksOfAssignee,
+} from '../../state/workingSet/tasks';
 import type { TabRouteProps } from '../../types/navigation';
+import { filterBySearch } from '../../utils/search';
 import { useTabSearch } from '../../utils/useTabSearch';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
 import { StatusChips } from './components/StatusChips';
@@ -107,7 +112,11 @@ export function TaskListScreen({ navigation, route }: TabRouteProps<'Tasks'>): R
         empty={deferredSearch ? NO_MATCHES : emptyStatus}
         header={
           view === 'status' && (
-            <StatusChips openTasks={openTasks} value={status} onChange={setStatus} />
+            <StatusChips
+              openTasks={filterBySearch(openTasks, deferredSearch, getTaskSearchText)}
+              value={status}
+              onChange={setStatus}
+            />
           )
         }
       />

@@ -18,7 +18,7 @@ function describeNextLeave(start: string | null | undefined, today: string): str
 
 function describeDirection(balanceMinor: number): string {
   if (balanceMinor === 0) {
-    return 'balanced';
+    return 'settled';
   }
   return balanceMinor > 0 ? 'owed to you' : 'you owe';
 }

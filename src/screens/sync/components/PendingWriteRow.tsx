@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { SyncBadge } from '../../../components/feedback/SyncBadge';
 import { Text } from '../../../components/ui/Text';
 import { useAppSelector } from '../../../state/hooks';
 import type { QueuedWrite } from '../../../state/offlineQueue/queuedWrite';
@@ -11,7 +10,7 @@ export function PendingWriteRow({ write }: { write: QueuedWrite }): ReactElement
     state => selectRecordWrites(state, write.recordId)[0]?.failure !== undefined,
   );
   return (
-    <WriteSummaryRow write={write} trailing={<SyncBadge status="pending" />}>
+    <WriteSummaryRow write={write}>
       {isBlocked && (
         <Text variant="detail" color="warning">
           Waits for a change that needs your attention

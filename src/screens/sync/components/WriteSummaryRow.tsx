@@ -10,7 +10,7 @@ import { WRITE_ICONS } from '../writeKinds';
 export function WriteSummaryRow({
   write,
   ...props
-}: Pick<ListRowProps, 'trailing' | 'children'> & { write: QueuedWrite }): ReactElement {
+}: Pick<ListRowProps, 'children'> & { write: QueuedWrite }): ReactElement {
   const timeZone = useSession().membership?.company.timeZone ?? getDeviceTimeZone();
   return (
     <ListRow
