@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { memoize } from 'es-toolkit';
 import { sql, type PostgresPool, type PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
 
@@ -11,13 +12,15 @@ const MARKER = '/* prepared */';
  */
 export const PREPARED = sql.raw(MARKER);
 
+const getStatementName = memoize((text: string) => hash('sha256', text, 'base64'));
+
 /** Gives the marked statements a name, which makes node-postgres prepare them. */
 export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
   return {
     async connect() {
       const client = await pool.connect();
       const query = (text: string, values?: unknown[]): unknown => {
-        const name = text.endsWith(MARKER) ? hash('sha256', text, 'base64') : undefined;
+        const name = text.endsWith(MARKER) ? getStatementName(text) : undefined;
         return client.query({ name, text, values });
       };
       // The cast leaves out the overload for cursors, which the dialect is not configured to use.

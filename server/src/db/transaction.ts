@@ -14,6 +14,7 @@ export async function runInTransaction<Context extends AppContext, Result>(
   }
   const realtime = createDeferredRealtime(context.realtime);
   const result = await context.db.transaction().execute(db => run({ ...context, db, realtime }));
-  realtime.flush();
+  // The caller's response goes out before the events are published.
+  setImmediate(() => realtime.flush());
   return result;
 }

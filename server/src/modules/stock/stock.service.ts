@@ -16,14 +16,8 @@ import type {
   StockMovementResult,
   UpdateStockItemInput,
 } from './stock.schemas.ts';
-import {
-  findItem,
-  insertItem,
-  lockItem,
-  updateItem,
-  updateItemQuantity,
-} from './stockItems.queries.ts';
-import { findMovementPage, getMovement, insertMovement } from './stockMovements.queries.ts';
+import { findItem, insertItem, lockItem, updateItem } from './stockItems.queries.ts';
+import { findMovementPage, getMovement, storeMovement } from './stockMovements.queries.ts';
 
 export { countLowStockItems, findItemPage } from './stockItems.queries.ts';
 
@@ -38,10 +32,12 @@ async function applyMovement(
   input: CreateStockMovementInput,
 ): Promise<StockMovementResult> {
   const quantities = calculateMovement(item, input);
-  const updatedItem = await updateItemQuantity(transaction, item.id, {
+  const updatedItem = {
+    ...item,
+    revision: item.revision + 1,
     quantity: quantities.resultingQuantity,
     updatedAt: getTimestamp(transaction.clock),
-  });
+  };
   const movement = {
     id: input.id,
     itemId: item.id,
@@ -52,7 +48,7 @@ async function applyMovement(
     userId: transaction.userId,
     at: capTimestamp(transaction.clock, input.at),
   };
-  await insertMovement(transaction, movement);
+  await storeMovement(transaction, movement, updatedItem.updatedAt);
   return { ...movement, item: updatedItem };
 }
 

@@ -99,30 +99,17 @@ export function insertItem(
     .catch(rethrowDuplicateError);
 }
 
-function buildItemUpdate({ db, companyId }: CompanyScope, itemId: string) {
-  return db
-    .updateTable('stockItems')
-    .set('revision', sql`revision + 1`)
-    .where('companyId', '=', companyId)
-    .where('id', '=', itemId)
-    .returning(ITEM_COLUMNS);
-}
-
 export function updateItem(
-  scope: CompanyScope,
+  { db, companyId }: CompanyScope,
   itemId: string,
   values: ItemValues,
 ): Promise<StockItem> {
-  return buildItemUpdate(scope, itemId)
-    .set({ ...values, ...buildLookupColumns(values) })
+  return db
+    .updateTable('stockItems')
+    .set({ ...values, ...buildLookupColumns(values), revision: sql`revision + 1` })
+    .where('companyId', '=', companyId)
+    .where('id', '=', itemId)
+    .returning(ITEM_COLUMNS)
     .executeTakeFirstOrThrow()
     .catch(rethrowDuplicateError);
-}
-
-export function updateItemQuantity(
-  scope: CompanyScope,
-  itemId: string,
-  values: Pick<StockItem, 'quantity' | 'updatedAt'>,
-): Promise<StockItem> {
-  return buildItemUpdate(scope, itemId).set(values).modifyEnd(PREPARED).executeTakeFirstOrThrow();
 }

@@ -34,13 +34,21 @@ export function getMovement(scope: CompanyScope, movementId: string): Promise<St
   return selectMovements(scope).where('id', '=', movementId).executeTakeFirstOrThrow();
 }
 
-export async function insertMovement(
+/** Stores `movement` and gives its locked item the resulting quantity, in one round trip. */
+export async function storeMovement(
   { db, companyId }: CompanyScope,
   movement: StockMovement,
+  updatedAt: string,
 ): Promise<void> {
+  const { itemId, resultingQuantity: quantity, itemRevision: revision } = movement;
   await db
-    .insertInto('stockMovements')
-    .values({ ...movement, companyId })
+    .with('movement', query =>
+      query.insertInto('stockMovements').values({ ...movement, companyId }),
+    )
+    .updateTable('stockItems')
+    .set({ quantity, revision, updatedAt })
+    .where('companyId', '=', companyId)
+    .where('id', '=', itemId)
     .modifyEnd(PREPARED)
     .execute();
 }
