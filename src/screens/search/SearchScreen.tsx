@@ -7,7 +7,6 @@ import { Notice } from '../../components/ui/Notice';
 import { SearchField } from '../../components/ui/SearchField';
 import { useIsOnline } from '../../state/hooks';
 import { useCurrentMember } from '../../state/session/sessionContext';
-import { useDebouncedValue } from '../../utils/useDebouncedValue';
 import { useCompanySearch } from './hooks/useCompanySearch';
 import { useMatchSections } from './hooks/useMatchSections';
 
@@ -15,7 +14,7 @@ export function SearchScreen(): ReactElement {
   const { company, canSeeFinance } = useCurrentMember();
   const isOnline = useIsOnline();
   const [text, setText] = useState('');
-  const query = useDebouncedValue(text.trim(), 0);
+  const query = text.trim();
   const { matches, state, isLocalOnly } = useCompanySearch(query);
   const sections = useMatchSections(matches);
   const prompt: StatusViewProps = {

@@ -21,7 +21,6 @@ import { formatNumber } from '../../utils/numbers';
 import { filterBySearch } from '../../utils/search';
 import { formatCount, joinDetails } from '../../utils/text';
 import { useTabSearch } from '../../utils/useTabSearch';
-import { useDebouncedValue } from '../../utils/useDebouncedValue';
 import { StockItemRow } from './components/StockItemRow';
 import { StockMenu } from './components/StockMenu';
 import { StockSearchField } from './components/StockSearchField';
@@ -50,7 +49,6 @@ export function StockListScreen({ navigation, route }: TabRouteProps<'Stock'>): 
   const { isAdmin } = useCurrentMember();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [search, setSearch] = useTabSearch();
-  const deferredSearch = useDebouncedValue(search, 0);
   const state = useRecordSetState(stockItemSet);
   const itemsByFilter = {
     all: useAppSelector(selectActiveStockItems),
@@ -59,8 +57,8 @@ export function StockListScreen({ navigation, route }: TabRouteProps<'Stock'>): 
   };
   const filteredItems = itemsByFilter[filter];
   const matchingItems = useMemo(
-    () => filterBySearch(filteredItems, deferredSearch, getItemSearchText),
-    [filteredItems, deferredSearch],
+    () => filterBySearch(filteredItems, search, getItemSearchText),
+    [filteredItems, search],
   );
   const hasItems = itemsByFilter.all.length + itemsByFilter.archived.length > 0;
   const lowCount = itemsByFilter.low.length > 0 && formatNumber(itemsByFilter.low.length);
@@ -106,7 +104,7 @@ export function StockListScreen({ navigation, route }: TabRouteProps<'Stock'>): 
         items={matchingItems}
         getKey={item => item.id}
         renderRow={item => <StockItemRow item={item} />}
-        scrollResetKey={filter + deferredSearch}
+        scrollResetKey={filter + search}
         empty={
           filteredItems.length > 0
             ? NO_MATCHES

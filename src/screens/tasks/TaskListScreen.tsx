@@ -15,7 +15,6 @@ import {
 import type { TabRouteProps } from '../../types/navigation';
 import { filterBySearch } from '../../utils/search';
 import { useTabSearch } from '../../utils/useTabSearch';
-import { useDebouncedValue } from '../../utils/useDebouncedValue';
 import { StatusChips } from './components/StatusChips';
 import { TaskListHeader } from './components/TaskListHeader';
 import { TaskRow } from './components/TaskRow';
@@ -61,7 +60,7 @@ export function TaskListScreen({ navigation, route }: TabRouteProps<'Tasks'>): R
   const userId = useCurrentUser().id;
   const [status, setStatus] = useState<TaskStatus>('todo');
   const [search, setSearch] = useTabSearch();
-  const deferredSearch = useDebouncedValue(search.trim(), 0);
+  const trimmedSearch = search.trim();
   const openTasks = useAppSelector(state =>
     view === 'mine' ? selectOpenTasksOfAssignee(state, userId) : selectOpenTasks(state),
   );
@@ -69,12 +68,12 @@ export function TaskListScreen({ navigation, route }: TabRouteProps<'Tasks'>): R
   const { state, sections } = useTaskSections(
     openTasks,
     view === 'status' ? status : undefined,
-    deferredSearch,
+    trimmedSearch,
   );
 
   const listName = view === 'status' ? status : view;
   const isEmpty =
-    state.isLoaded && !deferredSearch && sections.every(({ items }) => items.length === 0);
+    state.isLoaded && !trimmedSearch && sections.every(({ items }) => items.length === 0);
   const addAction = {
     label: 'Add task',
     icon: 'add',
@@ -108,12 +107,12 @@ export function TaskListScreen({ navigation, route }: TabRouteProps<'Tasks'>): R
         sections={sections}
         getKey={task => task.id}
         renderRow={task => <TaskRow task={task} showsAssignee={view !== 'mine'} />}
-        scrollResetKey={listName + deferredSearch}
-        empty={deferredSearch ? NO_MATCHES : emptyStatus}
+        scrollResetKey={listName + trimmedSearch}
+        empty={trimmedSearch ? NO_MATCHES : emptyStatus}
         header={
           view === 'status' && (
             <StatusChips
-              openTasks={filterBySearch(openTasks, deferredSearch, getTaskSearchText)}
+              openTasks={filterBySearch(openTasks, trimmedSearch, getTaskSearchText)}
               value={status}
               onChange={setStatus}
             />
