@@ -10,7 +10,7 @@ export const MemberSchema = z
     companyId: IdSchema,
     userId: IdSchema,
     displayName: z.string(),
-    email: z.string().nullable().describe('Null unless the caller is an admin.'),
+    email: z.string().nullable().describe('Given only to admins, and only for active members.'),
     role: RoleSchema,
     status: z.enum(['active', 'removed']),
   })

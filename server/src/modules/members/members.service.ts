@@ -66,10 +66,10 @@ export function runAsAdmin<Result>(
 /** Lists active and removed members. A user id that is not listed belongs to a deleted account. */
 export async function listMembers(context: MemberContext, query: PageQuery): Promise<Page<Member>> {
   const page = await findMemberPage(context, query);
-  if (context.role === 'admin') {
-    return page;
-  }
-  return { ...page, items: page.items.map(member => ({ ...member, email: null })) };
+  const items = page.items.map(member =>
+    context.role === 'admin' && member.status === 'active' ? member : { ...member, email: null },
+  );
+  return { ...page, items };
 }
 
 /** Rejects a `userId` from the request body's `field` that is not an active member. */

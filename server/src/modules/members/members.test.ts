@@ -125,6 +125,18 @@ describe('removal', () => {
     );
   });
 
+  it('hides from admins the address that the member takes afterwards', async () => {
+    const { admin, member, memberPath } = await createTeam();
+    await admin.delete(memberPath);
+
+    const code = await requestEmailChangeCode(server, member);
+    await requireSuccess(member.post('/me/email-change/confirm', { code }));
+
+    expect((await admin.get('/members')).body.items).toContainEqual(
+      expect.objectContaining({ userId: member.userId, email: null }),
+    );
+  });
+
   it('succeeds again on a retry', async () => {
     const { admin, memberPath } = await createTeam();
     await admin.delete(memberPath);
