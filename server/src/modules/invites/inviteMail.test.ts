@@ -11,6 +11,16 @@ async function deliverMails(email) {
   return server.sentMails.filter(mail => mail.to === email);
 }
 
+function failNextDelivery() {
+  vi.spyOn(server.context.mailer, 'send').mockRejectedValueOnce(new Error('ECONNREFUSED'));
+}
+
+function skipRetryDelays() {
+  return sql`select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), now())`.execute(
+    server.context.db,
+  );
+}
+
 function extractLinkedCode(mail) {
   return /https:\/\/firmhand\.example\/links\/invite\/(\S+)/.exec(mail.text)[1];
 }
@@ -74,12 +84,26 @@ it('sends nothing for an invitation that was revoked in the meantime', async () 
 
 it('sends the mail once an SMTP outage has ended', async () => {
   const { email } = await createTestInvite(await createTestCompany(server));
-  vi.spyOn(server.context.mailer, 'send').mockRejectedValueOnce(new Error('ECONNREFUSED'));
+  failNextDelivery();
   expect(await deliverMails(email)).toEqual([]);
 
-  await sql`select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), now())`.execute(
-    server.context.db,
-  );
+  await skipRetryDelays();
 
   expect(await deliverMails(email)).toHaveLength(1);
+});
+
+it("keeps a resent mail's code valid when the failed first mail is retried", async () => {
+  const admin = await createTestCompany(server);
+  const user = await createTestUser(server);
+  const invite = await createTestInvite(admin, { email: user.email });
+  failNextDelivery();
+  await server.runJobs();
+  await admin.post(`/invites/${invite.id}/resend`);
+  const [resentMail] = await deliverMails(user.email);
+
+  await skipRetryDelays();
+  await server.runJobs();
+
+  const response = await user.post('/invites/accept', { code: extractLinkedCode(resentMail) });
+  expect(response.status).toBe(200);
 });

@@ -27,11 +27,12 @@ function buildInviteMail(invite: InviteDetails, code: string, publicUrl: string)
 }
 
 /** Generates the code when it sends, so that the job queue never holds a usable one. */
-export const sendInviteMailJob: Job<{ inviteId: string }> = {
+export const sendInviteMailJob: Job<{ inviteId: string; expiresAt: string }> = {
   name: 'send_invite_mail',
-  async run(context, { inviteId }) {
+  async run(context, { inviteId, expiresAt }) {
     const invite = await findInviteDetails(context, inviteId);
-    if (invite?.status === 'pending') {
+    // A resend changes `expiresAt`. A retry of the earlier job must not replace the resent code.
+    if (invite?.status === 'pending' && invite.expiresAt === expiresAt) {
       const code = generateCode();
       await updateInvite(context.db, inviteId, { mailedCodeHash: hashCode(code) });
       await context.mailer.send(buildInviteMail(invite, code, context.config.PUBLIC_URL));

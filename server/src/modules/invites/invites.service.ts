@@ -60,9 +60,10 @@ async function getInvite(context: MemberContext, inviteId: string): Promise<Invi
 }
 
 async function enqueueInviteMail(transaction: MemberContext, inviteId: string): Promise<Invite> {
-  await enqueueJob(transaction, sendInviteMailJob, { inviteId });
+  const invite = await getInvite(transaction, inviteId);
+  await enqueueJob(transaction, sendInviteMailJob, { inviteId, expiresAt: invite.expiresAt });
   emitInvitesChanged(transaction);
-  return getInvite(transaction, inviteId);
+  return invite;
 }
 
 export async function createInvite(
