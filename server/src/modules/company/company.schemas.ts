@@ -3,6 +3,8 @@ import { attempt } from 'es-toolkit';
 import { createTextSchema, IdSchema, TimestampSchema } from '../../http/schemas.ts';
 
 const DEFAULT_LEAVE_DAYS = 14;
+const GEOGRAPHIC_ZONE =
+  /^(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)\//;
 
 function resolveTimeZone(timeZone: string): string | undefined {
   const [, format] = attempt(() => new Intl.DateTimeFormat('en', { timeZone }));
@@ -14,9 +16,9 @@ function isTimeZone(timeZone: string): boolean {
   return resolveTimeZone(timeZone) !== undefined && /^[A-Z]/.test(timeZone);
 }
 
-/** `Intl` accepts abbreviations that PostgreSQL rejects or reads as another zone, such as IST. */
-function expandAbbreviation(timeZone: string): string {
-  return timeZone.includes('/') ? timeZone : (resolveTimeZone(timeZone) ?? timeZone);
+/** `Intl` accepts aliases that PostgreSQL rejects or reads as another zone, such as IST. */
+function resolveAlias(timeZone: string): string {
+  return GEOGRAPHIC_ZONE.test(timeZone) ? timeZone : (resolveTimeZone(timeZone) ?? timeZone);
 }
 
 const companyFields = {
@@ -24,7 +26,7 @@ const companyFields = {
   currency: z.string().trim().toUpperCase().length(3),
   timeZone: createTextSchema(64)
     .refine(isTimeZone, 'must be an IANA time zone')
-    .overwrite(expandAbbreviation),
+    .overwrite(resolveAlias),
   leaveYearStartMonth: z.int().min(1).max(12),
   defaultLeaveDays: z.int().min(0).max(366),
 };

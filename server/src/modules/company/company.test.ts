@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import {
   addTestMember,
@@ -106,6 +107,18 @@ describe('updating a company', () => {
 
     expect((await admin.get('/company')).body.timeZone).toBe('America/Los_Angeles');
   });
+
+  it.each(['US/Pacific-New', 'Canada/East-Saskatchewan'])(
+    'stores a zone that PostgreSQL accepts for the obsolete name %s',
+    async timeZone => {
+      const admin = await createTestCompany(server, { timeZone });
+
+      const { body: company } = await admin.get('/company');
+
+      const query = sql`select now() at time zone ${company.timeZone}`;
+      await expect(query.execute(server.context.db)).resolves.toMatchObject({ rows: [{}] });
+    },
+  );
 
   it('changes only the named fields', async () => {
     const admin = await createTestCompany(server, { defaultLeaveDays: 20 });
