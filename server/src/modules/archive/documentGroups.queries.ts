@@ -61,5 +61,5 @@ export async function findFrequentTags(context: MemberContext): Promise<Document
     tag.documentCount += documentCount;
     tagsByKey.set(buildNameKey(name), tag);
   }
-  return [...tagsByKey.values()];
+  return [...tagsByKey.values()].sort((left, right) => right.documentCount - left.documentCount);
 }

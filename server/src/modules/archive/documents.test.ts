@@ -127,6 +127,17 @@ it('suggests each tag once, in its most used spelling', async () => {
   ]);
 });
 
+it('orders the suggested tags by the count of all their spellings', async () => {
+  const admin = await createTestCompany(server);
+  for (const tags of [['vat', 'paid'], ['Vat', 'paid'], ['VAT']]) {
+    await createTestDocument(admin, { tags });
+  }
+
+  const { items } = (await admin.get('/archive/tags')).body;
+
+  expect(items.map(tag => tag.documentCount)).toEqual([3, 2]);
+});
+
 it('searches title and tags regardless of letter case and accents', async () => {
   const admin = await createTestCompany(server);
   await createTestDocument(admin, { title: 'Café lease', tags: ['Zürich'] });
