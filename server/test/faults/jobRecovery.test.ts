@@ -5,7 +5,7 @@ import { expect, it, onTestFinished, vi } from 'vitest';
 import { startServerProcess } from '../../scripts/serverProcess.ts';
 import { MINUTE_MS } from '../../src/clock.ts';
 import { enqueueJob } from '../../src/jobs/job.ts';
-import { unlockStalledJobsJob } from '../../src/jobs/stalledJobs.ts';
+import { unlockStalledJobsJob } from '../../src/jobs/recovery.jobs.ts';
 import { startWorker } from '../../src/jobs/worker.ts';
 import { sendMailJob } from '../../src/mail/mail.jobs.ts';
 import { createSmtpMailer } from '../../src/mail/mailer.ts';

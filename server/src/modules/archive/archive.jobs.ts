@@ -56,5 +56,3 @@ export const notifyExpiringDocumentsJob: Job = {
     }
   },
 };
-
-export const archiveJobs: Job[] = [extractDocumentTextJob, notifyExpiringDocumentsJob];

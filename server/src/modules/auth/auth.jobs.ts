@@ -39,7 +39,7 @@ export const sendAccountCodeJob: Job<AccountCodeRequest> = {
   },
 };
 
-const removeExpiredSecretsJob: Job = {
+export const removeExpiredSecretsJob: Job = {
   name: 'remove_expired_secrets',
   schedule: '20 * * * *',
   async run({ db, clock }) {
@@ -47,5 +47,3 @@ const removeExpiredSecretsJob: Job = {
     await deleteExpiredChallenges(db, getTimestamp(clock));
   },
 };
-
-export const authJobs: Job[] = [sendAccountCodeJob, removeExpiredSecretsJob];

@@ -9,5 +9,3 @@ export const removeUnclaimedFilesJob: Job = {
   run: context =>
     deleteUnclaimedFiles(context, { createdBefore: getTimestamp(context.clock, -DAY_MS) }),
 };
-
-export const fileJobs: Job[] = [removeUnclaimedFilesJob];

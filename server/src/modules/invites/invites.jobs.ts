@@ -39,5 +39,3 @@ export const sendInviteMailJob: Job<{ inviteId: string; expiresAt: string }> = {
     }
   },
 };
-
-export const inviteJobs: Job[] = [sendInviteMailJob];
