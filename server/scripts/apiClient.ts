@@ -1,13 +1,13 @@
 /* eslint-disable @typescript-eslint/no-explicit-any -- callers inspect arbitrary response bodies */
 
-export interface ApiResponse {
+interface ApiResponse {
   status: number;
   headers: Headers;
   /** Parsed JSON, or a Buffer for any other content type. */
   body: any;
 }
 
-export interface Credentials {
+interface Credentials {
   accessToken?: string;
   companyId?: string;
 }

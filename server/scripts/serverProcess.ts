@@ -10,7 +10,7 @@ const COMPILED_SERVER_ARGUMENTS = [
   'dist/main.js',
 ];
 
-export interface ServerProcessOptions {
+interface ServerProcessOptions {
   databaseUrl: string;
   storageDirectory: string;
   /** Adds to and overrides the default configuration, which listens on a free loopback port. */
@@ -20,7 +20,7 @@ export interface ServerProcessOptions {
   onLogLine?: (line: string) => void;
 }
 
-export interface ServerProcess {
+interface ServerProcess {
   url: string;
   processId: number;
   /** Sends `signal` and waits for the process to exit. */

@@ -45,7 +45,7 @@ export async function createCluster(databaseUrl) {
       await servers.shift().stop('SIGKILL');
       await addServer();
     },
-    cutConnections: relay.cutConnections,
+    destroyConnections: relay.destroyConnections,
     terminateBackends: () =>
       runQuery(
         databaseUrl,

@@ -84,7 +84,7 @@ it('closes its sockets in an outage, and delivers events again afterwards', asyn
   const socket = openSocket(relayedServer, admin);
   await waitForEvent(socket, admin);
 
-  relay.cutConnections();
+  relay.destroyConnections();
   const [reason] = await once(socket, 'disconnect');
 
   expect(reason).toBe('transport close');

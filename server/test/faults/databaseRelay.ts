@@ -28,15 +28,15 @@ export async function startDatabaseRelay(databaseUrl) {
 
   const url = new URL(databaseUrl);
   url.host = `127.0.0.1:${relay.address().port}`;
-  const cutConnections = () => sockets.forEach(socket => socket.destroy());
+  const destroyConnections = () => sockets.forEach(socket => socket.destroy());
 
   return {
     url: url.href,
-    cutConnections,
+    destroyConnections,
     /** Acts as a database that is down. */
     refuseConnections() {
       mode = 'refuse';
-      cutConnections();
+      destroyConnections();
     },
     /** Acts as a network that drops every packet. The affected connections never recover. */
     stallConnections() {
@@ -48,7 +48,7 @@ export async function startDatabaseRelay(databaseUrl) {
     },
     close() {
       relay.close();
-      cutConnections();
+      destroyConnections();
     },
   };
 }

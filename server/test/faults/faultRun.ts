@@ -66,7 +66,7 @@ async function runScenario(run, options) {
 
 /**
  * Runs two server processes under load, injects each kind of fault `roundCount` times, and verifies
- * the stored data. Rejects on a 500, an unexpected refusal or a crash, and when `signal` aborts.
+ * the stored data. Rejects on a 500, an unexpected 4xx or a crash, and when `signal` aborts.
  */
 export async function runFaults(options) {
   const controller = new AbortController();

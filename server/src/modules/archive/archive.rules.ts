@@ -1,10 +1,5 @@
 import { ApiError } from '../../http/apiError.ts';
-import { FINANCE_ROLES, requireRole, type Role } from '../members/roles.ts';
-
-interface Caller {
-  userId: string;
-  role: Role;
-}
+import { FINANCE_ROLES, requireRole, type MemberCaller } from '../members/roles.ts';
 
 /** Folders and tags that differ only in letter case share a key. */
 export function buildNameKey(name: string): string {
@@ -16,18 +11,18 @@ export function removeDuplicateTags(tags: string[]): string[] {
   return tags.filter((tag, index) => keys.indexOf(buildNameKey(tag)) === index);
 }
 
-export function canSeeRestricted({ role }: Caller): boolean {
+export function canSeeRestricted({ role }: MemberCaller): boolean {
   return FINANCE_ROLES.includes(role);
 }
 
-export function requireRestrictionAccess(caller: Caller, restricted: boolean | undefined): void {
+export function requireRestrictionAccess(caller: MemberCaller, restricted: boolean | undefined): void {
   if (restricted) {
     requireRole(caller, FINANCE_ROLES);
   }
 }
 
 export function requireEditAccess(
-  { userId, role }: Caller,
+  { userId, role }: MemberCaller,
   document: { id: string; uploadedBy: string },
 ): void {
   if (role !== 'admin' && document.uploadedBy !== userId) {

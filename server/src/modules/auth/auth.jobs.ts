@@ -18,7 +18,7 @@ interface AccountCodeRequest {
 
 /**
  * The job finds the account and generates the code. A request therefore does the same work for
- * every address, no queued payload holds a code, and an SMTP outage does not use up its validity.
+ * every address, no queued payload holds a code, and an SMTP outage does not shorten its TTL.
  */
 export const sendAccountCodeJob: Job<AccountCodeRequest> = {
   name: 'send_account_code',

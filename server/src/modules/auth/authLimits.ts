@@ -5,7 +5,7 @@ import { scaleAddressLimit, type RateLimit } from '../../http/rateLimiter.ts';
 const QUARTER_HOUR_SECONDS = 900;
 const HOUR_SECONDS = 3600;
 
-/** Limits per client address. They leave room for an office whose members share one address. */
+/** Limits per client address. They are sized for an office whose members share one address. */
 const ADDRESS_LIMITS = {
   signUp: { name: 'sign_up', maxCount: 500, windowSeconds: HOUR_SECONDS },
   passkeyChallenge: {
@@ -47,10 +47,10 @@ export function consumeAddressLimit(
 }
 
 /**
- * Counts `attempt` before it runs, so that simultaneous guesses cannot pass a limit, and takes the
- * count back unless the attempt is rejected.
+ * Counts `attempt` before it runs, so that simultaneous guesses cannot exceed a limit, and refunds
+ * the count unless the attempt is rejected.
  */
-async function limitFailures<Result>(
+export async function limitFailures<Result>(
   { rateLimiter }: AppContext,
   counters: Counter[],
   attempt: () => Promise<Result>,

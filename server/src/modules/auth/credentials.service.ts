@@ -39,7 +39,7 @@ function createCodeError(): ApiError {
   return createFieldError('invalid_code', 'code', 'code is unknown, used or expired');
 }
 
-/** Uses up `code` and the user's other codes, and returns the address to which it was sent. */
+/** Deletes `code` and the user's other codes, and returns the address to which it was sent. */
 async function consumeCode(
   { db, clock }: AppContext,
   userId: string,
@@ -68,7 +68,7 @@ export async function requestPasswordReset(
   await enqueueJob(context, sendAccountCodeJob, { purpose: 'password_reset', email });
 }
 
-/** Removes every session and passkey, because a stranger may have registered the address. */
+/** Removes every session and passkey, because an attacker may have registered the address. */
 export function confirmPasswordReset(
   context: AppContext,
   { email, code, password }: ConfirmPasswordResetInput,

@@ -10,7 +10,7 @@ export function insertCompany(db: Database, company: Company): Promise<Company> 
   return db.insertInto('companies').values(company).returningAll().executeTakeFirstOrThrow();
 }
 
-/** Also waits for every transaction that is adding records to the company, and blocks new ones. */
+/** `FOR UPDATE` conflicts with the `FOR KEY SHARE` lock that each new finance entry takes. */
 export function lockCompany({ db, companyId }: CompanyScope): Promise<Company> {
   return db
     .selectFrom('companies')
@@ -24,7 +24,7 @@ export async function updateCompanyRow(db: Database, { id, ...values }: Company)
   await db.updateTable('companies').set(values).where('id', '=', id).execute();
 }
 
-/** Invitations go first: that waits for an acceptance in progress, whose membership then goes too. */
+/** The first delete waits for a concurrent `acceptInvite`, so the second sees its membership. */
 export async function deleteInvitesAndMemberships({ db, companyId }: CompanyScope): Promise<void> {
   await db.deleteFrom('invites').where('companyId', '=', companyId).execute();
   await db.deleteFrom('memberships').where('companyId', '=', companyId).execute();

@@ -1,14 +1,9 @@
 import currencyCodes from 'currency-codes';
-
-export interface Currency {
-  code: string;
-  name: string;
-  exponent: number;
-}
+import type { CompanyOptions } from './company.schemas.ts';
 
 /** ISO 4217 codes for metals, bond-market units, drawing rights and testing. */
 const NON_CURRENCY_CODE = /^X(AG|AU|B[A-D]|DR|PD|PT|SU|TS|UA|XX)$/;
 
-export const CURRENCIES: Currency[] = currencyCodes.data
+export const CURRENCIES: CompanyOptions['currencies'] = currencyCodes.data
   .filter(({ code }) => !NON_CURRENCY_CODE.test(code))
   .map(({ code, currency, digits }) => ({ code, name: currency, exponent: digits }));

@@ -75,10 +75,10 @@ export function deleteUnclaimedFileRows(
   return db
     .deleteFrom('files')
     .where('usage', 'is', null)
-    .where(expression =>
+    .where(eb =>
       'fileRefs' in filter
-        ? expression('id', 'in', filter.fileRefs)
-        : expression('createdAt', '<', filter.createdBefore),
+        ? eb('id', 'in', filter.fileRefs)
+        : eb('createdAt', '<', filter.createdBefore),
     )
     .returning(['id', 'companyId'])
     .execute();

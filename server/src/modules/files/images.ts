@@ -17,7 +17,7 @@ function createUndecodableError(): ApiError {
   );
 }
 
-/** Returns an upright JPEG of the image, in its own proportions. */
+/** Returns an upright JPEG of the image, with the same aspect ratio. */
 export async function renderThumbnail(
   imagePath: string,
   sizePixels = THUMBNAIL_SIZE_PIXELS,
@@ -40,7 +40,7 @@ export async function renderThumbnail(
   }
 }
 
-/** Embeds each JPEG unchanged, on a page of its own proportions. */
+/** Embeds each JPEG unchanged, on a page with the same aspect ratio. */
 export async function renderPagesAsPdf(jpegPaths: string[]): Promise<NodeJS.ReadableStream> {
   const pdf = new PdfDocument({ autoFirstPage: false });
   for (const jpegPath of jpegPaths) {

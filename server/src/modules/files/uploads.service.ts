@@ -6,10 +6,10 @@ import type { MemberContext } from '../../context.ts';
 import { ApiError } from '../../http/apiError.ts';
 import { readMultipart } from '../../http/multipart.ts';
 import {
+  deleteFileRow,
   findUnclaimedFiles,
   insertFile,
   updateUnclaimedFile,
-  deleteFileRow,
 } from './files.queries.ts';
 import { MAX_FILE_BYTES } from './files.rules.ts';
 import type { UploadedFile } from './files.schemas.ts';
@@ -74,9 +74,9 @@ export async function combinePages(
       fileRef,
     ),
   );
-  const otherFile = pages.find(page => page.mimeType !== 'image/jpeg');
-  if (otherFile) {
-    throw new ApiError('unsupported_file_type', `fileRef ${otherFile.fileRef} is not image/jpeg`);
+  const nonJpegPage = pages.find(page => page.mimeType !== 'image/jpeg');
+  if (nonJpegPage) {
+    throw new ApiError('unsupported_file_type', `fileRef ${nonJpegPage.fileRef} is not image/jpeg`);
   }
   requireAcceptedSize(sumBy(pages, page => page.sizeBytes));
 

@@ -21,7 +21,7 @@ export async function findFieldHistories(
     select field->>'key' as key, field->>'type' as type,
       (array_agg(field->>'label' order by version desc))[1] as label,
       array_agg(version order by version desc) as versions
-    from form_versions, jsonb_array_elements(fields::jsonb) with ordinality as element (field, index)
+    from form_versions, jsonb_array_elements(fields) with ordinality as element (field, index)
     where company_id = ${companyId} and template_id = ${templateId} and version <= ${lastVersion}
     group by 1, 2
     order by max(version) desc, (array_agg(index order by version desc))[1]

@@ -47,7 +47,7 @@ export async function findSubmissionPage(
   let select = selectSubmissions(context)
     .select(SUBMISSION_COLUMNS)
     .$narrowType<Pick<FormSubmission, 'values'>>()
-    .where(builder => builder.and(filter))
+    .where(eb => eb.and(filter))
     .orderBy('at', 'desc')
     .orderBy('id', 'desc')
     .limit(query.limit + 1);

@@ -32,7 +32,7 @@ import { getVersion } from './formTemplates.queries.ts';
 import { requirePublished, type TemplateState } from './formTemplates.rules.ts';
 import { getVisibleState } from './formTemplates.service.ts';
 
-function keepReadable<Row extends SubmissionAccess>(
+function filterReadableRow<Row extends SubmissionAccess>(
   { role, userId }: MemberContext,
   row: Row | undefined,
 ): Row | undefined {
@@ -77,7 +77,7 @@ export async function getSubmission(
   context: MemberContext,
   submissionId: string,
 ): Promise<FormSubmissionDetail> {
-  const row = keepReadable(context, await findSubmission(context, submissionId));
+  const row = filterReadableRow(context, await findSubmission(context, submissionId));
   const { everyoneSeesSubmissions, ...submission } = requireFound(
     row,
     `submissionId ${submissionId}`,
@@ -90,7 +90,7 @@ export async function findReadableSubmissionPhoto(
   context: MemberContext,
   fileRef: string,
 ): Promise<{ fileName: string } | undefined> {
-  const photo = keepReadable(context, await findPhoto(context, fileRef));
+  const photo = filterReadableRow(context, await findPhoto(context, fileRef));
   return photo && { fileName: photo.fileName };
 }
 

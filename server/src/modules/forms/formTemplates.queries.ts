@@ -71,7 +71,7 @@ export async function lockState(
   return findState(scope, templateId);
 }
 
-export async function getVersion(
+export function getVersion(
   { db, companyId }: CompanyScope,
   templateId: string,
   version: number,
@@ -79,7 +79,7 @@ export async function getVersion(
   return db
     .selectFrom('formVersions')
     .select(['version', 'name', 'fields'])
-    .where(builder => builder.and({ companyId, templateId, version }))
+    .where(eb => eb.and({ companyId, templateId, version }))
     .$narrowType<{ fields: FormField[] }>()
     .executeTakeFirstOrThrow();
 }
@@ -93,7 +93,7 @@ export async function saveState(
   if (!lastPublished && !draft) {
     await db
       .deleteFrom('formTemplates')
-      .where(builder => builder.and({ companyId, id: templateId }))
+      .where(eb => eb.and({ companyId, id: templateId }))
       .execute();
     return;
   }
@@ -106,7 +106,7 @@ export async function saveState(
     .execute();
   await db
     .deleteFrom('formVersions')
-    .where(builder => builder.and({ companyId, templateId }))
+    .where(eb => eb.and({ companyId, templateId }))
     .where('version', '>', publishedVersion)
     .execute();
   if (draft) {

@@ -8,6 +8,7 @@ import {
 } from '../../http/route.ts';
 import { createRouter } from '../../http/router.ts';
 import { IdParamsSchema } from '../../http/schemas.ts';
+import { findInvitePage } from './invites.queries.ts';
 import {
   AcceptedInviteSchema,
   AcceptInviteInputSchema,
@@ -19,7 +20,6 @@ import {
 import {
   createInvite,
   createInviteCode,
-  findInvitePage,
   joinCompany,
   resendInvite,
   revokeInvite,

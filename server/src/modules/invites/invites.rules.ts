@@ -19,7 +19,7 @@ export function requireAcceptableInvite(
   email: string | undefined,
 ): Invite {
   if (!invite || invite.status === 'revoked' || invite.status === 'accepted') {
-    throw new ApiError('invalid_code', 'code matches no open invitation');
+    throw new ApiError('invalid_code', 'code matches no pending invitation');
   }
   if (invite.email !== email) {
     throw new ApiError('invite_email_mismatch', 'code was issued for another e-mail address');

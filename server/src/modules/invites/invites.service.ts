@@ -7,6 +7,7 @@ import { scaleAddressLimit, type RateLimit } from '../../http/rateLimiter.ts';
 import { enqueueJob } from '../../jobs/job.ts';
 import { getRoleRooms } from '../../realtime/realtime.ts';
 import { generateCode, hashCode } from '../../text/secrets.ts';
+import { limitFailures } from '../auth/authLimits.ts';
 import {
   admitMember,
   findMember,
@@ -30,7 +31,7 @@ import type {
   SharedInviteCode,
 } from './invites.schemas.ts';
 
-export { findInvitePage, hasPendingInvite, revokePendingInvites } from './invites.queries.ts';
+export { hasPendingInvite, revokePendingInvites } from './invites.queries.ts';
 
 const SENDER_LIMIT: RateLimit = { name: 'invite_sender', maxCount: 200, windowSeconds: 86_400 };
 const RECIPIENT_LIMIT: RateLimit = { name: 'invite_recipient', maxCount: 5, windowSeconds: 3600 };
@@ -55,15 +56,27 @@ function emitInvitesChanged({ realtime, companyId }: MemberContext): void {
   });
 }
 
-async function getInvite(context: MemberContext, inviteId: string): Promise<Invite> {
+async function getLockedInvite(context: MemberContext, inviteId: string): Promise<Invite> {
   return requireFound(await lockInvite(context, inviteId), `inviteId ${inviteId}`);
 }
 
 async function enqueueInviteMail(transaction: MemberContext, inviteId: string): Promise<Invite> {
-  const invite = await getInvite(transaction, inviteId);
+  const invite = await getLockedInvite(transaction, inviteId);
   await enqueueJob(transaction, sendInviteMailJob, { inviteId, expiresAt: invite.expiresAt });
   emitInvitesChanged(transaction);
   return invite;
+}
+
+async function storeInvite(transaction: MemberContext, input: CreateInviteInput): Promise<Invite> {
+  const { companyId, userId, clock } = transaction;
+  if (await hasActiveMemberWithEmail(transaction, input.email)) {
+    throw createFieldError('already_member', 'email', 'email belongs to an active member');
+  }
+  const expiresAt = getTimestamp(clock, INVITE_TTL_MS);
+  if (!(await insertInvite(transaction, { ...input, companyId, invitedBy: userId, expiresAt }))) {
+    throw createFieldError('invite_already_pending', 'email', 'email has a pending invitation');
+  }
+  return enqueueInviteMail(transaction, input.id);
 }
 
 export async function createInvite(
@@ -71,7 +84,6 @@ export async function createInvite(
   input: CreateInviteInput,
   clientAddress: string,
 ): Promise<WriteResult<Invite>> {
-  const { companyId, userId, clock } = context;
   // A request with a stored invitation's id sends no mail.
   if (!(await lockInvite(context, input.id))) {
     await consumeMailLimits(context, input.email, clientAddress);
@@ -80,36 +92,21 @@ export async function createInvite(
     runIdempotentWrite(transaction, {
       id: input.id,
       request: ['createInvite', input],
-      read: () => getInvite(transaction, input.id),
-      write: async () => {
-        if (await hasActiveMemberWithEmail(transaction, input.email)) {
-          throw createFieldError('already_member', 'email', 'email belongs to an active member');
-        }
-        const expiresAt = getTimestamp(clock, INVITE_TTL_MS);
-        if (
-          !(await insertInvite(transaction, { ...input, companyId, invitedBy: userId, expiresAt }))
-        ) {
-          throw createFieldError(
-            'invite_already_pending',
-            'email',
-            'email has a pending invitation',
-          );
-        }
-        return enqueueInviteMail(transaction, input.id);
-      },
+      read: () => getLockedInvite(transaction, input.id),
+      write: () => storeInvite(transaction, input),
     }),
   );
 }
 
-/** Starts a new validity period, voids the earlier codes and mails a new one. */
+/** Starts a new validity period, invalidates the earlier codes and mails a new one. */
 export async function resendInvite(
   context: MemberContext,
   inviteId: string,
   clientAddress: string,
 ): Promise<Invite> {
-  await consumeMailLimits(context, (await getInvite(context, inviteId)).email, clientAddress);
+  await consumeMailLimits(context, (await getLockedInvite(context, inviteId)).email, clientAddress);
   return runAsAdmin(context, async transaction => {
-    requireInviteStatus(await getInvite(transaction, inviteId), ['pending', 'expired']);
+    requireInviteStatus(await getLockedInvite(transaction, inviteId), ['pending', 'expired']);
     await updateInvite(transaction.db, inviteId, {
       mailedCodeHash: null,
       sharedCodeHash: null,
@@ -126,7 +123,7 @@ export function createInviteCode(
   inviteId: string,
 ): Promise<SharedInviteCode> {
   return runAsAdmin(context, async transaction => {
-    requireInviteStatus(await getInvite(transaction, inviteId), ['pending']);
+    requireInviteStatus(await getLockedInvite(transaction, inviteId), ['pending']);
     const code = generateCode();
     await updateInvite(transaction.db, inviteId, {
       sharedCodeHash: hashCode(code),
@@ -138,7 +135,7 @@ export function createInviteCode(
 
 export function revokeInvite(context: MemberContext, inviteId: string): Promise<Invite> {
   return runInTransaction(context, async transaction => {
-    const invite = await getInvite(transaction, inviteId);
+    const invite = await getLockedInvite(transaction, inviteId);
     requireInviteStatus(invite, ['pending', 'expired', 'revoked']);
     await updateInvite(transaction.db, inviteId, { status: 'revoked' });
     emitInvitesChanged(transaction);
@@ -146,7 +143,7 @@ export function revokeInvite(context: MemberContext, inviteId: string): Promise<
   });
 }
 
-/** Makes the checks of `acceptInvite` for an address that has no account yet. */
+/** Runs the checks of `acceptInvite` for an address that has no account yet. */
 export async function requireUsableInvite(
   context: AppContext,
   email: string,
@@ -177,9 +174,8 @@ export function acceptInvite(
   });
 }
 
-export async function joinCompany(context: UserContext, code: string): Promise<AcceptedInvite> {
-  await context.rateLimiter.consume(CODE_ATTEMPT_LIMIT, context.userId);
-  const acceptedInvite = await acceptInvite(context, context.userId, code);
-  await context.rateLimiter.refund(CODE_ATTEMPT_LIMIT, context.userId);
-  return acceptedInvite;
+export function joinCompany(context: UserContext, code: string): Promise<AcceptedInvite> {
+  return limitFailures(context, [[CODE_ATTEMPT_LIMIT, context.userId]], () =>
+    acceptInvite(context, context.userId, code),
+  );
 }

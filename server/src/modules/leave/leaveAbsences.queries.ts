@@ -26,7 +26,7 @@ export function findAbsences(
   return selectAbsentDays(scope)
     .selectAll('absence')
     .select(sql<string[]>`json_agg(date order by date)`.as('dates'))
-    .where(builder => builder.between('date', start, end))
+    .where(eb => eb.between('date', start, end))
     .groupBy('absence.id')
     .execute();
 }

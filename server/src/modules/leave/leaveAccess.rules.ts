@@ -1,14 +1,9 @@
 import { requireFound } from '../../http/apiError.ts';
-import { ADMIN_ROLES, requireRole, type Role } from '../members/roles.ts';
+import { ADMIN_ROLES, requireRole, type MemberCaller } from '../members/roles.ts';
 import type { LeaveRequest } from './leaveRequests.schemas.ts';
 
-interface Caller {
-  userId: string;
-  role: Role;
-}
-
 /** Returns the member whose leave a query reads. Only an admin may name another member. */
-export function resolveUserId(caller: Caller, userId = caller.userId): string {
+export function resolveUserId(caller: MemberCaller, userId = caller.userId): string {
   if (userId !== caller.userId) {
     requireRole(caller, ADMIN_ROLES);
   }
@@ -16,7 +11,7 @@ export function resolveUserId(caller: Caller, userId = caller.userId): string {
 }
 
 /** Returns `request`, or throws 404 unless the caller is its member or an admin. */
-export function requireVisible(caller: Caller, id: string, request?: LeaveRequest): LeaveRequest {
+export function requireVisible(caller: MemberCaller, id: string, request?: LeaveRequest): LeaveRequest {
   const isVisible = caller.role === 'admin' || request?.userId === caller.userId;
   return requireFound(isVisible ? request : undefined, `leave request ${id}`);
 }

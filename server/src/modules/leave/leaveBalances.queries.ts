@@ -58,12 +58,10 @@ export async function findBalances(
 }
 
 /** Serialises the writes that check a member's balance or dates, and the member's removal. */
-export async function lockMembership(
+export function lockMembership(
   { db, companyId }: CompanyScope,
   userId: string,
 ): Promise<Pick<Member, 'status'> | undefined> {
-  // A removal locks the company before the membership; the opposite order could deadlock.
-  await db.selectFrom('companies').select('id').where('id', '=', companyId).forKeyShare().execute();
   return db
     .selectFrom('memberships')
     .select('status')
@@ -91,7 +89,7 @@ export async function deleteEntitlement(
 ): Promise<void> {
   await db
     .deleteFrom('leaveEntitlements')
-    .where(builder => builder.and({ companyId, ...key }))
+    .where(eb => eb.and({ companyId, ...key }))
     .execute();
 }
 

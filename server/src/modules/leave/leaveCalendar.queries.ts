@@ -16,7 +16,7 @@ export async function findWorkingCalendar(
     .selectFrom('leaveHolidays')
     .select(['date', 'name'])
     .where('companyId', '=', companyId)
-    .where(builder => builder.between('date', start, end))
+    .where(eb => eb.between('date', start, end))
     .orderBy('date')
     .execute();
   return { workingWeekdays: week?.weekdays ?? DEFAULT_WORKING_WEEKDAYS, holidays };

@@ -12,7 +12,7 @@ const CursorSchema = z.tuple([DateSchema, IdSchema]);
 export type StatusChange = Pick<LeaveRequest, 'status'> &
   Partial<Pick<LeaveRequest, 'decisionReason' | 'decidedBy' | 'cancelledBy'>>;
 
-export interface PendingLeaveSummary {
+interface PendingLeaveSummary {
   count: number;
   /** The earliest start of a pending request. */
   nextStart: string | null;
@@ -29,7 +29,7 @@ export async function findRequestPage(
 ): Promise<Page<LeaveRequest>> {
   const lastKey = decodeCursor(cursor, CursorSchema);
   let select = selectRequests(scope)
-    .where(builder => builder.and({ userId, status }))
+    .where(eb => eb.and({ userId, status }))
     .orderBy('start', direction)
     .orderBy('id', direction)
     .limit(limit + 1);
@@ -119,6 +119,6 @@ export async function cancelPendingRequests(
   await db
     .updateTable('leaveRequests')
     .set({ status: 'cancelled' })
-    .where(builder => builder.and({ companyId, userId, status: 'pending' }))
+    .where(eb => eb.and({ companyId, userId, status: 'pending' }))
     .execute();
 }

@@ -7,6 +7,7 @@ import {
 } from '../../http/route.ts';
 import { createRouter } from '../../http/router.ts';
 import { IdParamsSchema } from '../../http/schemas.ts';
+import { MemberParamsSchema } from '../members/members.schemas.ts';
 import { createLeaveRequest, previewLeaveRequest, recordLeave } from './leaveBooking.service.ts';
 import {
   approveLeaveRequest,
@@ -16,7 +17,6 @@ import {
 import {
   CreateLeaveRequestInputSchema,
   LeaveApprovalPageSchema,
-  LeaveMemberParamsSchema,
   LeavePreviewQuerySchema,
   LeavePreviewSchema,
   LeaveRequestDetailSchema,
@@ -92,7 +92,7 @@ leaveRequestRoutes.openapi(
     tags: ['Leave'],
     access: 'admin',
     request: {
-      params: LeaveMemberParamsSchema,
+      params: MemberParamsSchema,
       body: defineJsonBody(CreateLeaveRequestInputSchema),
     },
     responses: defineCreateResponses(LeaveRequestSchema),

@@ -101,8 +101,6 @@ export const CreateLeaveRequestInputSchema = z
   .openapi('CreateLeaveRequestInput');
 export type CreateLeaveRequestInput = z.infer<typeof CreateLeaveRequestInputSchema>;
 
-export const LeaveMemberParamsSchema = z.object({ userId: IdSchema });
-
 export const RejectLeaveRequestInputSchema = z
   .object({ decisionReason: createTextSchema(500) })
   .openapi('RejectLeaveRequestInput');

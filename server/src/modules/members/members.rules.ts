@@ -6,9 +6,7 @@ export function requireNoSoleAdminRole(soleAdminCompanyIds: string[]): void {
     throw new ApiError(
       'last_admin',
       `companyIds ${soleAdminCompanyIds.join(', ')} would have no admin`,
-      {
-        companyIds: soleAdminCompanyIds,
-      },
+      { companyIds: soleAdminCompanyIds },
     );
   }
 }

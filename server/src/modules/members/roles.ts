@@ -3,6 +3,11 @@ import { ApiError } from '../../http/apiError.ts';
 export const ROLES = ['admin', 'finance', 'staff'] as const;
 export type Role = (typeof ROLES)[number];
 
+export interface MemberCaller {
+  userId: string;
+  role: Role;
+}
+
 export const ADMIN_ROLES: readonly Role[] = ['admin'];
 export const FINANCE_ROLES: readonly Role[] = ['admin', 'finance'];
 

@@ -38,7 +38,7 @@ const ALGORITHM_IDS = [COSEALG.ES256, COSEALG.EdDSA, COSEALG.RS256];
 const ATTESTATION_FORMATS = new Set<unknown>(['none', 'packed']);
 
 export function createPasskeyError(): ApiError {
-  return new ApiError('invalid_passkey', 'credential is not a valid answer to an open challenge');
+  return new ApiError('invalid_passkey', 'credential is not a valid response to an unused challenge');
 }
 
 function storeChallenge(
@@ -55,7 +55,7 @@ function storeChallenge(
   });
 }
 
-/** Uses up the challenge that `credential` answers, and returns what it must be verified against. */
+/** Deletes the challenge that `credential` answers, and returns what it must be verified against. */
 async function consumeChallenge(
   { db, clock, config }: AppContext,
   purpose: ChallengePurpose,

@@ -2,6 +2,7 @@ import { defineJsonBody, defineJsonResponse, defineRoute } from '../../http/rout
 import { createRouter } from '../../http/router.ts';
 import { IdParamsSchema } from '../../http/schemas.ts';
 import { ReauthenticationSchema } from '../auth/auth.schemas.ts';
+import { findPasskeys } from './passkeys.queries.ts';
 import {
   AddPasskeyInputSchema,
   PasskeyListSchema,
@@ -12,7 +13,6 @@ import {
   addPasskey,
   createAddPasskeyOptions,
   createReauthenticationOptions,
-  findPasskeys,
   removePasskey,
 } from './passkeys.service.ts';
 import { wellKnownRoutes } from './wellKnown.routes.ts';

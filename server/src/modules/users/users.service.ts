@@ -3,8 +3,8 @@ import type { AppContext, UserContext } from '../../context.ts';
 import { isConstraintViolation } from '../../db/databaseErrors.ts';
 import { runInTransaction } from '../../db/transaction.ts';
 import { createFieldError, requireFound, type ApiError } from '../../http/apiError.ts';
-import { getCompanyRooms } from '../../realtime/realtime.ts';
 import { hasPendingInvite } from '../invites/invites.service.ts';
+import { emitMembersChanged } from '../members/members.service.ts';
 import { requireActiveSession } from '../sessions/sessions.service.ts';
 import {
   findAccount,
@@ -51,7 +51,7 @@ export async function createUser(
 }
 
 /**
- * Runs `change` in a transaction that holds the caller's account, so that changes of credentials
+ * Runs `change` in a transaction that locks the caller's account, so that changes of credentials
  * apply one at a time, and none applies after a password reset has ended the caller's session.
  */
 export function changeAccount<Result>(
@@ -75,7 +75,6 @@ export async function updateProfile(
     });
   }
   const user = await getUser(context, context.userId);
-  const rooms = user.memberships.flatMap(({ companyId }) => getCompanyRooms(companyId));
-  context.realtime.emit(rooms, { name: 'refetch', payload: { tag: 'Members' } });
+  user.memberships.forEach(({ companyId }) => emitMembersChanged({ ...context, companyId }));
   return user;
 }
