@@ -7,17 +7,7 @@ import {
   selectCompany,
 } from '../factories/company.ts';
 import { setUpTestServer } from '../testServer.ts';
-
-/**
- * The table has one row per operationId:
- * - `allowed`: 'anyone', 'user', or the roles that may call the operation.
- * - `prepare({ server, admin, caller })`: creates the records that a valid request by `caller`
- *   needs, and returns its `params`, `query` and `body`.
- */
-const ROWS = Object.assign(
-  {},
-  ...Object.values(import.meta.glob('./*.rows.ts', { eager: true, import: 'default' })),
-);
+import { AUTHORIZATION_ROWS } from './table.ts';
 
 const OPERATIONS = Object.entries(openApiDocument.paths).flatMap(([path, methods]) =>
   Object.entries(methods).map(([method, { operationId }]) => ({ operationId, method, path })),
@@ -27,13 +17,13 @@ const server = setUpTestServer();
 
 it('has exactly one row for each operation in openapi.json', () => {
   const operationIds = OPERATIONS.map(operation => operation.operationId);
-  expect(Object.keys(ROWS).sort()).toEqual(operationIds.sort());
+  expect(Object.keys(AUTHORIZATION_ROWS).sort()).toEqual(operationIds.sort());
 });
 
-describe.each(OPERATIONS.filter(({ operationId }) => ROWS[operationId]))(
+describe.each(OPERATIONS.filter(({ operationId }) => AUTHORIZATION_ROWS[operationId]))(
   '$operationId',
   ({ operationId, method, path }) => {
-    const { allowed, prepare = () => ({}) } = ROWS[operationId];
+    const { allowed, prepare = () => ({}) } = AUTHORIZATION_ROWS[operationId];
 
     async function prepareRequest(role) {
       const admin = await createTestCompany(server);

@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import { addTestMember, TEST_PASSWORD } from '../factories/company.ts';
+import { addTestMember, buildCompanyInput, TEST_PASSWORD } from '../factories/company.ts';
 import { ADMIN_ONLY, EVERY_ROLE } from './roles.ts';
 
 async function prepareMember({ server, admin }, body?) {
@@ -7,18 +6,7 @@ async function prepareMember({ server, admin }, body?) {
 }
 
 export default {
-  createCompany: {
-    allowed: 'user',
-    prepare: () => ({
-      body: {
-        id: randomUUID(),
-        name: 'Second Ltd',
-        currency: 'EUR',
-        leaveYearStartMonth: 1,
-        timeZone: 'UTC',
-      },
-    }),
-  },
+  createCompany: { allowed: 'user', prepare: () => ({ body: buildCompanyInput() }) },
   getCompany: { allowed: EVERY_ROLE },
   getCompanyOptions: { allowed: 'user' },
   updateCompany: { allowed: ADMIN_ONLY, prepare: () => ({ body: { name: 'Renamed Ltd' } }) },

@@ -3,8 +3,7 @@ import { buildPdfBytes, buildUploadBody, uploadTestPhoto } from '../factories/fi
 import { EVERY_ROLE } from './roles.ts';
 
 async function prepareDownload({ admin }) {
-  const { fileRef } = await uploadTestPhoto(admin);
-  await createTestDocument(admin, { fileRef });
+  const { fileRef } = await createTestDocument(admin);
   return { params: { fileRef } };
 }
 

@@ -17,19 +17,21 @@ export function selectCompany(server, user, companyId) {
   return { ...user, ...client, companyId };
 }
 
+export function buildCompanyInput(values = {}) {
+  return {
+    id: randomUUID(),
+    name: 'Test Ltd',
+    currency: 'EUR',
+    leaveYearStartMonth: 1,
+    timeZone: 'UTC',
+    ...values,
+  };
+}
+
 /** Creates a company and returns its admin's client. */
 export async function createTestCompany(server, values = {}) {
   const user = await createTestUser(server);
-  const company = await requireSuccess(
-    user.post('/companies', {
-      id: randomUUID(),
-      name: 'Test Ltd',
-      currency: 'EUR',
-      leaveYearStartMonth: 1,
-      timeZone: 'UTC',
-      ...values,
-    }),
-  );
+  const company = await requireSuccess(user.post('/companies', buildCompanyInput(values)));
   return selectCompany(server, user, company.id);
 }
 

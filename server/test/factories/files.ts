@@ -27,9 +27,7 @@ export function uploadTestFile(member, bytes = buildPdfBytes()) {
 }
 
 export async function uploadTestPhoto(member, options = {}) {
-  return requireSuccess(
-    member.post('/archive/uploads', buildUploadBody(await buildJpegBytes(options))),
-  );
+  return uploadTestFile(member, await buildJpegBytes(options));
 }
 
 /** Returns the fileRefs that have bytes on disk in the company of `member`. */

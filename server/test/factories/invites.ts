@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { requireSuccess } from '../../scripts/apiClient.ts';
+import { generateEmail } from './account.ts';
 import { selectCompany } from './company.ts';
 
 export function buildInviteInput(values = {}) {
-  return { id: randomUUID(), email: `${randomUUID()}@example.com`, role: 'staff', ...values };
+  return { id: randomUUID(), email: generateEmail(), role: 'staff', ...values };
 }
 
 /** Creates an invitation and returns it with a shared `code`. */

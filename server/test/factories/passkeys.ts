@@ -1,6 +1,7 @@
-import { generateKeyPairSync, hash, randomBytes, randomUUID, sign } from 'node:crypto';
+import { generateKeyPairSync, hash, randomBytes, sign } from 'node:crypto';
 import { isoCBOR } from '@simplewebauthn/server/helpers';
 import { createApiClient, requireSuccess } from '../../scripts/apiClient.ts';
+import { generateEmail } from './account.ts';
 import { TEST_PASSWORD } from './company.ts';
 
 const USER_PRESENT_FLAG = 0x01;
@@ -84,7 +85,7 @@ export async function buildPasskeySignUpInput(
   authenticator = createAuthenticator(),
   values = {},
 ) {
-  const profile = { email: `${randomUUID()}@example.com`, displayName: 'Test User', ...values };
+  const profile = { email: generateEmail(), displayName: 'Test User', ...values };
   const options = await requireSuccess(
     server.anonymous.post('/auth/passkey/register/options', profile),
   );

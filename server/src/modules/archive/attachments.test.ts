@@ -72,7 +72,7 @@ it('names the records that use a document', async () => {
   ]);
 });
 
-it("keeps the upload usable after a document was refused for another company's task", async () => {
+it("keeps the upload usable after a document was rejected for another company's task", async () => {
   const admin = await createTestCompany(server);
   const attachTo = await createAttachmentTarget(await createTestCompany(server), 'task');
   const input = await buildDocumentInput(admin);

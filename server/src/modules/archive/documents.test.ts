@@ -218,7 +218,7 @@ it('gives a document a share link under PUBLIC_URL', async () => {
   expect(response.body.shareUrl).toBe(`https://firmhand.example/links/document/${id}`);
 });
 
-it('tells staff to refetch when a document is added', async () => {
+it('emits refetch to staff when a document is added', async () => {
   const admin = await createTestCompany(server);
   const { getEvents } = await connectSocket(server, await addTestMember(server, admin, 'staff'));
 

@@ -182,7 +182,7 @@ it('sends staff no event when a document is attached to an entry', async () => {
   expect(await getEvents()).toEqual([]);
 });
 
-it('tells staff to refetch when a document that they could see is restricted', async () => {
+it('emits refetch to staff when a document that they could see is restricted', async () => {
   const { admin, staff } = await setUpTeam();
   const { id } = await createTestDocument(admin);
   const { getEvents } = await connectSocket(server, staff);

@@ -62,7 +62,7 @@ it.each([7, 257])('rejects a password of %i characters', async length => {
   expect(Object.keys(response.body.fieldErrors)).toEqual(['password']);
 });
 
-it('answers alike for a wrong password, an unknown address and an account without a password', async () => {
+it('returns the same error for a wrong password, an unknown address and an account without a password', async () => {
   const emails = [
     (await createTestUser(server)).email,
     generateEmail(),

@@ -60,7 +60,7 @@ it('applies the limit in another server process', async () => {
   expect(await signInFrom('192.0.2.3', email, TEST_PASSWORD, await startSecondServer())).toBe(429);
 });
 
-it('lets the owner sign in while one stranger keeps guessing', async () => {
+it('lets the owner sign in while one attacker keeps guessing', async () => {
   const { email } = await createTestUser(server);
   await repeatRequest(40, () => signInFrom('192.0.2.4', email, 'wrong'));
 

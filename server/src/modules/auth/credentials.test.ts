@@ -87,7 +87,7 @@ describe('changing the address', () => {
     expect((await confirmChange(user, code)).body.email).toBe(newEmail);
   });
 
-  it('tells the old address', async () => {
+  it('notifies the old address', async () => {
     const user = await createTestUser(server);
     const newEmail = generateEmail();
 

@@ -1,30 +1,26 @@
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 import openApiDocument from '../../../openapi.json' with { type: 'json' };
 import { requireSuccess } from '../../../scripts/apiClient.ts';
+import { AUTHORIZATION_ROWS } from '../../../test/authorization/table.ts';
 import {
   addTestMember,
   createTestCompany,
   TEST_PASSWORD,
 } from '../../../test/factories/company.ts';
 import { listStoredFiles, uploadTestFile } from '../../../test/factories/files.ts';
+import { createTestInvite } from '../../../test/factories/invites.ts';
 import { connectSocket } from '../../../test/sockets.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
 
 const server = setUpTestServer();
 
-const AUTHORIZATION_ROWS = Object.values(
-  import.meta.glob('../../../test/authorization/*.rows.ts', { eager: true, import: 'default' }),
-).flatMap(Object.entries);
-
 /** Sends every member's POST of the authorization table, so that new modules are covered too. */
 async function createPopulatedCompany() {
   const admin = await createTestCompany(server);
-  const rowsByOperationId = new Map(AUTHORIZATION_ROWS);
   for (const [path, { post }] of Object.entries(openApiDocument.paths)) {
-    const { allowed, prepare } = rowsByOperationId.get(post?.operationId) ?? {};
+    const { allowed, prepare } = AUTHORIZATION_ROWS[post?.operationId] ?? {};
     if (Array.isArray(allowed) && prepare) {
       const caller = await addTestMember(server, admin, 'admin');
       const { params, query, body } = await prepare({ server, admin, caller });
@@ -68,7 +64,7 @@ it('removes every row of the company', async () => {
   expect(await findReferencingTables(admin)).toEqual([]);
 });
 
-it('refuses members before the rows are erased', async () => {
+it('rejects members before the rows are erased', async () => {
   const admin = await createTestCompany(server);
   const staff = await addTestMember(server, admin, 'staff');
 
@@ -77,14 +73,10 @@ it('refuses members before the rows are erased', async () => {
   expect((await staff.get('/stock/items')).body.code).toBe('not_a_member');
 });
 
-it('refuses a pending invitation before the rows are erased', async () => {
+it('rejects a pending invitation before the rows are erased', async () => {
   const admin = await createTestCompany(server);
   const invitee = await createTestCompany(server);
-  const { email } = await requireSuccess(invitee.get('/me'));
-  const invite = await requireSuccess(
-    admin.post('/invites', { id: randomUUID(), email, role: 'admin' }),
-  );
-  const { code } = await requireSuccess(admin.post(`/invites/${invite.id}/code`));
+  const { code } = await createTestInvite(admin, { email: invitee.email });
 
   await deleteCompany(admin);
 

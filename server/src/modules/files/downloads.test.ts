@@ -22,8 +22,7 @@ beforeEach(async () => {
 });
 
 async function createDownloadPath(bytes, values = {}) {
-  const { fileRef } = await uploadTestFile(admin, bytes);
-  await createTestDocument(admin, { fileRef, ...values });
+  const { fileRef } = await createTestDocument(admin, { bytes, ...values });
   return `/archive/files/${fileRef}`;
 }
 
@@ -103,12 +102,12 @@ describe('combining pages', () => {
     expect(await listStoredFiles(server, admin)).toEqual([body.fileRef]);
   });
 
-  it("refuses a colleague's upload", async () => {
+  it("rejects a colleague's upload", async () => {
     const photo = await uploadTestPhoto(await addTestMember(server, admin, 'staff'));
     expect((await combineFiles(photo)).body.code).toBe('file_not_found');
   });
 
-  it('refuses a photo that a record has claimed', async () => {
+  it('rejects a photo that a record has claimed', async () => {
     const photo = await uploadTestPhoto(admin);
     await createTestDocument(admin, { fileRef: photo.fileRef });
     expect((await combineFiles(photo)).body.code).toBe('file_not_found');

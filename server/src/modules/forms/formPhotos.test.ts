@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
+import { requireSuccess } from '../../../scripts/apiClient.ts';
 import { addTestMember, createTestCompany } from '../../../test/factories/company.ts';
 import { uploadTestFile, uploadTestPhoto } from '../../../test/factories/files.ts';
 import {
@@ -25,7 +26,7 @@ async function setUpPhotoForm() {
 async function setUpSubmittedPhoto() {
   const fixture = await setUpPhotoForm();
   const { fileRef } = await uploadTestPhoto(fixture.staff);
-  const { body: submission } = await fixture.submitPhoto(fileRef);
+  const submission = await requireSuccess(fixture.submitPhoto(fileRef));
   return { ...fixture, submission, fileRef, filePath: `/archive/files/${fileRef}` };
 }
 
@@ -53,15 +54,15 @@ it('does not list a photo in the archive', async () => {
   expect((await admin.get('/archive/documents')).body.items).toEqual([]);
 });
 
-it("does not delete a photo through the archive's operation", async () => {
-  const { admin, filePath } = await setUpSubmittedPhoto();
+it.each(['admin', 'staff'])("does not let %s delete a photo through the archive's operation", async role => {
+  const { [role]: member, filePath } = await setUpSubmittedPhoto();
 
-  await admin.delete(filePath);
+  await member.delete(filePath);
 
-  expect((await admin.get(filePath)).status).toBe(200);
+  expect((await member.get(filePath)).status).toBe(200);
 });
 
-it('answers a replay although its photo is already claimed', async () => {
+it('returns 200 for a replay although its photo is already claimed', async () => {
   const { submitPhoto, submission, fileRef } = await setUpSubmittedPhoto();
 
   expect((await submitPhoto(fileRef, { id: submission.id })).status).toBe(200);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { requireSuccess } from '../../../scripts/apiClient.ts';
 import { addTestMember, createTestCompany } from '../../../test/factories/company.ts';
 import {
   buildField,
@@ -146,15 +147,33 @@ describe.each([
 ])(
   "a colleague's submission, for $role with everyoneSeesSubmissions $everyoneSeesSubmissions",
   ({ role, everyoneSeesSubmissions, isReadable }) => {
-    it(isReadable ? 'is listed, readable and announced' : 'is hidden everywhere', async () => {
-      const { admin, template, path } = await setUpTemplate({ everyoneSeesSubmissions });
-      const reader = await addTestMember(server, admin, role);
-      const { getEvents } = await connectSocket(server, reader);
+    async function setUpReader() {
+      const fixture = await setUpTemplate({ everyoneSeesSubmissions });
+      return { ...fixture, reader: await addTestMember(server, fixture.admin, role) };
+    }
 
-      const { id } = (await postSubmission(admin, template)).body;
+    it(isReadable ? 'is listed' : 'is not listed', async () => {
+      const { admin, template, path, reader } = await setUpReader();
+
+      await requireSuccess(postSubmission(admin, template));
 
       expect((await reader.get(`${path}/submissions`)).body.items).toHaveLength(Number(isReadable));
+    });
+
+    it(isReadable ? 'is returned by its id' : 'returns 404 for its id', async () => {
+      const { admin, template, reader } = await setUpReader();
+
+      const { id } = await requireSuccess(postSubmission(admin, template));
+
       expect((await reader.get(`/forms/submissions/${id}`)).status).toBe(isReadable ? 200 : 404);
+    });
+
+    it(isReadable ? 'emits an event' : 'emits no event', async () => {
+      const { admin, template, reader } = await setUpReader();
+      const { getEvents } = await connectSocket(server, reader);
+
+      await requireSuccess(postSubmission(admin, template));
+
       expect(await getEvents()).toHaveLength(Number(isReadable));
     });
   },

@@ -38,7 +38,7 @@ describe('fields', () => {
     ['a repeated option', 422, [buildField({ type: 'choice', options: ['Van', 'Van '] })]],
     ['a repeated key', 422, [buildField(), buildField()]],
     ['U+0000 in a label', 422, [buildField({ label: 'a\0b' })]],
-  ])('answers %s with %i', async (_, expectedStatus, fields) => {
+  ])('%s returns %i', async (_, expectedStatus, fields) => {
     const admin = await createTestCompany(server);
 
     const response = await admin.post('/forms/templates', buildTemplateInput({ fields }));
@@ -46,7 +46,7 @@ describe('fields', () => {
     expect(response.status).toBe(expectedStatus);
   });
 
-  it('refuses to publish a draft without fields', async () => {
+  it('rejects publishing a draft without fields', async () => {
     const { admin, path } = await setUpTemplate(createDraftTemplate, { fields: [] });
 
     expect((await admin.post(`${path}/publish`)).body.code).toBe('template_has_no_fields');

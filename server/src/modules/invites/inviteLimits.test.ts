@@ -26,7 +26,7 @@ it('returns 429 to a new account after 600 invitations from its client address',
   expect((await otherAdmin.post('/invites', buildInviteInput())).status).toBe(429);
 });
 
-it('answers a replay of the invitation that reached a limit', async () => {
+it('returns 200 for a replay of the invitation that reached a limit', async () => {
   const admin = await createTestCompany(server);
   const input = buildInviteInput();
   await admin.post('/invites', input);

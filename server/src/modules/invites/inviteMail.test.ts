@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { expect, it, vi } from 'vitest';
+import { requireSuccess } from '../../../scripts/apiClient.ts';
 import { createTestCompany, createTestUser } from '../../../test/factories/company.ts';
 import { buildInviteInput, createTestInvite } from '../../../test/factories/invites.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
@@ -41,14 +42,14 @@ it('links to a code that stays valid after the admin shares another', async () =
   const user = await createTestUser(server);
   const invite = await createTestInvite(admin, { email: user.email });
   const [mail] = await deliverMails(user.email);
-  await admin.post(`/invites/${invite.id}/code`);
+  await requireSuccess(admin.post(`/invites/${invite.id}/code`));
 
   const response = await user.post('/invites/accept', { code: extractLinkedCode(mail) });
 
   expect(response.status).toBe(200);
 });
 
-it('voids the earlier codes when the invitation is sent again', async () => {
+it('invalidates the earlier codes when the invitation is sent again', async () => {
   const admin = await createTestCompany(server);
   const user = await createTestUser(server);
   const invite = await createTestInvite(admin, { email: user.email });

@@ -57,7 +57,7 @@ describe('creating an invitation', () => {
     ]);
   });
 
-  it('tells only admins to refetch', async () => {
+  it('emits refetch only to admins', async () => {
     const admin = await createTestCompany(server);
     const adminSocket = await connectSocket(server, admin);
     const staffSocket = await connectSocket(server, await addTestMember(server, admin, 'staff'));

@@ -27,7 +27,7 @@ const stepsArbitrary = fc.array(fc.oneof(requestArbitrary, actionArbitrary), {
   maxLength: 25,
 });
 
-/** Sends requests around `yearStart`, decisions and cancellations. The server may refuse any. */
+/** Sends requests around `yearStart`, decisions and cancellations. The server may reject any. */
 async function runSteps({ admin, staff }, yearStart, steps) {
   const requests = [];
   const getDate = offset => dayjs(yearStart).add(offset, 'day').format('YYYY-MM-DD');

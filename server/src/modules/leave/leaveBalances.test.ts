@@ -80,7 +80,7 @@ it.each([-1, 10.3, 367])('returns 422 for an entitlement of %d', async entitledD
   expect((await putEntitlement(admin, staff, entitledDays)).status).toBe(422);
 });
 
-it('refuses with 0 remainingDays once the entitlement is below the booked days', async () => {
+it('reports 0 remainingDays once the entitlement is below the booked days', async () => {
   const { admin, staff } = await createLeaveTeam(server);
   await createTestLeave(staff);
   await putEntitlement(admin, staff, 0);

@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { requireSuccess } from '../../../scripts/apiClient.ts';
 import { removeTestMember } from '../../../test/factories/company.ts';
 import {
   createLeaveTeam,
@@ -16,7 +17,7 @@ const HOLIDAY_PATH = '/leave/calendar/holidays/2027-01-20';
 it("counts the company's working weekdays", async () => {
   const { admin, staff } = await createLeaveTeam(server);
 
-  await admin.put('/leave/calendar/week', { workingWeekdays: [7, 1, 2] });
+  await requireSuccess(admin.put('/leave/calendar/week', { workingWeekdays: [7, 1, 2] }));
 
   expect((await createTestLeave(staff, { end: '2027-01-24' })).days).toBe(3);
 });
@@ -30,14 +31,14 @@ it.each([[[]], [[0]], [[8]]])('returns 422 for the working weekdays %j', async w
 it('does not count a holiday', async () => {
   const { admin, staff } = await createLeaveTeam(server);
 
-  await admin.put(HOLIDAY_PATH, { name: 'Harbor Day' });
+  await requireSuccess(admin.put(HOLIDAY_PATH, { name: 'Harbor Day' }));
 
   expect((await createTestLeave(staff)).days).toBe(4);
 });
 
 it('counts the date of a removed holiday', async () => {
   const { admin, staff } = await createLeaveTeam(server);
-  await admin.put(HOLIDAY_PATH, { name: 'Harbor Day' });
+  await requireSuccess(admin.put(HOLIDAY_PATH, { name: 'Harbor Day' }));
 
   await admin.delete(HOLIDAY_PATH);
 
@@ -46,9 +47,9 @@ it('counts the date of a removed holiday', async () => {
 
 it('renames the holiday of a date that already has one', async () => {
   const { admin } = await createLeaveTeam(server);
-  await admin.put(HOLIDAY_PATH, { name: 'Harbor Day' });
+  await requireSuccess(admin.put(HOLIDAY_PATH, { name: 'Harbor Day' }));
 
-  await admin.put(HOLIDAY_PATH, { name: 'Founders Day' });
+  await requireSuccess(admin.put(HOLIDAY_PATH, { name: 'Founders Day' }));
 
   const { body } = await admin.get('/leave/calendar?year=2027');
   expect(body.holidays).toEqual([{ date: '2027-01-20', name: 'Founders Day' }]);
@@ -58,8 +59,8 @@ it('keeps the days of an existing request after a calendar change', async () => 
   const { admin, staff } = await createLeaveTeam(server);
   const request = await createTestLeave(staff);
 
-  await admin.put(HOLIDAY_PATH, { name: 'Harbor Day' });
-  await admin.put('/leave/calendar/week', { workingWeekdays: [1] });
+  await requireSuccess(admin.put(HOLIDAY_PATH, { name: 'Harbor Day' }));
+  await requireSuccess(admin.put('/leave/calendar/week', { workingWeekdays: [1] }));
   await postLeaveAction(admin, request, 'approve');
 
   expect((await fetchBalance(staff)).usedDays).toBe(5);
@@ -69,7 +70,7 @@ it('emits a calendar change to every member', async () => {
   const { admin, staff } = await createLeaveTeam(server);
   const { getEvents } = await connectSocket(server, staff);
 
-  await admin.put(HOLIDAY_PATH, { name: 'Harbor Day' });
+  await requireSuccess(admin.put(HOLIDAY_PATH, { name: 'Harbor Day' }));
 
   expect(await getEvents()).toEqual([{ name: 'refetch', payload: { tag: 'Leave' } }]);
 });

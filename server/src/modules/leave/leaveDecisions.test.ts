@@ -9,7 +9,6 @@ import {
 } from '../../../test/factories/leave.ts';
 import { connectSocket } from '../../../test/sockets.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
-import { cancelPendingLeave } from './leave.service.ts';
 
 const server = setUpTestServer();
 const REFETCH_EVENT = { name: 'refetch', payload: { tag: 'Leave' } };
@@ -57,9 +56,9 @@ it('keeps one decision when two admins decide at once', async () => {
     postLeaveAction(otherAdmin, request, 'reject'),
   ]);
 
-  const [accepted, refused] = responses.toSorted((left, right) => left.status - right.status);
-  expect(refused).toMatchObject({ status: 409, body: { code: 'leave_already_decided' } });
-  expect((await staff.get(`/leave/requests/${request.id}`)).body).toMatchObject(accepted.body);
+  const [success, conflict] = responses.toSorted((left, right) => left.status - right.status);
+  expect(conflict).toMatchObject({ status: 409, body: { code: 'leave_already_decided' } });
+  expect((await staff.get(`/leave/requests/${request.id}`)).body).toMatchObject(success.body);
 });
 
 it.each([
@@ -91,13 +90,13 @@ it('returns 409 when a rejected request is cancelled', async () => {
   expect((await postLeaveAction(staff, request, 'cancel')).body.code).toBe('leave_not_cancellable');
 });
 
-it("cancelPendingLeave cancels only that member's pending requests", async () => {
+it("cancels only a removed member's pending requests", async () => {
   const { admin, staff } = await createLeaveTeam(server);
   await createTestLeave(admin);
   await createTestLeave(staff);
   await recordTestLeave(admin, staff, { start: '2027-02-01', end: '2027-02-02' });
 
-  await cancelPendingLeave({ ...server.context, companyId: admin.companyId }, staff.userId);
+  await admin.delete(`/members/${staff.userId}`);
 
   expect(await fetchBalance(staff)).toMatchObject({ pendingDays: 0, usedDays: 2 });
   expect((await fetchBalance(admin)).pendingDays).toBe(5);

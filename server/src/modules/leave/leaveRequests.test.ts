@@ -8,7 +8,6 @@ import {
 } from '../../../test/factories/leave.ts';
 import { fetchAllPages } from '../../../test/pagination.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
-import { getPendingLeaveSummary } from './leave.service.ts';
 
 const server = setUpTestServer();
 
@@ -32,12 +31,13 @@ it.each([
   expect(requests.map(({ start }) => start.slice(8))).toEqual(expectedDays);
 });
 
-it('getPendingLeaveSummary returns the count and the earliest start', async () => {
-  const { companyId } = await createHistory();
+it("leaves approved requests out of Home's pending leave", async () => {
+  const admin = await createHistory();
 
-  const summary = await getPendingLeaveSummary({ db: server.context.db, companyId });
-
-  expect(summary).toEqual({ count: 3, nextStart: '2027-01-18' });
+  expect((await admin.get('/home')).body).toMatchObject({
+    pendingLeaveCount: 3,
+    nextPendingLeaveStart: '2027-01-18',
+  });
 });
 
 it.each(['staff', 'finance'])('lists only their own requests to %s', async role => {
@@ -67,7 +67,7 @@ it("returns 404 to staff who read or cancel another member's request", async () 
   expect((await postLeaveAction(staff, request, 'cancel')).status).toBe(404);
 });
 
-it("gives an approval the member's balance and who else is away", async () => {
+it("gives an approval the member's balance and the overlapping absences", async () => {
   const { admin, staff } = await createLeaveTeam(server);
   const { id } = await recordTestLeave(admin, admin, { start: '2027-01-21', end: '2027-01-25' });
   await recordTestLeave(admin, admin, { start: '2027-01-26', end: '2027-01-26' });

@@ -11,11 +11,12 @@ async function fetchPage(path) {
   return (await server.anonymous.get(path)).body.toString();
 }
 
-it('shows the code of an invitation and links to the app', async () => {
-  const page = await fetchPage(`/links/invite/${CODE}`);
+it('shows the code of an invitation', async () => {
+  expect(await fetchPage(`/links/invite/${CODE}`)).toContain(`<code>${CODE}</code>`);
+});
 
-  expect(page).toContain(`<code>${CODE}</code>`);
-  expect(page).toContain(`href="firmhand://links/invite/${CODE}"`);
+it('links an invitation to the app', async () => {
+  expect(await fetchPage(`/links/invite/${CODE}`)).toContain(`href="firmhand://links/invite/${CODE}"`);
 });
 
 it('links only to the configured stores', async () => {

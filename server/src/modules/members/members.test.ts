@@ -62,7 +62,7 @@ describe.each([
     expect(reason).toBe('io server disconnect');
   });
 
-  it('tells the other members to refetch', async () => {
+  it('emits refetch to the other members', async () => {
     const team = await createTeam('admin');
     const { getEvents } = await connectSocket(server, team.admin);
 

@@ -86,7 +86,7 @@ it("returns 404 for another user's passkey", async () => {
   );
 });
 
-it('refuses to remove the last credential', async () => {
+it('rejects removing the last credential', async () => {
   const user = await createPasskeyUser(server);
   const [{ id }] = await listPasskeys(user);
 

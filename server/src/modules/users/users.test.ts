@@ -12,7 +12,7 @@ import {
   buildPasskeySignInInput,
   createPasskeyUser,
 } from '../../../test/factories/passkeys.ts';
-import { buildTaskInput } from '../../../test/factories/tasks.ts';
+import { createTestTask } from '../../../test/factories/tasks.ts';
 import { connectSocket } from '../../../test/sockets.ts';
 import { setUpTestServer } from '../../../test/testServer.ts';
 
@@ -40,7 +40,7 @@ describe('updating the profile', () => {
     expect((await user.patch('/me', { email: 'other@example.com' })).body.email).toBe(user.email);
   });
 
-  it('tells colleagues to refetch the members', async () => {
+  it('emits refetch to colleagues', async () => {
     const admin = await createTestCompany(server);
     const staff = await addTestMember(server, admin, 'staff');
     const { getEvents } = await connectSocket(server, admin);
@@ -54,12 +54,19 @@ describe('updating the profile', () => {
 describe('deleting the account', () => {
   const deleteAccount = user => user.delete('/me', { password: TEST_PASSWORD });
 
-  it('ends the session and the password', async () => {
+  it('ends the session', async () => {
     const user = await createTestUser(server);
 
     await deleteAccount(user);
 
     expect((await user.get('/me')).status).toBe(401);
+  });
+
+  it('erases the password', async () => {
+    const user = await createTestUser(server);
+
+    await deleteAccount(user);
+
     expect((await signIn(server, user.email)).status).toBe(401);
   });
 
@@ -72,14 +79,21 @@ describe('deleting the account', () => {
     expect((await server.anonymous.post('/auth/passkey/assert', input)).status).toBe(422);
   });
 
-  it("keeps the user's records and drops the user from the members", async () => {
+  it("keeps the user's records", async () => {
     const admin = await createTestCompany(server);
     const staff = await addTestMember(server, admin, 'staff');
-    const task = await requireSuccess(staff.post('/tasks', buildTaskInput()));
+    const task = await createTestTask(staff);
 
-    await deleteAccount(staff);
+    await requireSuccess(deleteAccount(staff));
 
     expect((await admin.get(`/tasks/${task.id}`)).body.createdBy).toBe(staff.userId);
+  });
+
+  it('removes the user from the member list', async () => {
+    const admin = await createTestCompany(server);
+
+    await deleteAccount(await addTestMember(server, admin, 'staff'));
+
     expect((await admin.get('/members')).body.items).toMatchObject([{ userId: admin.userId }]);
   });
 
