@@ -15,7 +15,10 @@ export function canSeeRestricted({ role }: MemberCaller): boolean {
   return FINANCE_ROLES.includes(role);
 }
 
-export function requireRestrictionAccess(caller: MemberCaller, restricted: boolean | undefined): void {
+export function requireRestrictionAccess(
+  caller: MemberCaller,
+  restricted: boolean | undefined,
+): void {
   if (restricted) {
     requireRole(caller, FINANCE_ROLES);
   }

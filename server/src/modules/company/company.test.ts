@@ -150,7 +150,6 @@ describe('updating a company', () => {
     },
   );
 
-
   it('emits refetch to the members', async () => {
     const admin = await createTestCompany(server);
     const { getEvents } = await connectSocket(server, await addTestMember(server, admin, 'staff'));

@@ -156,7 +156,6 @@ describe('malformed bodies', () => {
 });
 
 describe('claims', () => {
-
   it("rejects a claim of a colleague's upload", async () => {
     const { fileRef } = await uploadTestFile(await addTestMember(server, admin, 'staff'));
     await expect(createTestDocument(admin, { fileRef })).rejects.toThrow('file_not_found');

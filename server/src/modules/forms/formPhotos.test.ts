@@ -54,13 +54,16 @@ it('does not list a photo in the archive', async () => {
   expect((await admin.get('/archive/documents')).body.items).toEqual([]);
 });
 
-it.each(['admin', 'staff'])("does not let %s delete a photo through the archive's operation", async role => {
-  const { [role]: member, filePath } = await setUpSubmittedPhoto();
+it.each(['admin', 'staff'])(
+  "does not let %s delete a photo through the archive's operation",
+  async role => {
+    const { [role]: member, filePath } = await setUpSubmittedPhoto();
 
-  await member.delete(filePath);
+    await member.delete(filePath);
 
-  expect((await member.get(filePath)).status).toBe(200);
-});
+    expect((await member.get(filePath)).status).toBe(200);
+  },
+);
 
 it('returns 200 for a replay although its photo is already claimed', async () => {
   const { submitPhoto, submission, fileRef } = await setUpSubmittedPhoto();

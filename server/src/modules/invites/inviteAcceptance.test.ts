@@ -43,7 +43,6 @@ it('accepts a code typed in lower case with a space', async () => {
   expect((await postCode(user, invite.code.toLowerCase().replace('-', ' '))).status).toBe(200);
 });
 
-
 it('rejects the code from another address', async () => {
   const { invite } = await inviteUser();
 

@@ -11,7 +11,11 @@ export function resolveUserId(caller: MemberCaller, userId = caller.userId): str
 }
 
 /** Returns `request`, or throws 404 unless the caller is its member or an admin. */
-export function requireVisible(caller: MemberCaller, id: string, request?: LeaveRequest): LeaveRequest {
+export function requireVisible(
+  caller: MemberCaller,
+  id: string,
+  request?: LeaveRequest,
+): LeaveRequest {
   const isVisible = caller.role === 'admin' || request?.userId === caller.userId;
   return requireFound(isVisible ? request : undefined, `leave request ${id}`);
 }

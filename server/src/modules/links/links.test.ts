@@ -16,7 +16,9 @@ it('shows the code of an invitation', async () => {
 });
 
 it('links an invitation to the app', async () => {
-  expect(await fetchPage(`/links/invite/${CODE}`)).toContain(`href="firmhand://links/invite/${CODE}"`);
+  expect(await fetchPage(`/links/invite/${CODE}`)).toContain(
+    `href="firmhand://links/invite/${CODE}"`,
+  );
 });
 
 it('links only to the configured stores', async () => {

@@ -38,7 +38,10 @@ const ALGORITHM_IDS = [COSEALG.ES256, COSEALG.EdDSA, COSEALG.RS256];
 const ATTESTATION_FORMATS = new Set<unknown>(['none', 'packed']);
 
 export function createPasskeyError(): ApiError {
-  return new ApiError('invalid_passkey', 'credential is not a valid response to an unused challenge');
+  return new ApiError(
+    'invalid_passkey',
+    'credential is not a valid response to an unused challenge',
+  );
 }
 
 function storeChallenge(
