@@ -98,7 +98,8 @@ it("cancels only a removed member's pending requests", async () => {
 
   await admin.delete(`/members/${staff.userId}`);
 
-  expect(await fetchBalance(staff)).toMatchObject({ pendingDays: 0, usedDays: 2 });
+  const { body: balance } = await admin.get(`/leave/balance?userId=${staff.userId}`);
+  expect(balance).toMatchObject({ pendingDays: 0, usedDays: 2 });
   expect((await fetchBalance(admin)).pendingDays).toBe(5);
 });
 
