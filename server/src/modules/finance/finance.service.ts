@@ -53,7 +53,7 @@ import {
 export { findAccountPage } from './financeAccounts.queries.ts';
 export { getNetBalance, hasFinanceEntries } from './financeInsights.queries.ts';
 
-function getCompanyToday({ clock, company }: MemberContext): string {
+export function getCompanyToday({ clock, company }: MemberContext): string {
   return getToday(clock, company.timeZone);
 }
 
@@ -76,6 +76,10 @@ export async function requireUnchangedCurrency(
   if (currency !== expectedCurrency || currency !== transaction.company.currency) {
     throw new ApiError('currency_changed', `the company's currency has changed to ${currency}`);
   }
+}
+
+async function requireAccount(scope: CompanyScope, accountId: string): Promise<CurrentAccount> {
+  return requireFound(await findAccount(scope, accountId), `accountId ${accountId}`);
 }
 
 /** Writes an entry on `account`, which the caller has locked or just created. */
@@ -117,7 +121,7 @@ export function createCurrentAccount(
   return runIdempotentWrite(context, {
     id,
     request: ['createCurrentAccount', input],
-    read: async transaction => requireFound(await findAccount(transaction, id), `accountId ${id}`),
+    read: transaction => requireAccount(transaction, id),
     write: async transaction => {
       let account = await insertAccount(transaction, id, {
         name,
@@ -172,7 +176,7 @@ export async function listStatementEntries(
   accountId: string,
   query: StatementQuery,
 ): Promise<Page<StatementEntry>> {
-  requireFound(await findAccount(scope, accountId), `accountId ${accountId}`);
+  await requireAccount(scope, accountId);
   return findStatementPage(scope, accountId, query);
 }
 
@@ -181,8 +185,7 @@ export async function getFinanceEntry(
   entryId: string,
 ): Promise<FinanceEntryDetail> {
   const entry = requireFound(await findEntry(scope, entryId), `entryId ${entryId}`);
-  const account = await findAccount(scope, entry.accountId);
-  return { ...entry, account: requireFound(account, `accountId ${entry.accountId}`) };
+  return { ...entry, account: await requireAccount(scope, entry.accountId) };
 }
 
 export function createFinanceEntry(

@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { getTimestamp, getToday } from '../../clock.ts';
+import { getTimestamp } from '../../clock.ts';
 import type { MemberContext } from '../../context.ts';
 import { buildEntryValues, type EntryValues } from './finance.rules.ts';
 import type { CurrentAccount } from './finance.schemas.ts';
-import { emitFinanceChanged, requireUnchangedCurrency } from './finance.service.ts';
+import {
+  emitFinanceChanged,
+  getCompanyToday,
+  requireUnchangedCurrency,
+} from './finance.service.ts';
 import { insertEntries, upsertAccounts } from './financeBulk.queries.ts';
 
 export { findAllAccounts } from './financeBulk.queries.ts';
@@ -39,10 +43,10 @@ export async function storeCurrentAccounts(
   transaction: MemberContext,
   writes: AccountWrite[],
 ): Promise<void> {
-  const { clock, company, userId } = transaction;
-  const today = getToday(clock, company.timeZone);
+  const { clock, companyId, userId } = transaction;
+  const today = getCompanyToday(transaction);
   const origin = { userId, createdAt: getTimestamp(clock) };
-  const records = writes.map(write => buildRecords(company.id, write, today));
+  const records = writes.map(write => buildRecords(companyId, write, today));
   const accounts = records.map(({ account }) => account);
   const entries = records.flatMap(({ entry }) => entry ?? []);
   await requireUnchangedCurrency(transaction);

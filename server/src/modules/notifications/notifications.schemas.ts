@@ -2,7 +2,7 @@ import { z } from '@hono/zod-openapi';
 import { createPageSchema } from '../../http/pagination.ts';
 import { IdSchema, TimestampSchema } from '../../http/schemas.ts';
 
-export const NotificationSchema = z
+const NotificationSchema = z
   .object({
     id: IdSchema,
     sequence: z.int().describe('Increases with each notification.'),

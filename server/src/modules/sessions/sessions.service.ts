@@ -5,6 +5,7 @@ import { runInTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../http/apiError.ts';
 import { getSessionRooms } from '../../realtime/realtime.ts';
 import { generateToken, hashToken } from '../../text/secrets.ts';
+import { lockAccount } from '../users/users.service.ts';
 import {
   deleteSession,
   deleteSupersededTokens,
@@ -13,7 +14,6 @@ import {
   findTokensByRefreshToken,
   hasSession,
   insertTokens,
-  lockUserSessions,
   type Caller,
 } from './sessions.queries.ts';
 import type { TokenPair } from './sessions.schemas.ts';
@@ -52,8 +52,8 @@ async function requireRefreshToken({ db, clock }: AppContext, refreshToken: stri
 export function refreshSession(context: AppContext, refreshToken: string): Promise<TokenPair> {
   return runInTransaction(context, async transaction => {
     const { userId } = await requireRefreshToken(transaction, refreshToken);
-    await lockUserSessions(transaction.db, userId);
-    // The session may have ended while this transaction waited for the lock.
+    await lockAccount(transaction.db, { id: userId });
+    // A sign-out takes the same lock, and may have ended the session during the wait.
     const { id, sessionId } = await requireRefreshToken(transaction, refreshToken);
     await deleteSupersededTokens(transaction.db, { id, sessionId });
     return issueTokens(transaction, { sessionId, userId, parentId: id });
@@ -62,7 +62,7 @@ export function refreshSession(context: AppContext, refreshToken: string): Promi
 
 export function endSession(context: UserContext): Promise<void> {
   return runInTransaction(context, async ({ db, realtime, userId, sessionId }) => {
-    await lockUserSessions(db, userId);
+    await lockAccount(db, { id: userId });
     await deleteSession(db, sessionId);
     realtime.disconnect(getSessionRooms([sessionId]));
   });
@@ -75,7 +75,7 @@ export function endUserSessions(
   keptSessionId: string | null = null,
 ): Promise<void> {
   return runInTransaction(context, async ({ db, realtime }) => {
-    await lockUserSessions(db, userId);
+    await lockAccount(db, { id: userId });
     realtime.disconnect(getSessionRooms(await deleteUserSessions(db, userId, keptSessionId)));
   });
 }

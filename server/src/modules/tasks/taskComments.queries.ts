@@ -8,6 +8,7 @@ const COMMENT_COLUMNS = TaskCommentSchema.keyof().options;
 function selectComments({ db, companyId }: CompanyScope, taskId: string) {
   return db
     .selectFrom('taskComments')
+    .select(COMMENT_COLUMNS)
     .where('companyId', '=', companyId)
     .where('taskId', '=', taskId);
 }
@@ -20,7 +21,6 @@ export async function findCommentPage(
 ): Promise<Page<TaskComment>> {
   const lastPosition = decodeCursor(query.cursor, z.int32());
   let select = selectComments(scope, taskId)
-    .select(COMMENT_COLUMNS)
     .orderBy('position', 'desc')
     .limit(query.limit + 1);
   if (lastPosition) {
@@ -30,10 +30,7 @@ export async function findCommentPage(
 }
 
 export function getComment(scope: CompanyScope, taskId: string, id: string): Promise<TaskComment> {
-  return selectComments(scope, taskId)
-    .select(COMMENT_COLUMNS)
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
+  return selectComments(scope, taskId).where('id', '=', id).executeTakeFirstOrThrow();
 }
 
 export async function insertComment(
