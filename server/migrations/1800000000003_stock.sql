@@ -21,6 +21,11 @@ CREATE TABLE stock_items (
 );
 CREATE INDEX ON stock_items (company_id, search_text, id);
 
+-- Without this index, a search for a rare word reads every item of the company. Each search also
+-- reads the index's pending list, so that is kept short.
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+CREATE INDEX ON stock_items USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 256);
+
 CREATE TYPE stock_movement_type AS ENUM ('receive', 'issue', 'adjust');
 
 CREATE TABLE stock_movements (

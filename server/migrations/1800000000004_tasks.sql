@@ -24,10 +24,7 @@ CREATE TABLE tasks (
 CREATE INDEX ON tasks (company_id, sequence);
 CREATE INDEX ON tasks (company_id, sequence) WHERE status IN ('todo', 'in_progress');
 CREATE INDEX ON tasks (company_id, status, updated_at, sequence) WHERE status IN ('done', 'cancelled');
-
--- Without this index, a search for a rare word reads every task of the company. Each search also
--- reads the index's pending list, so that is kept short.
-CREATE EXTENSION IF NOT EXISTS pg_trgm;
+-- Serves searches, like the trigram index of stock_items.
 CREATE INDEX ON tasks USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 256);
 
 CREATE TABLE task_comments (
