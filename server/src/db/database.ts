@@ -10,12 +10,23 @@ const CONNECTION_TIMEOUT_MS = 5_000;
 /** Frees the row locks of a process that vanished without closing its connections. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
+const UTC_TIMESTAMP_PATTERN = /^(\S+) ([\d:]+)\.?(\d{0,3})\d*\+00$/;
+
+/** Gives PostgreSQL's text the format of `toISOString`, at a fraction of the cost of a `Date`. */
+function formatTimestamp(text: string): string {
+  const [, date, time, fraction = ''] = UTC_TIMESTAMP_PATTERN.exec(text) ?? [];
+  if (!date) {
+    throw new Error(`timestamp ${text} is not in UTC; DATABASE_URL must not override options`);
+  }
+  return `${date}T${time}.${fraction.padEnd(3, '0')}Z`;
+}
+
 function createTypeParsers(): pg.CustomTypesConfig {
   const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
   const types = new pg.TypeOverrides();
   types.setTypeParser(DATE, String);
   types.setTypeParser(INT8, Number);
-  types.setTypeParser(TIMESTAMPTZ, (text: string) => new Date(text).toISOString());
+  types.setTypeParser(TIMESTAMPTZ, formatTimestamp);
   return types;
 }
 
