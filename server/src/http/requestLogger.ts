@@ -10,14 +10,13 @@ export const logRequest: MiddlewareHandler<AppEnv> = async (c, next) => {
   c.set('requestId', requestId);
   c.env.outgoing.setHeader('X-Request-Id', requestId);
   await next();
-  c.var.app.logger.info(
-    {
-      requestId,
-      method: c.req.method,
-      route: routePath(c),
-      status: c.res.status,
-      durationMs: Math.round(performance.now() - startTime),
-    },
-    'request completed',
-  );
+  const entry = {
+    requestId,
+    method: c.req.method,
+    route: routePath(c),
+    status: c.res.status,
+    durationMs: Math.round(performance.now() - startTime),
+  };
+  // The log is written synchronously, so the response goes out first.
+  setImmediate(() => c.var.app.logger.info(entry, 'request completed'));
 };
