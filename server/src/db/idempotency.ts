@@ -1,7 +1,8 @@
 import { hash } from 'node:crypto';
 import type { CompanyScope, UserContext } from '../context.ts';
 import { ApiError } from '../http/apiError.ts';
-import { PREPARED } from './preparedStatements.ts';
+import type { IdempotencyKeys } from './generated/schema.ts';
+import { prepareStatement, type Placeholders } from './preparedStatements.ts';
 import { runInTransaction } from './transaction.ts';
 
 export interface WriteResult<Record> {
@@ -20,15 +21,19 @@ interface IdempotentWrite<Context, Record> {
   read: (transaction: Context) => Promise<Record>;
 }
 
+const runKeyInsert = prepareStatement((db, key: Placeholders<IdempotencyKeys>) =>
+  db
+    .insertInto('idempotencyKeys')
+    .values(key)
+    .onConflict(conflict => conflict.doNothing())
+    .returning('id')
+    .compile(),
+);
+
 /** Returns false if `id` is taken. Waits for a concurrent transaction that holds the same `id`. */
 async function claimKey(scope: CompanyScope, id: string, fingerprint: Buffer): Promise<boolean> {
-  const result = await scope.db
-    .insertInto('idempotencyKeys')
-    .values({ id, companyId: scope.companyId, fingerprint })
-    .onConflict(conflict => conflict.doNothing())
-    .modifyEnd(PREPARED)
-    .executeTakeFirst();
-  return result.numInsertedOrUpdatedRows === 1n;
+  const rows = await runKeyInsert(scope.db, { id, companyId: scope.companyId, fingerprint });
+  return rows.length === 1;
 }
 
 /** Applies a client's write exactly once, in one transaction. A rejected write frees its id. */

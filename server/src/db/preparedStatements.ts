@@ -1,20 +1,55 @@
 import { hash } from 'node:crypto';
-import { memoize } from 'es-toolkit';
-import { sql, type PostgresPool, type PostgresPoolClient } from 'kysely';
+import { mapValues, memoize } from 'es-toolkit';
+import {
+  CompiledQuery,
+  sql,
+  type Expression,
+  type PostgresPool,
+  type PostgresPoolClient,
+} from 'kysely';
 import type pg from 'pg';
+import type { Database } from './database.ts';
 
 const MARKER = '/* prepared */';
 
+/** The SQL expressions that stand for a statement's `Input` while it is compiled. */
+export type Placeholders<Input> = { [Name in keyof Input]: Expression<Input[Name]> };
+
+class Placeholder {
+  readonly name: PropertyKey;
+
+  constructor(name: PropertyKey) {
+    this.name = name;
+  }
+}
+
 /**
- * Ends a statement that each connection should parse and plan once: `query.modifyEnd(PREPARED)`.
- * It suits a frequent statement with a fixed text that inserts a row or finds one by its key. Lists
- * stay unprepared, because their best plan depends on the company's size and on the search text.
+ * Returns a function that runs a statement with the values of `input`, which has the same keys in
+ * every call. The process compiles the statement once, and each connection plans it once.
+ *
+ * It suits a frequent statement that writes a row or finds one by its key. Lists stay unprepared,
+ * because their best plan depends on the company's size and on the search text.
  */
-export const PREPARED = sql.raw(MARKER);
+export function prepareStatement<Input extends object, Row>(
+  compile: (db: Database, placeholders: Placeholders<Input>) => CompiledQuery<Row>,
+): (db: Database, input: Required<Input>) => Promise<Row[]> {
+  let statement: CompiledQuery<Row> | undefined;
+  return async (db, input) => {
+    statement ??= compile(
+      db,
+      mapValues(input, (_, name) => sql.val(new Placeholder(name))) as Placeholders<Input>,
+    );
+    const values = statement.parameters.map(value =>
+      value instanceof Placeholder ? input[value.name as keyof Input] : value,
+    );
+    const { rows } = await db.executeQuery<Row>(CompiledQuery.raw(statement.sql + MARKER, values));
+    return rows;
+  };
+}
 
 const getStatementName = memoize((text: string) => hash('sha256', text, 'base64'));
 
-/** Gives the marked statements a name, which makes node-postgres prepare them. */
+/** Gives the statements of `prepareStatement` a name, which makes node-postgres prepare them. */
 export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
   return {
     async connect() {

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { CompanyScope } from '../../context.ts';
-import { PREPARED } from '../../db/preparedStatements.ts';
+import { prepareStatement, type Placeholders } from '../../db/preparedStatements.ts';
 import { matchSearch } from '../../db/search.ts';
 import { buildPage, decodeCursor, TextCursorSchema, type Page } from '../../http/pagination.ts';
 import { buildSearchText } from '../../text/searchText.ts';
@@ -95,15 +95,22 @@ export function findAccountDetail(
     .executeTakeFirst();
 }
 
-export function lockAccount(
-  scope: CompanyScope,
+const runAccountLock = prepareStatement(
+  (db, key: Placeholders<Pick<CurrentAccount, 'companyId' | 'id'>>) =>
+    db
+      .selectFrom('financeAccounts')
+      .select(ACCOUNT_COLUMNS)
+      .where(eb => eb.and(key))
+      .forNoKeyUpdate()
+      .compile(),
+);
+
+export async function lockAccount(
+  { db, companyId }: CompanyScope,
   accountId: string,
 ): Promise<CurrentAccount | undefined> {
-  return selectAccounts(scope)
-    .where('id', '=', accountId)
-    .forNoKeyUpdate()
-    .modifyEnd(PREPARED)
-    .executeTakeFirst();
+  const [account] = await runAccountLock(db, { companyId, id: accountId });
+  return account;
 }
 
 export function insertAccount(

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import type { CompanyScope } from '../../context.ts';
 import { isConstraintViolation } from '../../db/databaseErrors.ts';
-import { PREPARED } from '../../db/preparedStatements.ts';
+import { prepareStatement, type Placeholders } from '../../db/preparedStatements.ts';
 import { ApiError } from '../../http/apiError.ts';
 import { buildPage, decodeCursor, type Page } from '../../http/pagination.ts';
 import { DateSchema } from '../../http/schemas.ts';
@@ -82,37 +82,36 @@ export function findEntry(scope: CompanyScope, entryId: string): Promise<Finance
   return selectEntries(scope).where('id', '=', entryId).executeTakeFirst();
 }
 
+const runCurrencyLock = prepareStatement((db, { companyId }: Placeholders<{ companyId: string }>) =>
+  db.selectFrom('companies').select('currency').where('id', '=', companyId).forKeyShare().compile(),
+);
+
 /** Returns the company's currency, which then cannot change until the transaction ends. */
 export async function lockCurrency({ db, companyId }: CompanyScope): Promise<string | undefined> {
-  const company = await db
-    .selectFrom('companies')
-    .select('currency')
-    .where('id', '=', companyId)
-    .forKeyShare()
-    .modifyEnd(PREPARED)
-    .executeTakeFirst();
+  const [company] = await runCurrencyLock(db, { companyId });
   return company?.currency;
 }
 
-export function insertEntry(
+type NewEntry = EntryValues & Pick<FinanceEntry, 'userId' | 'createdAt'>;
+
+const runEntryInsert = prepareStatement((db, row: Placeholders<NewEntry & { companyId: string }>) =>
+  db.insertInto('financeEntries').values(row).returning(ENTRY_COLUMNS).compile(),
+);
+
+export async function insertEntry(
   { db, companyId }: CompanyScope,
-  values: EntryValues & Pick<FinanceEntry, 'userId' | 'createdAt'>,
+  values: NewEntry,
 ): Promise<FinanceEntry> {
-  return db
-    .insertInto('financeEntries')
-    .values({ ...values, companyId })
-    .returning(ENTRY_COLUMNS)
-    .modifyEnd(PREPARED)
-    .executeTakeFirstOrThrow()
-    .catch((error: unknown) => {
-      if (isConstraintViolation(error, 'finance_entries_opening_unique')) {
-        throw new ApiError(
-          'opening_balance_exists',
-          `accountId ${values.accountId} already has an opening entry`,
-        );
-      }
-      throw error;
-    });
+  const [entry] = await runEntryInsert(db, { companyId, ...values }).catch((error: unknown) => {
+    if (isConstraintViolation(error, 'finance_entries_opening_unique')) {
+      throw new ApiError(
+        'opening_balance_exists',
+        `accountId ${values.accountId} already has an opening entry`,
+      );
+    }
+    throw error;
+  });
+  return entry as FinanceEntry;
 }
 
 /** Leaves an entry that is already voided as it is. */

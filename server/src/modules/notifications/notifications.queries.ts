@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import type { CompanyScope, MemberContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
-import { PREPARED } from '../../db/preparedStatements.ts';
+import { prepareStatement, type Placeholders } from '../../db/preparedStatements.ts';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.ts';
 import { ADMIN_ROLES, FINANCE_ROLES, type Role } from '../members/roles.ts';
 import type { Notification } from './notifications.schemas.ts';
@@ -16,26 +16,48 @@ export interface NewNotification extends Pick<Notification, 'type' | 'actorId'> 
   occurrenceKey?: string;
 }
 
+interface NotificationInsert extends Pick<Notification, 'type' | 'actorId' | 'at'> {
+  companyId: string;
+  recordIds: string[];
+  titles: string[];
+  userIds: (string | null)[];
+  roles: readonly Role[];
+  occurrenceKey: string | null;
+}
+
+const runNotificationInsert = prepareStatement((db, input: Placeholders<NotificationInsert>) => {
+  const { companyId, type, recordIds, titles, actorId, userIds, roles, occurrenceKey, at } = input;
+  return sql<{ userId: string }>`
+    insert into notifications
+      (company_id, user_id, type, record_id, title, actor_id, occurrence_key, at)
+    select company_id, user_id, ${type}, record_id, title, ${actorId}, ${occurrenceKey}, ${at}
+    from memberships, unnest(${recordIds}::uuid[], ${titles}::text[]) as records (record_id, title)
+    where company_id = ${companyId}
+      and status = 'active'
+      and user_id is distinct from ${actorId}
+      and (user_id = any(${userIds}) or role = any(${roles}))
+    for key share of memberships
+    on conflict do nothing
+    returning user_id`.compile(db);
+});
+
 /** Returns the ids of the users who were notified. */
 export async function insertNotifications(
   { db, companyId }: CompanyScope,
   { recipients, type, records, actorId, occurrenceKey }: NewNotification,
   at: string,
 ): Promise<string[]> {
-  const recordIds = records.map(record => record.id);
-  const titles = records.map(record => record.title);
-  const { rows } = await sql<{ userId: string }>`
-    insert into notifications
-      (company_id, user_id, type, record_id, title, actor_id, occurrence_key, at)
-    select company_id, user_id, ${type}, record_id, title, ${actorId}, ${occurrenceKey ?? null}, ${at}
-    from memberships, unnest(${recordIds}::uuid[], ${titles}::text[]) as records (record_id, title)
-    where company_id = ${companyId}
-      and status = 'active'
-      and user_id is distinct from ${actorId}
-      and (user_id = any(${recipients.userIds ?? []}) or role = any(${recipients.roles ?? []}))
-    for key share of memberships
-    on conflict do nothing
-    returning user_id ${PREPARED}`.execute(db);
+  const rows = await runNotificationInsert(db, {
+    companyId,
+    type,
+    recordIds: records.map(record => record.id),
+    titles: records.map(record => record.title),
+    actorId,
+    userIds: recipients.userIds ?? [],
+    roles: recipients.roles ?? [],
+    occurrenceKey: occurrenceKey ?? null,
+    at,
+  });
   return rows.map(row => row.userId);
 }
 

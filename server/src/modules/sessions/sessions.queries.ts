@@ -1,7 +1,7 @@
 import type { Insertable, Selectable } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import type { SessionTokens } from '../../db/generated/schema.ts';
-import { PREPARED } from '../../db/preparedStatements.ts';
+import { prepareStatement, type Placeholders } from '../../db/preparedStatements.ts';
 import { CompanySchema, type Company } from '../company/company.schemas.ts';
 import type { Role } from '../members/roles.ts';
 
@@ -14,23 +14,27 @@ export interface Caller {
   memberships: { role: Role; company: Company }[];
 }
 
+const runCallerSelect = prepareStatement(
+  (db, { accessTokenHash, now }: Placeholders<{ accessTokenHash: Buffer; now: string }>) =>
+    db
+      .selectFrom('sessionTokens')
+      .leftJoin('memberships', join =>
+        join.onRef('memberships.userId', '=', 'sessionTokens.userId').on('status', '=', 'active'),
+      )
+      .leftJoin('companies', 'companies.id', 'memberships.companyId')
+      .select(['sessionTokens.userId', 'sessionId', 'role', ...COMPANY_COLUMNS])
+      .where('accessTokenHash', '=', accessTokenHash)
+      .where('accessExpiresAt', '>', now)
+      .compile(),
+);
+
 /** Resolves an access token to its user and that user's active memberships, in one query. */
 export async function findCaller(
   db: Database,
   accessTokenHash: Buffer,
   now: string,
 ): Promise<Caller | undefined> {
-  const rows = await db
-    .selectFrom('sessionTokens')
-    .leftJoin('memberships', join =>
-      join.onRef('memberships.userId', '=', 'sessionTokens.userId').on('status', '=', 'active'),
-    )
-    .leftJoin('companies', 'companies.id', 'memberships.companyId')
-    .select(['sessionTokens.userId', 'sessionId', 'role', ...COMPANY_COLUMNS])
-    .where('accessTokenHash', '=', accessTokenHash)
-    .where('accessExpiresAt', '>', now)
-    .modifyEnd(PREPARED)
-    .execute();
+  const rows = await runCallerSelect(db, { accessTokenHash, now });
   const memberships = rows.flatMap(({ userId, sessionId, role, ...company }) =>
     role ? [{ role, company: company as Company }] : [],
   );
@@ -52,11 +56,6 @@ export function findTokensByRefreshToken(
     .where('refreshTokenHash', '=', refreshTokenHash)
     .where('refreshExpiresAt', '>', now)
     .executeTakeFirst();
-}
-
-/** Serialises refreshes and sign-outs of one user, so that a refresh cannot outlive a sign-out. */
-export async function lockUserSessions(db: Database, userId: string): Promise<void> {
-  await db.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
 }
 
 /** Deletes every pair of the session except `tokens` and the pairs issued from it. */

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { CompanyScope } from '../../context.ts';
 import { isConstraintViolation } from '../../db/databaseErrors.ts';
-import { PREPARED } from '../../db/preparedStatements.ts';
+import { prepareStatement, type Placeholders } from '../../db/preparedStatements.ts';
 import { matchSearch } from '../../db/search.ts';
 import { createFieldError } from '../../http/apiError.ts';
 import { buildPage, decodeCursor, TextCursorSchema, type Page } from '../../http/pagination.ts';
@@ -22,10 +22,11 @@ export function buildLookupColumns({
   barcodeKey: string | null;
   searchText: string;
 } {
+  const barcodeKey = barcode && buildBarcodeKey(barcode);
   return {
     skuKey: buildSkuKey(sku),
-    barcodeKey: barcode && buildBarcodeKey(barcode),
-    searchText: buildSearchText(name, sku, barcode && buildBarcodeKey(barcode)),
+    barcodeKey,
+    searchText: buildSearchText(name, sku, barcodeKey),
   };
 }
 
@@ -67,12 +68,21 @@ export function findItem(scope: CompanyScope, itemId: string): Promise<StockItem
   return selectItems(scope).where('id', '=', itemId).executeTakeFirst();
 }
 
-export function lockItem(scope: CompanyScope, itemId: string): Promise<StockItem | undefined> {
-  return selectItems(scope)
-    .where('id', '=', itemId)
+const runItemLock = prepareStatement((db, key: Placeholders<Pick<StockItem, 'companyId' | 'id'>>) =>
+  db
+    .selectFrom('stockItems')
+    .select(ITEM_COLUMNS)
+    .where(eb => eb.and(key))
     .forNoKeyUpdate()
-    .modifyEnd(PREPARED)
-    .executeTakeFirst();
+    .compile(),
+);
+
+export async function lockItem(
+  { db, companyId }: CompanyScope,
+  itemId: string,
+): Promise<StockItem | undefined> {
+  const [item] = await runItemLock(db, { companyId, id: itemId });
+  return item;
 }
 
 export async function countLowStockItems({ db, companyId }: CompanyScope): Promise<number> {

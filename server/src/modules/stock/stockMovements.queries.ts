@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { CompanyScope } from '../../context.ts';
-import { PREPARED } from '../../db/preparedStatements.ts';
+import { prepareStatement, type Placeholders } from '../../db/preparedStatements.ts';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.ts';
 import { StockMovementSchema, type StockMovement } from './stock.schemas.ts';
 
@@ -34,21 +34,24 @@ export function getMovement(scope: CompanyScope, movementId: string): Promise<St
   return selectMovements(scope).where('id', '=', movementId).executeTakeFirstOrThrow();
 }
 
+type MovementWrite = StockMovement & { companyId: string; updatedAt: string };
+
+const runMovementWrite = prepareStatement(
+  (db, { updatedAt, ...movement }: Placeholders<MovementWrite>) =>
+    db
+      .with('movement', query => query.insertInto('stockMovements').values(movement))
+      .updateTable('stockItems')
+      .set({ quantity: movement.resultingQuantity, revision: movement.itemRevision, updatedAt })
+      .where('companyId', '=', movement.companyId)
+      .where('id', '=', movement.itemId)
+      .compile(),
+);
+
 /** Stores `movement` and gives its locked item the resulting quantity, in one round trip. */
 export async function storeMovement(
   { db, companyId }: CompanyScope,
   movement: StockMovement,
   updatedAt: string,
 ): Promise<void> {
-  const { itemId, resultingQuantity: quantity, itemRevision: revision } = movement;
-  await db
-    .with('movement', query =>
-      query.insertInto('stockMovements').values({ ...movement, companyId }),
-    )
-    .updateTable('stockItems')
-    .set({ quantity, revision, updatedAt })
-    .where('companyId', '=', companyId)
-    .where('id', '=', itemId)
-    .modifyEnd(PREPARED)
-    .execute();
+  await runMovementWrite(db, { companyId, updatedAt, ...movement });
 }

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import type { CompanyScope } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
-import { PREPARED } from '../../db/preparedStatements.ts';
+import { prepareStatement, type Placeholders } from '../../db/preparedStatements.ts';
 import { matchSearch } from '../../db/search.ts';
 import { buildPage, decodeCursor, type Page } from '../../http/pagination.ts';
 import { TimestampSchema } from '../../http/schemas.ts';
@@ -87,18 +87,20 @@ export function findTasksDueAround(
     .execute();
 }
 
-export function insertTask(
+type TaskRow = TaskValues & { id: string; companyId: string; searchText: string };
+
+const runTaskInsert = prepareStatement((db, row: Placeholders<TaskRow>) =>
+  db.insertInto('tasks').values(row).returning(TASK_COLUMNS).compile(),
+);
+
+export async function insertTask(
   { db, companyId }: CompanyScope,
   id: string,
   values: TaskValues,
 ): Promise<Task> {
   const searchText = buildSearchText(values.title, values.description);
-  return db
-    .insertInto('tasks')
-    .values({ id, companyId, ...values, searchText })
-    .returning(TASK_COLUMNS)
-    .modifyEnd(PREPARED)
-    .executeTakeFirstOrThrow();
+  const [task] = await runTaskInsert(db, { id, companyId, searchText, ...values });
+  return task as Task;
 }
 
 function buildTaskUpdate({ db, companyId }: CompanyScope) {
