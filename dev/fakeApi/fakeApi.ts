@@ -1,6 +1,6 @@
 import { ApiError } from '../../server/src/http/apiError.ts';
 import type { Api, ApiOptions, ApiRequest } from '../../src/services/api';
-import { FailureError } from '../../src/services/failure';
+import { createClientError, FailureError } from '../../src/services/failure';
 import { copyAsJson, type FakeBackend } from './fakeBackend';
 import type { FakeFile } from './fakeTypes';
 import { matchOperation } from './matchOperation';
@@ -49,6 +49,9 @@ export function createFakeApi(
     },
     async download(request) {
       const file = (await callBackend(request)) as FakeFile;
+      if (request.signal?.aborted) {
+        throw createClientError('network_error', `download of ${request.url} was cancelled`);
+      }
       await files.writeBytes(request.path, file.bytes);
     },
     subscribe(listener) {

@@ -25,7 +25,7 @@ async function copyFile(source, destination) {
 export const transfers = [];
 
 function startTransfer(config, method, url, headers, parts) {
-  const transfer = { method, url, headers, parts };
+  const transfer = { method, url, headers, parts, isCancelled: false };
   const writeBody = body => {
     if (config.path) {
       directories.add(getParent(config.path));
@@ -40,7 +40,7 @@ function startTransfer(config, method, url, headers, parts) {
         text: async () => (config.path ? files.get(config.path) : body),
       });
     };
-    transfer.fail = (partialBody = '') => {
+    transfer.fail = partialBody => {
       writeBody(partialBody);
       reject(new Error('Download interrupted.'));
     };
@@ -49,7 +49,10 @@ function startTransfer(config, method, url, headers, parts) {
   return Object.assign(task, {
     progress: listener => (transfer.reportDownloadProgress = listener),
     uploadProgress: listener => (transfer.reportUploadProgress = listener),
-    cancel: () => transfer.fail(),
+    cancel() {
+      transfer.isCancelled = true;
+      transfer.fail('partial body');
+    },
   });
 }
 

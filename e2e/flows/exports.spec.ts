@@ -49,6 +49,21 @@ test('a statement for a custom period is shared as a PDF', async ({ openApp }) =
   ]);
 });
 
+test('closing the sheet aborts its download', async ({ openApp }) => {
+  const app = await openStatement(openApp);
+  await app.press('Share statement');
+  // The request is never answered, so only the app can end it.
+  await app.page.route('**/exports/**', () => {});
+  const [request] = await Promise.all([
+    app.page.waitForRequest('**/exports/**'),
+    app.press('Share PDF file'),
+  ]);
+
+  await app.page.keyboard.press('Escape');
+
+  await expect.poll(() => request.failure()?.errorText).toBe('net::ERR_ABORTED');
+});
+
 test('an export that failed offline succeeds on Retry', async ({ openApp }) => {
   const app = await openStatement(openApp);
   await app.press('Share statement');

@@ -52,6 +52,24 @@ test('stock import', async ({ openApp }) => {
   await captureScreen(app, 'imports-complete');
 });
 
+test('running import', async ({ openApp }) => {
+  const app = await openApp(await createTestCompany());
+  await openStockImport(app);
+  await chooseSpreadsheet(app, { name: 'Stock.csv', content: STOCK_FILE });
+  await app.waitForText('First rows');
+  const session = await app.page.context().newCDPSession(app.page);
+  // At this many bytes per second, the upload outlasts the screenshots.
+  await session.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: 10_000,
+  });
+  await chooseSpreadsheet(app, { name: 'Stock.csv', content: STOCK_FILE.repeat(1000) }, 'Replace');
+  await app.waitForText(/Sending the file… \d\d%/);
+  await captureScreen(app, 'imports-running');
+});
+
 test('account import', async ({ openApp }) => {
   const app = await openApp(await createTestCompany());
   await openAccountImport(app);

@@ -23,6 +23,8 @@ export interface UploadRequest extends TransferRequest {
 export interface DownloadRequest extends TransferRequest {
   /** The destination in `FileStorage`. */
   path: string;
+  /** Cancels an unfinished download, which then rejects and stores nothing. */
+  signal?: AbortSignal;
 }
 
 export interface RealtimeListener {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ConnectionNotice } from '../../components/feedback/ConnectionNotice';
+import { TransferProgress } from '../../components/feedback/TransferProgress';
 import { FieldError } from '../../components/forms/FieldFrame';
 import { Sheet } from '../../components/modals/Sheet';
 import { useSheet } from '../../components/modals/useSheet';
 import { Button } from '../../components/ui/Button';
-import { ExportProgress } from './components/ExportProgress';
 import { FilePreview } from './components/FilePreview';
 import { FormatField } from './components/FormatField';
 import { PeriodFields } from './components/PeriodFields';
@@ -20,18 +20,30 @@ interface ExportSheetProps {
 /** Asks for the format and the period, downloads the file and opens the system's share sheet. */
 export function ExportSheet({ definition, onClose }: ExportSheetProps): ReactElement {
   const sheet = useSheet(onClose);
-  const { form, submit, progress } = useExportForm(definition, () => sheet.close());
+  const { form, submit, progress, cancelExport } = useExportForm(definition, () => sheet.close());
   const limitMessage = form.formState.errors.root?.message;
+
+  // The sheet stays mounted while it slides out, which is long enough for a download to finish.
+  function dismissSheet() {
+    cancelExport();
+    sheet.close();
+  }
+
   return (
     <Sheet
-      controller={sheet}
+      controller={{ ...sheet, close: dismissSheet }}
       title={definition.title}
       subtitle={definition.description}
       footer={
         <>
           <ConnectionNotice subject="Exporting" />
           {limitMessage !== undefined && <FieldError message={limitMessage} />}
-          {submit.isRunning && <ExportProgress progress={progress} />}
+          {submit.isRunning && (
+            <TransferProgress
+              label={progress > 0 ? 'Downloading…' : 'Preparing the file. Closing this cancels it.'}
+              fraction={progress}
+            />
+          )}
           <Button
             label={`Share ${EXPORT_FORMATS[form.watch('format')].label} file`}
             icon="share-outline"

@@ -127,6 +127,38 @@ it("treats a proxy's 413 as a rejection", async () => {
   expect(await sendRequest()).toMatchObject({ code: 'payload_too_large', status: 413 });
 });
 
+describe('cancelling a download', () => {
+  async function setUpDownload() {
+    const download = jest.fn(({ signal }) => rejectOnAbort(signal));
+    const { api } = await setUpApi(null, { download });
+    const controller = new AbortController();
+    const startDownload = () =>
+      api.download({ url: '/exports/company', path: 'a.zip', signal: controller.signal });
+    return { download, controller, startDownload };
+  }
+
+  it('aborts the running transfer', async () => {
+    const { download, controller, startDownload } = await setUpDownload();
+    const result = startDownload();
+    await jest.advanceTimersByTimeAsync(0);
+
+    controller.abort();
+
+    await expect(result).rejects.toMatchObject({ failure: { code: 'network_error' } });
+    expect(download.mock.lastCall[0].signal.aborted).toBe(true);
+  });
+
+  it('starts no transfer if it is cancelled while the token loads', async () => {
+    const { download, controller, startDownload } = await setUpDownload();
+    const result = startDownload();
+
+    controller.abort();
+
+    await expect(result).rejects.toMatchObject({ failure: { code: 'network_error' } });
+    expect(download).not.toHaveBeenCalled();
+  });
+});
+
 it('lets an upload run past 10 seconds while bytes flow', async () => {
   async function upload({ signal, onProgress }) {
     for (const fraction of [0.25, 0.5, 1]) {

@@ -1,11 +1,10 @@
-import type { Api, ApiOptions, ApiRequest, DownloadRequest, UploadRequest } from '../api';
+import type { Api, ApiOptions, ApiRequest, DownloadRequest } from '../api';
 import { hasFailureCode } from '../failure';
 import type { TokenStorage } from '../storage';
 import { connectRealtimeSocket } from './realtimeSocket';
 import { createTokenManager } from './tokenManager';
 import {
   parseResponse,
-  REQUEST_TIMEOUT_MS,
   sendJson,
   sendWithTimeout,
   type FileTransfer,
@@ -60,20 +59,23 @@ export function createHttpApi(
   }
 
   function transferFile<Body>(
-    request: UploadRequest | DownloadRequest,
+    request: Omit<DownloadRequest, 'path'>,
     transfer: (transferOptions: TransferOptions) => Promise<RawResponse>,
   ): Promise<Body> {
     return sendAuthorized(headers =>
-      sendWithTimeout(request.idleTimeoutMs ?? REQUEST_TIMEOUT_MS, (signal, resetTimeout) =>
-        transfer({
-          url: buildUrl(request),
-          headers,
-          signal,
-          onProgress: fraction => {
-            resetTimeout();
-            request.onProgress?.(fraction);
-          },
-        }),
+      sendWithTimeout(
+        (signal, resetTimeout) =>
+          transfer({
+            url: buildUrl(request),
+            headers,
+            signal,
+            onProgress: fraction => {
+              resetTimeout();
+              request.onProgress?.(fraction);
+            },
+          }),
+        request.idleTimeoutMs,
+        request.signal,
       ),
     );
   }

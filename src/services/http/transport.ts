@@ -1,7 +1,7 @@
 import type { UploadRequest } from '../api';
 import { createClientError, FailureError, type BaseFailure } from '../failure';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 export interface RawResponse {
   status: number;
@@ -31,26 +31,37 @@ export function isSuccessResponse(response: Omit<RawResponse, 'text'>): boolean 
   return response.status >= 200 && response.status < 300 && response.requestId !== null;
 }
 
-/** Runs `send`, and aborts it once `timeoutMs` pass without a call of `resetTimeout`. */
+/**
+ * Runs `send`, and aborts it when `cancelSignal` is aborted or once `timeoutMs` pass without a call
+ * of `resetTimeout`.
+ */
 export async function sendWithTimeout(
-  timeoutMs: number,
   send: (signal: AbortSignal, resetTimeout: () => void) => Promise<RawResponse>,
+  timeoutMs = REQUEST_TIMEOUT_MS,
+  cancelSignal?: AbortSignal,
 ): Promise<RawResponse> {
+  if (cancelSignal?.aborted) {
+    throw createClientError('network_error', 'cancelSignal was aborted before the request');
+  }
   const controller = new AbortController();
-  const startTimer = () => setTimeout(() => controller.abort(), timeoutMs);
-  let timer = startTimer();
+  const abortRequest = () => controller.abort();
+  // React Native lacks `AbortSignal.any`.
+  cancelSignal?.addEventListener('abort', abortRequest);
+  let timer = setTimeout(abortRequest, timeoutMs);
   try {
     return await send(controller.signal, () => {
       clearTimeout(timer);
-      timer = startTimer();
+      timer = setTimeout(abortRequest, timeoutMs);
     });
   } catch (error) {
     if (error instanceof FailureError) {
       throw error;
     }
-    throw createClientError(controller.signal.aborted ? 'timeout' : 'network_error', error);
+    const hasTimedOut = controller.signal.aborted && !cancelSignal?.aborted;
+    throw createClientError(hasTimedOut ? 'timeout' : 'network_error', error);
   } finally {
     clearTimeout(timer);
+    cancelSignal?.removeEventListener('abort', abortRequest);
   }
 }
 
@@ -58,7 +69,7 @@ export function sendJson(
   url: string,
   { method, headers, body }: { method?: string; headers?: Record<string, string>; body?: unknown },
 ): Promise<RawResponse> {
-  return sendWithTimeout(REQUEST_TIMEOUT_MS, async signal => {
+  return sendWithTimeout(async signal => {
     const response = await fetch(url, {
       method,
       signal,

@@ -19,6 +19,7 @@ async function awaitResponse(
     reportedBytes = Math.max(reportedBytes, byteCount);
     onProgress(totalBytes > 0 ? byteCount / totalBytes : 0);
   });
+  // `cancel` ends the native request and rejects `task`, but leaves the bytes written so far.
   signal.addEventListener('abort', () => void task.cancel());
   const body = await task;
   const { status, headers: rawHeaders } = body.info();

@@ -1,6 +1,6 @@
 import type { Api } from '../../services/api';
-import { rethrowAsStorageError } from '../../services/failure';
 import type { FileStorage } from '../../services/files';
+import { requireUri } from './requireUri';
 
 /** Where a file is kept in `FileStorage`, and where it is downloaded from if it is not there. */
 export interface FileLocation {
@@ -37,10 +37,12 @@ export async function getLocalUri(
   { path, url }: FileLocation,
   onProgress: ProgressListener,
 ): Promise<string> {
-  let uri = await fileStorage.getUri(path);
-  if (!uri && url) {
-    await downloadOnce(api, { url, path }, onProgress);
-    uri = await fileStorage.getUri(path);
+  const storedUri = await fileStorage.getUri(path);
+  if (storedUri) {
+    return storedUri;
   }
-  return uri ?? rethrowAsStorageError(`no file at path ${path}`);
+  if (url) {
+    await downloadOnce(api, { url, path }, onProgress);
+  }
+  return requireUri(fileStorage, path);
 }

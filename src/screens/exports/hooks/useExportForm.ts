@@ -6,7 +6,7 @@ import { useSession } from '../../../state/session/sessionContext';
 import { listPresetPeriods } from '../../../utils/periods';
 import type { ExportDefinition } from '../exportDefinitions';
 import type { ExportFormat } from '../exportFormats';
-import { useFileExport } from './useFileExport';
+import { useFileExport, type FileExport } from './useFileExport';
 
 export const CUSTOM_PERIOD_LABEL = 'Custom';
 const WORKBOOK_LIMIT_MESSAGE = 'That is too much for one Excel file. CSV has no limit.';
@@ -19,18 +19,21 @@ export interface ExportValues {
   to: string;
 }
 
-interface ExportForm {
+interface ExportForm extends Pick<FileExport, 'progress' | 'cancelExport'> {
   form: UseFormReturn<ExportValues>;
   submit: Action<[]>;
-  progress: number;
 }
 
 export function useExportForm(
   { url, params, fileName, formats, initialPeriod, pdfLimitMessage }: ExportDefinition,
-  onShared: () => void,
+  onFinished: () => void,
 ): ExportForm {
   const { today } = useSession();
-  const { progress, exportFile } = useFileExport();
+  const { progress, exportFile, cancelExport } = useFileExport();
+  const limitMessages: Partial<Record<ExportFormat, string>> = {
+    pdf: pdfLimitMessage,
+    xlsx: WORKBOOK_LIMIT_MESSAGE,
+  };
   const findPreset = (label?: string) =>
     listPresetPeriods(today).find(preset => preset.label === label);
   const form = useForm<ExportValues>({
@@ -52,17 +55,16 @@ export function useExportForm(
         fileName: `${fileName} ${dates}`,
         format,
       });
-      onShared();
+      onFinished();
     } catch (error) {
-      if (!hasFailureCode(error, 'export_too_large')) {
+      const message = hasFailureCode(error, 'export_too_large') && limitMessages[format];
+      if (!message) {
         throw error;
       }
-      form.setError('root', {
-        message: format === 'pdf' ? pdfLimitMessage : WORKBOOK_LIMIT_MESSAGE,
-      });
+      form.setError('root', { message });
     }
   }
 
   const submit = useSubmit(form, { failureTitle: 'Couldn’t share the file.', save });
-  return { form, submit, progress };
+  return { form, submit, progress, cancelExport };
 }

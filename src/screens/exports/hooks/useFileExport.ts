@@ -1,11 +1,10 @@
-import { useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { v4 as generateUuid } from 'uuid';
 import type { ApiRequest } from '../../../services/api';
-import { rethrowAsStorageError } from '../../../services/failure';
 import { useServices } from '../../../services/services';
+import { requireUri } from '../../../state/files/requireUri';
 import { useWorkspace } from '../../../state/hooks';
 import { getStoragePath } from '../../../state/persistence/storagePaths';
-import { useIsMounted } from '../../../utils/useIsMounted';
 import { EXPORT_FORMATS, type ExportFormat } from '../exportFormats';
 
 /** The server sends the first byte of a PDF or a workbook only once it is complete. */
@@ -17,21 +16,29 @@ interface FileExportRequest extends Pick<ApiRequest, 'url' | 'params'> {
   format: ExportFormat;
 }
 
-interface FileExport {
+export interface FileExport {
   /** The downloaded fraction. It stays 0 while the file's size is unknown. */
   progress: number;
+  /** Downloads the file and opens the share sheet. */
   exportFile(request: FileExportRequest): Promise<void>;
+  /** Makes a running `exportFile` resolve without sharing. Unmounting does the same. */
+  cancelExport(): void;
 }
 
-/** Downloads a file and opens the share sheet, unless the caller has unmounted by then. */
 export function useFileExport(): FileExport {
   const { fileStorage, sharing } = useServices();
   const { api, scope } = useWorkspace();
   const [progress, setProgress] = useState(0);
-  const isMounted = useIsMounted();
+  const abortController = useRef<AbortController>(undefined);
+  const cancelExport = useCallback(() => abortController.current?.abort(), []);
+
+  useEffect(() => cancelExport, [cancelExport]);
 
   async function exportFile({ url, params, fileName, format }: FileExportRequest) {
-    const path = `${getStoragePath(scope, 'cache')}/exports/${generateUuid()}.${format}`;
+    abortController.current = new AbortController();
+    const { signal } = abortController.current;
+    const directory = `${getStoragePath(scope, 'cache')}/exports`;
+    const path = `${directory}/${generateUuid()}.${format}`;
     const { locale } = new Intl.NumberFormat().resolvedOptions();
     setProgress(0);
     try {
@@ -39,22 +46,24 @@ export function useFileExport(): FileExport {
         url,
         params: { ...params, format, locale },
         path,
+        signal,
         idleTimeoutMs: IDLE_TIMEOUT_MS,
         onProgress: setProgress,
       });
-      const uri =
-        (await fileStorage.getUri(path)) ?? rethrowAsStorageError(`no file at path ${path}`);
-      if (isMounted()) {
-        await sharing.shareFile({
-          uri,
-          name: `${fileName}.${format}`,
-          mimeType: EXPORT_FORMATS[format].mimeType,
-        });
+      const uri = await requireUri(fileStorage, path);
+      if (!signal.aborted) {
+        const { mimeType } = EXPORT_FORMATS[format];
+        await sharing.shareFile({ uri, name: `${fileName}.${format}`, mimeType });
+      }
+    } catch (error) {
+      if (!signal.aborted) {
+        throw error;
       }
     } finally {
-      await fileStorage.remove(path);
+      // The directory also holds the partial file of an export during which the app was killed.
+      await fileStorage.remove(directory);
     }
   }
 
-  return { progress, exportFile };
+  return { progress, exportFile, cancelExport };
 }

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
+import { TransferProgress } from '../../../components/feedback/TransferProgress';
 import { Column } from '../../../components/layout/Stacks';
 import { Button, type ButtonProps } from '../../../components/ui/Button';
-import { Meter } from '../../../components/ui/Meter';
-import { Text } from '../../../components/ui/Text';
 import { formatCount } from '../../../utils/text';
 import type { ImportFlow } from '../hooks/useImport';
 import type { ImportKind } from '../importKinds';
@@ -38,7 +37,7 @@ function getMainButton({ kind, flow }: ImportFooterProps): ButtonProps {
 
 function describeProgress({ progress, confirm }: ImportFlow): string {
   if (progress < 1) {
-    return `Sending the file… ${Math.round(progress * 100)}%`;
+    return 'Sending the file…';
   }
   return confirm.isRunning ? 'Saving the rows…' : 'Checking the rows…';
 }
@@ -47,12 +46,7 @@ export function ImportFooter({ kind, flow }: ImportFooterProps): ReactElement {
   return (
     <Column>
       {flow.isBusy && (flow.progress > 0 || flow.confirm.isRunning) && (
-        <Column gap="xs" aria-live="polite">
-          <Meter segments={[{ fraction: flow.progress, color: 'primary' }]} />
-          <Text variant="detail" color="textSecondary" align="center" isTabular>
-            {describeProgress(flow)}
-          </Text>
-        </Column>
+        <TransferProgress label={describeProgress(flow)} fraction={flow.progress} />
       )}
       <Button {...getMainButton({ kind, flow })} isLoading={flow.isBusy} />
     </Column>

@@ -4,6 +4,7 @@ import { v4 as generateUuid } from 'uuid';
 import { rethrowAsStorageError } from '../../../services/failure';
 import type { LocalFile } from '../../../services/files';
 import { useServices } from '../../../services/services';
+import { requireUri } from '../../../state/files/requireUri';
 import { useWorkspace } from '../../../state/hooks';
 import { getStoragePath } from '../../../state/persistence/storagePaths';
 
@@ -21,7 +22,6 @@ export function useFileCopies(): (file: LocalFile) => Promise<LocalFile> {
   return async file => {
     const path = `${directory}/${generateUuid()}`;
     await fileStorage.copyFile(file.uri, path).catch(rethrowAsStorageError);
-    const uri = await fileStorage.getUri(path);
-    return { ...file, uri: uri ?? rethrowAsStorageError(`no file at path ${path}`) };
+    return { ...file, uri: await requireUri(fileStorage, path) };
   };
 }
