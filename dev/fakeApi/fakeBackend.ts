@@ -7,6 +7,7 @@ import {
   ROLES,
 } from '../../server/src/modules/members/roles.ts';
 import type { ApiOptions, RealtimeListener } from '../../src/services/api';
+import { callHandler } from './callHandler';
 import type {
   FakeCaller,
   FakeDatabase,
@@ -23,7 +24,9 @@ import { createFileHandlers } from './handlers/files';
 import { createFinanceHandlers } from './handlers/finance';
 import { createFormHandlers } from './handlers/forms';
 import { createHomeHandlers } from './handlers/home';
+import { createInviteHandlers } from './handlers/invites';
 import { createLeaveHandlers } from './handlers/leave';
+import { createMemberHandlers } from './handlers/members';
 import { createStockHandlers } from './handlers/stock';
 import { createTaskHandlers } from './handlers/tasks';
 
@@ -53,7 +56,9 @@ const HANDLER_FACTORIES: ((database: FakeDatabase, handlers: FakeHandlers) => Fa
   createFinanceHandlers,
   createFormHandlers,
   createHomeHandlers,
+  createInviteHandlers,
   createLeaveHandlers,
+  createMemberHandlers,
   createStockHandlers,
   createTaskHandlers,
 ];
@@ -123,11 +128,7 @@ export function createFakeBackend(): FakeBackend {
             .filter(({ companyId }) => companyId === identity.companyId)
             .forEach(({ listener }) => listener.onEvent(name, copyAsJson(payload))),
       } as FakeCaller;
-      const handler = handlers[operationId];
-      if (!handler) {
-        throw new ApiError('service_unavailable', `the fake has no handler for ${operationId}`);
-      }
-      return handler(copyAsJson(args), caller) as OperationResult<typeof operationId>;
+      return callHandler(handlers, operationId, copyAsJson(args), caller);
     },
   };
 }

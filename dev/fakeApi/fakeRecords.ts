@@ -1,7 +1,9 @@
 import { requireFound } from '../../server/src/http/apiError.ts';
 import type { Page } from '../../src/state/api/definePagedQuery';
+import type { Company } from '../../src/state/api/generated/endpoints';
+import { getDateInTimeZone } from '../../src/utils/dates';
 import { filterBySearch, normalizeSearchText } from '../../src/utils/search';
-import type { FakeCaller } from './fakeTypes';
+import type { FakeCaller, FakeDatabase } from './fakeTypes';
 
 interface CompanyRecord {
   companyId: string;
@@ -9,6 +11,14 @@ interface CompanyRecord {
 
 export function getTimestamp(): string {
   return new Date().toISOString();
+}
+
+export function getCompany(database: FakeDatabase, companyId: string): Company {
+  return requireFound(database.companies.get(companyId), `companyId ${companyId}`);
+}
+
+export function getToday(database: FakeDatabase, { companyId }: FakeCaller): string {
+  return getDateInTimeZone(new Date(), getCompany(database, companyId).timeZone);
 }
 
 export function listRecords<Item extends CompanyRecord>(
@@ -36,6 +46,8 @@ export function searchRecords<Item>(
     normalizeSearchText(getValues(item).join('\n')),
   );
 }
+
+export const WHOLE_LIST = { limit: Infinity };
 
 /** The fake's cursor is an offset. */
 export function slicePage<Item>(

@@ -6,7 +6,8 @@ import type {
   Reauthentication,
   User,
 } from '../../../src/state/api/generated/endpoints';
-import { getTimestamp } from '../fakeRecords';
+import { callHandler } from '../callHandler';
+import { getCompany, getTimestamp } from '../fakeRecords';
 import type { FakeDatabase, FakeHandlers } from '../fakeTypes';
 
 export function requireReauthentication(
@@ -23,7 +24,7 @@ export function createAccountHandlers(
   database: FakeDatabase,
   handlers: FakeHandlers,
 ): FakeHandlers {
-  const { users, companies, memberships } = database;
+  const { users, memberships } = database;
   const getStoredUser = (userId: string) => requireFound(users.get(userId), `userId ${userId}`);
 
   function getUser(userId: string): User {
@@ -38,7 +39,7 @@ export function createAccountHandlers(
         .map(({ companyId, role }) => ({
           companyId,
           role,
-          company: requireFound(companies.get(companyId), `companyId ${companyId}`),
+          company: getCompany(database, companyId),
         })),
     };
   }
@@ -76,7 +77,9 @@ export function createAccountHandlers(
       });
       try {
         if (inviteCode) {
-          handlers.acceptInvite?.(
+          callHandler(
+            handlers,
+            'acceptInvite',
             { acceptInviteInput: { code: inviteCode } },
             { ...caller, userId: id },
           );

@@ -13,6 +13,7 @@ import type {
   DocumentGroup,
 } from '../../../src/state/api/generated/endpoints';
 import { compareText } from '../../../src/utils/text';
+import { callHandler } from '../callHandler';
 import { getTimestamp, listRecords, searchRecords, slicePage } from '../fakeRecords';
 import type { FakeCaller, FakeDatabase, FakeHandlers } from '../fakeTypes';
 import { claimFakeFile } from './files';
@@ -61,7 +62,7 @@ export function createArchiveHandlers(
 
   function requireTargetAccess({ recordType, recordId }: AttachmentTarget, caller: FakeCaller) {
     requireRestrictionAccess(caller, recordType === 'entry');
-    handlers[RECORD_OPERATIONS[recordType]]?.({ id: recordId }, caller);
+    callHandler(handlers, RECORD_OPERATIONS[recordType], { id: recordId }, caller);
   }
 
   function saveDocument(document: ArchiveDocument, caller: FakeCaller): void {

@@ -1,12 +1,10 @@
 import remove from 'lodash/remove';
-import { createFieldError, requireFound } from '../../../server/src/http/apiError.ts';
-import type { Page } from '../../../src/state/api/definePagedQuery';
+import { createFieldError } from '../../../server/src/http/apiError.ts';
 import type { CompanyOptions } from '../../../src/state/api/generated/endpoints';
-import { getTimestamp } from '../fakeRecords';
-import type { FakeCaller, FakeDatabase, FakeHandlers } from '../fakeTypes';
+import { callHandler } from '../callHandler';
+import { getCompany, getTimestamp } from '../fakeRecords';
+import type { FakeDatabase, FakeHandlers } from '../fakeTypes';
 import { requireReauthentication } from './account';
-import { createInviteHandlers } from './invites';
-import { createMemberHandlers } from './members';
 
 /** A sample of the server's lists. */
 const COMPANY_OPTIONS: CompanyOptions = {
@@ -32,22 +30,8 @@ export function createCompanyHandlers(
   handlers: FakeHandlers,
 ): FakeHandlers {
   const { companies, memberships } = database;
-  const getCompany = (id: string) => requireFound(companies.get(id), `companyId ${id}`);
-
-  function hasFinanceEntries(caller: FakeCaller): boolean {
-    const getItems = (page: unknown) => (page as Page<{ id: string }>).items;
-    return [false, true]
-      .flatMap(archived =>
-        getItems(
-          handlers.listCurrentAccounts?.({ archived, limit: Number.MAX_SAFE_INTEGER }, caller),
-        ),
-      )
-      .some(({ id }) => getItems(handlers.listStatementEntries?.({ id }, caller)).length > 0);
-  }
 
   return {
-    ...createMemberHandlers(database, handlers),
-    ...createInviteHandlers(database),
     createCompany({ createCompanyInput: input }, { userId, applyOnce }) {
       applyOnce(input.id, () => {
         const currencyExponent = getCurrencyExponent(input.currency);
@@ -59,14 +43,17 @@ export function createCompanyHandlers(
         });
         memberships.push({ companyId: input.id, userId, role: 'admin', status: 'active' });
       });
-      return getCompany(input.id);
+      return getCompany(database, input.id);
     },
-    getCompany: (_, { companyId }) => getCompany(companyId),
+    getCompany: (_, { companyId }) => getCompany(database, companyId),
     getCompanyOptions: () => COMPANY_OPTIONS,
     updateCompany({ updateCompanyInput: input }, caller) {
-      const company = getCompany(caller.companyId);
+      const company = getCompany(database, caller.companyId);
       const { currency = company.currency } = input;
-      if (currency !== company.currency && hasFinanceEntries(caller)) {
+      if (
+        currency !== company.currency &&
+        callHandler(handlers, 'getFinanceInsights', undefined, caller).hasEntries
+      ) {
         throw createFieldError(
           'currency_locked',
           'currency',

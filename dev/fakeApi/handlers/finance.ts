@@ -20,9 +20,15 @@ import type {
   FinanceEntryDetail,
   FinanceInsights,
 } from '../../../src/state/api/generated/endpoints';
-import { getDateInTimeZone } from '../../../src/utils/dates';
 import { normalizeSearchText } from '../../../src/utils/search';
-import { getRecord, getTimestamp, listRecords, searchRecords, slicePage } from '../fakeRecords';
+import {
+  getRecord,
+  getTimestamp,
+  getToday,
+  listRecords,
+  searchRecords,
+  slicePage,
+} from '../fakeRecords';
 import type { FakeCaller, FakeDatabase, FakeHandlers } from '../fakeTypes';
 
 type Entry = Omit<FinanceEntryDetail, 'account'>;
@@ -72,11 +78,6 @@ export function createFinanceHandlers(database: FakeDatabase): FakeHandlers {
   const accounts = new Map<string, CurrentAccount>();
   const entries = new Map<string, Entry>();
 
-  function getToday({ companyId }: FakeCaller): string {
-    const company = requireFound(database.companies.get(companyId), `companyId ${companyId}`);
-    return getDateInTimeZone(new Date(), company.timeZone);
-  }
-
   function listEntries(accountId: string): Entry[] {
     return sortBy(
       [...entries.values()].filter(entry => entry.accountId === accountId),
@@ -89,7 +90,10 @@ export function createFinanceHandlers(database: FakeDatabase): FakeHandlers {
     const history = listEntries(id);
     return {
       ...account,
-      overdueMinor: Math.max(0, account.balanceMinor - sumDebtsDueFrom(history, getToday(caller))),
+      overdueMinor: Math.max(
+        0,
+        account.balanceMinor - sumDebtsDueFrom(history, getToday(database, caller)),
+      ),
       hasEntries: history.length > 0,
       hasOpeningBalance: history.some(entry => entry.type === 'opening' && !entry.voided),
     };
@@ -153,7 +157,7 @@ export function createFinanceHandlers(database: FakeDatabase): FakeHandlers {
         const defaults = { companyId: caller.companyId, balanceMinor: 0, archived: false };
         saveAccount({ ...defaults, id, name, kind, taxId, phone }, caller);
         if (amountMinor) {
-          const date = input.openingDate ?? getToday(caller);
+          const date = input.openingDate ?? getToday(database, caller);
           applyEntry(id, { id: generateUuid(), type: 'opening', amountMinor, date }, caller);
         }
       });
@@ -201,6 +205,6 @@ export function createFinanceHandlers(database: FakeDatabase): FakeHandlers {
       return getEntryDetail(id, caller);
     },
     getFinanceInsights: (_, caller) =>
-      buildInsights(listRecords(accounts, caller), listEntries, getToday(caller)),
+      buildInsights(listRecords(accounts, caller), listEntries, getToday(database, caller)),
   };
 }

@@ -2,7 +2,6 @@ import matches from 'lodash/matches';
 import pickBy from 'lodash/pickBy';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
-import { requireFound } from '../../../server/src/http/apiError.ts';
 import {
   BOOKED_STATUSES,
   buildPreview,
@@ -27,18 +26,20 @@ import type {
   LeaveRequestDetail,
   PreviewLeaveRequestApiArg,
 } from '../../../src/state/api/generated/endpoints';
-import { getDateInTimeZone } from '../../../src/utils/dates';
-import { getRecord, getTimestamp, listRecords, slicePage } from '../fakeRecords';
+import {
+  getCompany,
+  getRecord,
+  getTimestamp,
+  getToday,
+  listRecords,
+  slicePage,
+} from '../fakeRecords';
 import type { FakeCaller, FakeDatabase, FakeHandlers } from '../fakeTypes';
 
 const CALENDAR = { workingWeekdays: DEFAULT_WORKING_WEEKDAYS, holidays: [] };
 
-export function createLeaveHandlers({ companies }: FakeDatabase): FakeHandlers {
+export function createLeaveHandlers(database: FakeDatabase): FakeHandlers {
   const requests = new Map<string, LeaveRequest>();
-  const getCompany = ({ companyId }: FakeCaller) =>
-    requireFound(companies.get(companyId), `companyId ${companyId}`);
-  const getToday = (caller: FakeCaller) =>
-    getDateInTimeZone(new Date(), getCompany(caller).timeZone);
   const getRequest = (id: string, caller: FakeCaller) =>
     requireVisible(caller, id, getRecord(requests, id, caller));
 
@@ -48,7 +49,7 @@ export function createLeaveHandlers({ companies }: FakeDatabase): FakeHandlers {
   }
 
   function getBalance(caller: FakeCaller, userId: string, year: number): LeaveBalance {
-    const { leaveYearStartMonth, defaultLeaveDays } = getCompany(caller);
+    const { leaveYearStartMonth, defaultLeaveDays } = getCompany(database, caller.companyId);
     const range = getYearRange(year, leaveYearStartMonth);
     const sumDays = (status: LeaveRequest['status']) =>
       sumBy(listRequests(caller, { userId, status, type: 'annual' }), request =>
@@ -70,7 +71,10 @@ export function createLeaveHandlers({ companies }: FakeDatabase): FakeHandlers {
   }
 
   function listBalances(caller: FakeCaller, userId: string, period: PreviewLeaveRequestApiArg) {
-    const years = listBalanceYears(period, getCompany(caller).leaveYearStartMonth);
+    const years = listBalanceYears(
+      period,
+      getCompany(database, caller.companyId).leaveYearStartMonth,
+    );
     return years.map(year => getBalance(caller, userId, year));
   }
 
@@ -86,7 +90,7 @@ export function createLeaveHandlers({ companies }: FakeDatabase): FakeHandlers {
   function addDetails(request: LeaveRequest, caller: FakeCaller): LeaveRequestDetail {
     return {
       ...request,
-      isCancellable: isCancellable(request, getToday(caller)),
+      isCancellable: isCancellable(request, getToday(database, caller)),
       balances: listBalances(caller, request.userId, request),
       otherAbsences: [],
     };
@@ -107,7 +111,10 @@ export function createLeaveHandlers({ companies }: FakeDatabase): FakeHandlers {
   return {
     previewLeaveRequest,
     getLeaveBalance({ userId, year }, caller) {
-      const currentYear = getLeaveYear(getToday(caller), getCompany(caller).leaveYearStartMonth);
+      const currentYear = getLeaveYear(
+        getToday(database, caller),
+        getCompany(database, caller.companyId).leaveYearStartMonth,
+      );
       return getBalance(caller, resolveUserId(caller, userId), year ?? currentYear);
     },
     listLeaveRequests(query, caller) {
@@ -148,7 +155,7 @@ export function createLeaveHandlers({ companies }: FakeDatabase): FakeHandlers {
       decideRequest(id, { status: 'rejected', ...rejectLeaveRequestInput }, caller),
     cancelLeaveRequest({ id }, caller) {
       const request = getRequest(id, caller);
-      requireCancellable(request, getToday(caller));
+      requireCancellable(request, getToday(database, caller));
       return saveRequest({ ...request, status: 'cancelled', cancelledBy: caller.userId }, caller);
     },
   };

@@ -1,9 +1,9 @@
 import { createFieldError, requireFound } from '../../../server/src/http/apiError.ts';
 import { requireNoSoleAdminRole } from '../../../server/src/modules/members/members.rules.ts';
 import { ADMIN_ROLES, requireRole } from '../../../server/src/modules/members/roles.ts';
-import type { Page } from '../../../src/state/api/definePagedQuery';
-import type { Member, Task } from '../../../src/state/api/generated/endpoints';
-import { slicePage } from '../fakeRecords';
+import type { Member } from '../../../src/state/api/generated/endpoints';
+import { callHandler } from '../callHandler';
+import { slicePage, WHOLE_LIST } from '../fakeRecords';
 import type { FakeCaller, FakeDatabase, FakeHandlers } from '../fakeTypes';
 
 export function listFakeMembers(
@@ -56,12 +56,9 @@ export function createMemberHandlers(database: FakeDatabase, handlers: FakeHandl
         `userId ${assigneeId} is not an active member`,
       );
     }
-    const { items } = handlers.listTasks?.(
-      { status: 'open', limit: Number.MAX_SAFE_INTEGER },
-      caller,
-    ) as Page<Task>;
-    for (const { id } of items.filter(task => task.assigneeId === fromUserId)) {
-      handlers.updateTask?.({ id, updateTaskInput: { assigneeId } }, caller);
+    const query = { ...WHOLE_LIST, status: 'open', assigneeId: fromUserId } as const;
+    for (const { id } of callHandler(handlers, 'listTasks', query, caller).items) {
+      callHandler(handlers, 'updateTask', { id, updateTaskInput: { assigneeId } }, caller);
     }
   }
 
