@@ -70,6 +70,24 @@ test("records a collection from Home's quick action", async ({ openApp }) => {
   expect((await admin.get(path)).body.balanceMinor).toBe(8001);
 });
 
+test('records a collection on an account that is added from the picker', async ({ openApp }) => {
+  const admin = await createTestCompany();
+  const app = await openApp(admin);
+  await app.press('Collection');
+  await app.fillField('Amount', '19.99');
+
+  await app.press(/^Account:/);
+  await app.press('Add account');
+  await app.fillField('Name', 'Pier Cafe');
+  await app.press('Save account');
+  await app.press('Record collection');
+
+  await app.waitForText('Collection recorded');
+  expect((await admin.get('/finance/accounts')).body.items).toMatchObject([
+    { name: 'Pier Cafe', balanceMinor: -1999 },
+  ]);
+});
+
 test("shows a month's figures after a tap on the chart", async ({ openApp }) => {
   const { admin, path } = await createCustomer();
   const { month } = (await admin.get('/finance/insights')).body.months[5];

@@ -136,3 +136,18 @@ test('finance quick action', async ({ openApp }) => {
   await app.press(/^Full balance/);
   await captureScreen(app, 'finance-collection-with-account');
 });
+
+test('finance account added from the picker', async ({ openApp }) => {
+  const app = await openApp(await createTestCompany());
+  await app.press('Collection');
+  await app.fillField('Amount', '250');
+  await app.press(/^Account:/);
+  await app.waitForText('No accounts yet');
+  await captureScreen(app, 'finance-account-picker-empty');
+  await app.press('Add account');
+  await app.fillField('Name', 'Pier Cafe');
+  await app.fillField('Opening balance (optional)', '400');
+  await app.press('Save account');
+  await app.waitForText('Balance after: owes you €150.00');
+  await captureScreen(app, 'finance-collection-with-added-account');
+});

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { ConnectionNotice } from '../../components/feedback/ConnectionNotice';
@@ -24,8 +23,13 @@ import { useAccountEditor } from './hooks/useAccountEditor';
 
 const ACCOUNT_LIMITS = LIMITS.CreateCurrentAccountInput;
 
-function AccountEditor({ account }: { account?: CurrentAccount }): ReactElement {
-  const { form, submit } = useAccountEditor(account, useNavigation().goBack);
+interface AccountEditorProps {
+  account?: CurrentAccount;
+  onSaved(account: CurrentAccount): void;
+}
+
+function AccountEditor({ account, onSaved }: AccountEditorProps): ReactElement {
+  const { form, submit } = useAccountEditor(account, onSaved);
   const { control } = form;
   return (
     <FormScreen
@@ -86,14 +90,30 @@ function AccountEditor({ account }: { account?: CurrentAccount }): ReactElement 
   );
 }
 
-export function AccountEditorScreen({ route }: ScreenProps<'AccountEditor'>): ReactElement {
-  const id = route.params?.accountId;
+export function AccountEditorScreen({
+  navigation,
+  route,
+}: ScreenProps<'AccountEditor'>): ReactElement {
+  const { accountId, entryType } = route.params ?? {};
   const { data: account, ...state } = getQueryState(
-    useGetCurrentAccountQuery(id ? { id } : skipToken),
+    useGetCurrentAccountQuery(accountId ? { id: accountId } : skipToken),
   );
-  return id && !account ? (
+
+  function leaveEditor({ id, name }: CurrentAccount) {
+    // The user can leave while the save is running.
+    if (!navigation.isFocused()) {
+      return;
+    }
+    if (entryType) {
+      navigation.popTo('EntryForm', { type: entryType, addedAccount: { id, name } });
+    } else {
+      navigation.goBack();
+    }
+  }
+
+  return accountId && !account ? (
     <MissingRecordScreen title="Edit account" state={state} />
   ) : (
-    <AccountEditor account={account} />
+    <AccountEditor account={account} onSaved={leaveEditor} />
   );
 }

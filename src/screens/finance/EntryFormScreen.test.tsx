@@ -1,6 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestAccount } from '../../../dev/testing/factories/finance';
-import { applyChange, fillField, press, renderApp } from '../../../dev/testing/renderApp';
+import {
+  advanceTime,
+  applyChange,
+  fillField,
+  press,
+  renderApp,
+} from '../../../dev/testing/renderApp';
 import { createTestCompany } from '../../../dev/testing/testCompany';
 
 async function openStatement(companyValues = {}) {
@@ -9,6 +15,14 @@ async function openStatement(companyValues = {}) {
   const device = await renderApp(finance, 'Finance');
   await press(/Cedar Workshop/);
   return { device, getNewestEntry: () => finance.call('listStatementEntries', { id }).items[0] };
+}
+
+async function closeDuringSave({ faults }, submitLabel) {
+  faults.delayMs = 5000;
+  await applyChange(() => void fireEvent.press(screen.getByRole('button', { name: submitLabel })));
+  faults.delayMs = 0;
+  await press('Close');
+  await advanceTime(5000);
 }
 
 it('shows the balance that the entry would leave', async () => {
@@ -69,17 +83,38 @@ it('records one entry when Retry follows a lost response', async () => {
   expect(screen.getByLabelText('€60.00 owes you')).toBeOnTheScreen();
 });
 
-it('keeps the input, and queues nothing, while offline', async () => {
-  const { device, getNewestEntry } = await openStatement();
+describe('recording while offline', () => {
+  async function recordOfflineAndReconnect() {
+    const fixture = await openStatement();
+    await press('Collection');
+    await fillField('Amount', '40');
+    await applyChange(() => fixture.device.setOnline(false));
+    await press('Record collection');
+    await applyChange(() => fixture.device.setOnline(true));
+    return fixture;
+  }
+
+  it('keeps the input', async () => {
+    await recordOfflineAndReconnect();
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('40');
+  });
+
+  it('queues nothing', async () => {
+    const { getNewestEntry } = await recordOfflineAndReconnect();
+
+    expect(getNewestEntry().type).toBe('opening');
+  });
+});
+
+it('stays on the statement when the form was closed during its save', async () => {
+  const { device } = await openStatement();
   await press('Collection');
   await fillField('Amount', '40');
-  await applyChange(() => device.setOnline(false));
 
-  await press('Record collection');
-  await applyChange(() => device.setOnline(true));
+  await closeDuringSave(device, 'Record collection');
 
-  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('40');
-  expect(getNewestEntry().type).toBe('opening');
+  expect(screen.getByLabelText('€60.00 owes you')).toBeOnTheScreen();
 });
 
 it("asks for the account when opened from Home's quick action", async () => {
@@ -92,15 +127,56 @@ it("asks for the account when opened from Home's quick action", async () => {
   expect(screen.getByText('Choose an account')).toBeOnTheScreen();
 });
 
-it('offers to add an account that the search does not find', async () => {
-  const { finance } = createTestCompany();
-  createTestAccount(finance);
-  await renderApp(finance);
-  await press('Collection');
-  await press(/^Account:/);
-  await fillField('Search accounts', 'Pier Cafe');
+describe('adding an account that the search does not find', () => {
+  async function fillNewAccount() {
+    const { finance } = createTestCompany();
+    createTestAccount(finance);
+    const device = await renderApp(finance);
+    await press('Collection');
+    await fillField('Amount', '40');
+    await fillField('Description (optional)', 'Invoice 7');
+    await press(/^Account:/);
+    await fillField('Search accounts', 'Pier Cafe');
+    await press('Add account');
+    await fillField('Name', 'Pier Cafe');
+    return { finance, device };
+  }
 
-  await press('Add account');
+  it('selects the new account', async () => {
+    await fillNewAccount();
 
-  expect(screen.getByText('New account')).toBeOnTheScreen();
+    await press('Save account');
+
+    expect(screen.getByRole('button', { name: 'Account: Pier Cafe' })).toBeOnTheScreen();
+  });
+
+  it('records the values typed before on the new account', async () => {
+    const { finance } = await fillNewAccount();
+    await press('Save account');
+
+    await press('Record collection');
+
+    const [{ id }] = finance.call('listCurrentAccounts', { search: 'Pier Cafe' }).items;
+    expect(finance.call('listStatementEntries', { id }).items).toMatchObject([
+      { type: 'collection', amountMinor: 4000, description: 'Invoice 7' },
+    ]);
+  });
+
+  it('lets another account be picked afterwards', async () => {
+    await fillNewAccount();
+    await press('Save account');
+    await press(/^Account:/);
+
+    await press(/Cedar Workshop/);
+
+    expect(screen.getByRole('button', { name: 'Account: Cedar Workshop' })).toBeOnTheScreen();
+  });
+
+  it('leaves the entry form as it was when the editor was closed during its save', async () => {
+    const { device } = await fillNewAccount();
+
+    await closeDuringSave(device, 'Save account');
+
+    expect(screen.getByRole('button', { name: 'Account: Customer or supplier' })).toBeOnTheScreen();
+  });
 });

@@ -6,6 +6,7 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { listOptions } from '../../components/forms/listOptions';
 import { SelectField } from '../../components/forms/SelectField';
 import { TextField } from '../../components/forms/TextField';
+import { useCloseScreen } from '../../components/layout/useCloseScreen';
 import { Card } from '../../components/ui/Card';
 import { useGetCurrentAccountQuery } from '../../state/api/generated/endpoints';
 import { LIMITS } from '../../state/api/generated/limits';
@@ -19,10 +20,10 @@ import { ENTRY_LABELS, METHOD_LABELS } from './financeLabels';
 import { useEntryForm } from './hooks/useEntryForm';
 
 export function EntryFormScreen({ navigation, route }: ScreenProps<'EntryForm'>): ReactElement {
-  const { type } = route.params;
+  const { type, addedAccount } = route.params;
   const isAccountGiven = route.params.accountId !== undefined;
   const { title, detail } = ENTRY_LABELS[type];
-  const { form, submit } = useEntryForm(route.params, navigation.goBack);
+  const { form, submit } = useEntryForm(route.params, useCloseScreen());
   const { control } = form;
   const accountId = form.watch('accountId');
   const { data: account } = getQueryState(
@@ -39,7 +40,13 @@ export function EntryFormScreen({ navigation, route }: ScreenProps<'EntryForm'>)
     >
       <ConnectionNotice subject="Recording an entry" />
       <Card>
-        {!isAccountGiven && <AccountField control={control} />}
+        {!isAccountGiven && (
+          <AccountField
+            control={control}
+            addedAccount={addedAccount}
+            onAddAccount={() => navigation.navigate('AccountEditor', { entryType: type })}
+          />
+        )}
         <EntryAmountFields
           form={form}
           type={type}

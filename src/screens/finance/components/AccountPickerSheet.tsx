@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NO_MATCHES, type StatusViewProps } from '../../../components/feedback/StatusView';
@@ -14,11 +13,15 @@ import { AccountRow } from './AccountRow';
 
 interface AccountPickerSheetProps {
   onSelect(account: CurrentAccount): void;
+  onAddAccount(): void;
   onClose(): void;
 }
 
-export function AccountPickerSheet({ onSelect, onClose }: AccountPickerSheetProps): ReactElement {
-  const navigation = useNavigation();
+export function AccountPickerSheet({
+  onSelect,
+  onAddAccount,
+  onClose,
+}: AccountPickerSheetProps): ReactElement {
   const sheet = useSheet(onClose);
   const [search, setSearch] = useState('');
   const sentSearch = useDebouncedValue(search.trim() || undefined);
@@ -30,7 +33,7 @@ export function AccountPickerSheet({ onSelect, onClose }: AccountPickerSheetProp
     action: {
       label: 'Add account',
       icon: 'add',
-      onPress: () => sheet.close(() => navigation.navigate('AccountEditor')),
+      onPress: () => sheet.close(onAddAccount),
     },
   };
 

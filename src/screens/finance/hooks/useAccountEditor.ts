@@ -26,7 +26,7 @@ interface AccountEditorValues {
 
 export function useAccountEditor(
   account: CurrentAccount | undefined,
-  onSaved: () => void,
+  onSaved: (account: CurrentAccount) => void,
 ): { form: UseFormReturn<AccountEditorValues>; submit: Action<[]> } {
   const { company, today } = useCurrentMember();
   const newId = useRecordId();
@@ -66,14 +66,15 @@ export function useAccountEditor(
         phone: phone.trim() || null,
       };
       if (accountWhenOpened) {
-        await updateAccount({
+        const updatedAccount = await updateAccount({
           id: accountWhenOpened.id,
           updateCurrentAccountInput: pickChanges(fields, accountWhenOpened),
         }).unwrap();
+        onSaved(updatedAccount);
       } else {
         const openingBalanceMinor =
           openingSign * parseAmountInput(openingAmount, company.currencyExponent);
-        await createAccount({
+        const createdAccount = await createAccount({
           createCurrentAccountInput: {
             id: newId,
             ...fields,
@@ -83,8 +84,8 @@ export function useAccountEditor(
           },
         }).unwrap();
         presentSuccess('Account added');
+        onSaved(createdAccount);
       }
-      onSaved();
     },
   });
 
