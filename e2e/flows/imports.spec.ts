@@ -31,7 +31,7 @@ test('imports a stock count from a Windows CSV file', async ({ openApp }) => {
 test('imports accounts after a faulty row is fixed', async ({ openApp }) => {
   const app = await openApp(await addTestMember(await createTestCompany(), 'finance'));
   await openAccountImport(app);
-  const content = 'Name,Kind,Opening balance\nBaltic Packaging,partner,(250)';
+  const content = 'Name,Type,Opening balance\nBaltic Packaging,partner,(250)';
 
   await chooseSpreadsheet(app, { name: 'Accounts.csv', content });
   await app.waitForText('Row 2 · Type · “partner”');

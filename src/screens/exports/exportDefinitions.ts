@@ -154,6 +154,16 @@ export function defineLeaveExport(isAdmin: boolean): ExportDefinition {
   };
 }
 
+export function defineImportTemplateExport(name: string, importUrl: string): ExportDefinition {
+  return {
+    title: name,
+    description: 'An empty sheet with the right columns. Send it to your computer to fill in.',
+    url: `${importUrl}/template`,
+    fileName: name,
+    formats: ['xlsx', 'csv'],
+  };
+}
+
 export function defineCompanyExport({ name }: Company): ExportDefinition {
   return {
     title: 'Export company',

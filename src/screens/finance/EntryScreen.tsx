@@ -11,6 +11,7 @@ import type { ScreenProps } from '../../types/navigation';
 import { AttachmentsSection } from '../archive/components/AttachmentsSection';
 import { defineReceiptExport } from '../exports/exportDefinitions';
 import { ExportSheet } from '../exports/ExportSheet';
+import { hasMethod } from './amounts';
 import { AccountRow } from './components/AccountRow';
 import { EntryDetails } from './components/EntryDetails';
 import { HeaderAmount } from './components/HeaderAmount';
@@ -28,7 +29,7 @@ export function EntryScreen({ route }: ScreenProps<'Entry'>): ReactElement {
     return <MissingRecordScreen title="Entry" state={state} />;
   }
   const { title, detail } = ENTRY_LABELS[entry.type];
-  const hasReceipt = !entry.voided && (entry.type === 'payment' || entry.type === 'collection');
+  const hasReceipt = !entry.voided && hasMethod(entry.type);
   return (
     <ScreenLayout
       header={

@@ -87,10 +87,10 @@ export function FinanceScreen({ navigation, route }: TabRouteProps<'Finance'>): 
       {view === 'accounts' ? (
         <AccountsView
           insights={insights}
+          insightsState={insightsState}
           search={search}
           filter={filter}
           onFilterChange={setFilter}
-          onRefresh={insightsState.refresh}
         />
       ) : (
         <InsightsView

@@ -73,15 +73,26 @@ it('offers no reminder for a debt that is due today', async () => {
   expect(screen.queryByRole('button', { name: 'Remind' })).toBeNull();
 });
 
-it('withholds the entry buttons from archiving until restoring', async () => {
-  await openStatement();
+async function archiveAccount() {
   await press('Account options');
   await press(/Archive account/);
-
   await press('Archive');
+}
+
+it('hides the entry buttons of an archived account', async () => {
+  await openStatement();
+
+  await archiveAccount();
+
   expect(screen.queryByRole('button', { name: 'Collection' })).toBeNull();
+});
+
+it('shows the entry buttons of a restored account', async () => {
+  await openStatement();
+  await archiveAccount();
 
   await press('Restore');
+
   expect(screen.getByRole('button', { name: 'Collection' })).toBeOnTheScreen();
 });
 
@@ -95,15 +106,25 @@ it('deletes an account without entries', async () => {
   expect(screen.getByText('No accounts yet')).toBeOnTheScreen();
 });
 
-it('shows who voided an entry, and why', async () => {
-  await openStatement();
-  await press(/Opening balance/);
-  await press('Void entry');
-  await fillField('Reason (optional)', 'Wrong account');
+describe('a voided entry', () => {
+  async function voidOpeningBalance() {
+    await openStatement();
+    await press(/Opening balance/);
+    await press('Void entry');
+    await fillField('Reason (optional)', 'Wrong account');
+    await press('Void');
+  }
 
-  await press('Void');
+  it('shows who voided it, and why', async () => {
+    await voidOpeningBalance();
 
-  expect(screen.getByText('Voided by')).toBeOnTheScreen();
-  expect(screen.getByText('Wrong account')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Void entry' })).toBeNull();
+    expect(screen.getByText('Voided by')).toBeOnTheScreen();
+    expect(screen.getByText('Wrong account')).toBeOnTheScreen();
+  });
+
+  it('cannot be voided again', async () => {
+    await voidOpeningBalance();
+
+    expect(screen.queryByRole('button', { name: 'Void entry' })).toBeNull();
+  });
 });

@@ -57,9 +57,9 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>): ReactEleme
     >
       <StatementList
         account={account}
+        accountState={state}
         period={period}
         onPeriodPress={() => setOpenModal('period')}
-        onRefresh={state.refresh}
       />
       {openModal === 'menu' && (
         <AccountMenu

@@ -24,10 +24,15 @@ async function openPreview(reportValues = {}, fileValues = {}) {
   return importItems;
 }
 
-it('shows the rows as they will be saved, and stores nothing yet', async () => {
-  const importItems = await openPreview();
+it('shows the rows as they will be saved', async () => {
+  await openPreview();
 
   expect(screen.getByText('12.5 kg · minimum 2')).toBeOnTheScreen();
+});
+
+it('stores nothing before the import is confirmed', async () => {
+  const importItems = await openPreview();
+
   expect(importItems.mock.calls).toMatchObject([[{ dryRun: true }]]);
 });
 
@@ -44,18 +49,35 @@ it('imports with the choices of the preview', async () => {
   expect(importItems.mock.lastCall).toMatchObject([
     { dryRun: false, isStockCount: true, columns: 'name:1' },
   ]);
+});
+
+it('reports a finished import', async () => {
+  await openPreview();
+
+  await press('Import 1 item');
+
   expect(screen.getByText('Import complete')).toBeOnTheScreen();
 });
 
-it('names a faulty row, its value and the cause, and offers no import', async () => {
-  await openPreview({
+describe('a faulty row', () => {
+  const reportValues = {
     faultyCount: 1,
     faults: [{ rowNumber: 7, field: 'sku', value: 'G-1', cause: 'duplicate', otherRowNumber: 2 }],
+  };
+
+  it('is listed with its value and the cause', async () => {
+    await openPreview(reportValues);
+
+    expect(screen.getByText('Row 7 · SKU · “G-1”')).toBeOnTheScreen();
+    expect(screen.getByText('Row 2 already has this one.')).toBeOnTheScreen();
   });
 
-  expect(screen.getByText('Row 7 · SKU · “G-1”')).toBeOnTheScreen();
-  expect(screen.getByText('Row 2 already has this one.')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Import 1 item' })).toBeNull();
+  it('blocks the import', async () => {
+    await openPreview(reportValues);
+
+    expect(screen.getByRole('button', { name: 'Choose the fixed file' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Import 1 item' })).toBeNull();
+  });
 });
 
 it.each([

@@ -28,45 +28,45 @@ async function setUpWrite(values = {}) {
     savePayload: async saved => void (payload = saved),
   };
   const sendRecord = jest.fn(async fileRefs => fileRefs);
-  return { ...context, sendRecord, attempt: () => sendWithFiles(payload, context, sendRecord) };
+  return { ...context, sendRecord, sendWrite: () => sendWithFiles(payload, context, sendRecord) };
 }
 
 it('reports progress over the bytes of all files', async () => {
-  const { attempt, reportProgress } = await setUpWrite();
-  await attempt();
+  const { sendWrite, reportProgress } = await setUpWrite();
+  await sendWrite();
   expect(reportProgress.mock.calls).toEqual([[0.25], [1]]);
 });
 
 it('continues with the file at which an attempt failed', async () => {
-  const { attempt, api } = await setUpWrite();
+  const { sendWrite, api } = await setUpWrite();
   api.upload.mockResolvedValueOnce({ fileRef: 'first' }).mockRejectedValueOnce(TIMEOUT);
-  await expect(attempt()).rejects.toBe(TIMEOUT);
-  expect(await attempt()).toEqual(['first', 'file-1']);
+  await expect(sendWrite()).rejects.toBe(TIMEOUT);
+  expect(await sendWrite()).toEqual(['first', 'file-1']);
 });
 
 it.each([
   ['files', false, ['file-1', 'file-2']],
   ['combined PDF', true, ['pdf of file-1,file-2']],
 ])('repeats the same %s after a lost response', async (_, combinesPages, expectedFileRefs) => {
-  const { attempt, api, sendRecord } = await setUpWrite({ combinesPages });
+  const { sendWrite, api, sendRecord } = await setUpWrite({ combinesPages });
   sendRecord.mockRejectedValueOnce(TIMEOUT);
-  await expect(attempt()).rejects.toBe(TIMEOUT);
-  expect(await attempt()).toEqual(expectedFileRefs);
+  await expect(sendWrite()).rejects.toBe(TIMEOUT);
+  expect(await sendWrite()).toEqual(expectedFileRefs);
   expect(api.request).toHaveBeenCalledTimes(Number(combinesPages));
 });
 
 it('uploads again when the server has removed the saved uploads', async () => {
-  const { attempt, sendRecord } = await setUpWrite();
+  const { sendWrite, sendRecord } = await setUpWrite();
   sendRecord
     .mockRejectedValueOnce(TIMEOUT)
     .mockRejectedValueOnce({ code: 'file_not_found', status: 404 });
-  await expect(attempt()).rejects.toBe(TIMEOUT);
-  expect(await attempt()).toEqual(['file-3', 'file-4']);
+  await expect(sendWrite()).rejects.toBe(TIMEOUT);
+  expect(await sendWrite()).toEqual(['file-3', 'file-4']);
 });
 
 it('rejects the write instead of sending it without a missing file', async () => {
-  const { attempt, fileStorage, sendRecord } = await setUpWrite();
+  const { sendWrite, fileStorage, sendRecord } = await setUpWrite();
   await fileStorage.remove('b');
-  expect(isRejection(await attempt().catch(convertToFailure))).toBe(true);
+  expect(isRejection(await sendWrite().catch(convertToFailure))).toBe(true);
   expect(sendRecord).not.toHaveBeenCalled();
 });

@@ -56,31 +56,31 @@ export function useLocalFile(
   // A list recycles its rows, so a result may arrive after the row has moved on to another file.
   const [resultsByPath, setResultsByPath] = useState<Record<string, LoadResult>>({});
 
-  const load = useCallback(async () => {
+  const loadFile = useCallback(async () => {
     if (!path) {
       return undefined;
     }
-    const report = (change: LoadResult) =>
+    const updateResult = (change: LoadResult) =>
       setResultsByPath(results => ({ ...results, [path]: { ...results[path], ...change } }));
-    report({ failure: undefined, progress: 0 });
+    updateResult({ failure: undefined, progress: 0 });
     try {
-      report({
+      updateResult({
         uri: await getLocalUri({ api, fileStorage }, { path, url }, progress =>
-          report({ progress }),
+          updateResult({ progress }),
         ),
       });
       return undefined;
     } catch (error) {
       const failure = convertToFailure(error);
-      report({ failure });
+      updateResult({ failure });
       return failure;
     }
   }, [api, fileStorage, path, url]);
 
   useEffect(() => {
-    void load();
-  }, [load, isOnline]);
+    void loadFile();
+  }, [loadFile, isOnline]);
 
   const { uri = pickedUri, failure, progress = 0 } = resultsByPath[path ?? ''] ?? {};
-  return { uri, isLoaded: uri !== undefined, failure, progress, refresh: load };
+  return { uri, isLoaded: uri !== undefined, failure, progress, refresh: loadFile };
 }

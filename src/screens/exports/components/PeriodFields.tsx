@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { DateField } from '../../../components/forms/DateField';
+import { DateRangeFields } from '../../../components/forms/DateRangeFields';
 import { FieldFrame } from '../../../components/forms/FieldFrame';
-import { Column, Row } from '../../../components/layout/Stacks';
 import { Chip } from '../../../components/ui/Chip';
 import { ChipRow } from '../../../components/ui/ChipRow';
 import { useSession } from '../../../state/session/sessionContext';
@@ -28,21 +27,7 @@ export function PeriodFields({ control }: { control: Control<ExportValues> }): R
         </ChipRow>
       </FieldFrame>
       {field.value === CUSTOM_PERIOD_LABEL && (
-        <Row align="flex-start">
-          <Column isFlexible>
-            <DateField control={control} name="from" label="From" rules={{ deps: 'to' }} />
-          </Column>
-          <Column isFlexible>
-            <DateField
-              control={control}
-              name="to"
-              label="To"
-              rules={{
-                validate: (to, { from }) => to >= from || 'The end can’t be before the start',
-              }}
-            />
-          </Column>
-        </Row>
+        <DateRangeFields control={control} fromName="from" toName="to" />
       )}
     </>
   );

@@ -10,6 +10,7 @@ import type {
   FinanceInsights,
   ListCurrentAccountsApiArg,
 } from '../../../state/api/generated/endpoints';
+import { refreshStates, type LoadState } from '../../../state/api/loadState';
 import { useDebouncedValue } from '../../../utils/useDebouncedValue';
 import { useAccountList } from '../hooks/useAccountList';
 import { AccountRow } from './AccountRow';
@@ -64,19 +65,19 @@ const EMPTY_STATUSES: Record<AccountFilter, StatusViewProps> = {
 
 interface AccountsViewProps {
   insights?: FinanceInsights;
+  insightsState: LoadState;
   /** Undefined while the search field is closed. */
   search?: string;
   filter: AccountFilter;
   onFilterChange(filter: AccountFilter): void;
-  onRefresh(): void;
 }
 
 export function AccountsView({
   insights,
+  insightsState,
   search,
   filter,
   onFilterChange,
-  onRefresh,
 }: AccountsViewProps): ReactElement {
   const navigation = useNavigation();
   const sentSearch = useDebouncedValue(search?.trim() || undefined);
@@ -97,15 +98,10 @@ export function AccountsView({
     ),
   };
 
-  function refresh() {
-    onRefresh();
-    return state.refresh();
-  }
-
   return (
     <>
       <CardList
-        state={{ ...state, refresh }}
+        state={{ ...state, refresh: () => refreshStates([state, insightsState]) }}
         items={items}
         getKey={account => account.id}
         renderRow={account => <AccountRow account={account} />}

@@ -5,7 +5,7 @@ import { CardList } from '../../../components/lists/CardList';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
 import type { CurrentAccountDetail } from '../../../state/api/generated/endpoints';
 import { useListStatementEntriesPagesInfiniteQuery } from '../../../state/api/generated/pagedEndpoints';
-import { usePagedList } from '../../../state/api/loadState';
+import { refreshStates, usePagedList, type LoadState } from '../../../state/api/loadState';
 import { formatMonth } from '../../../utils/dates';
 import type { Period } from '../../../utils/periods';
 import { ArchivedAccountNotice } from './ArchivedAccountNotice';
@@ -27,16 +27,16 @@ const EMPTY_PERIOD: StatusViewProps = {
 
 interface StatementListProps {
   account: CurrentAccountDetail;
+  accountState: LoadState;
   period: Period;
   onPeriodPress(): void;
-  onRefresh(): void;
 }
 
 export function StatementList({
   account,
+  accountState,
   period: { label, from, to },
   onPeriodPress,
-  onRefresh,
 }: StatementListProps): ReactElement {
   const { items: entries, ...state } = usePagedList(
     useListStatementEntriesPagesInfiniteQuery({ id: account.id, from, to }),
@@ -56,14 +56,9 @@ export function StatementList({
   // Without rows there is no month title to carry the period's button.
   const needsPeriodTitle = account.hasEntries && entries.length === 0;
 
-  function refresh() {
-    onRefresh();
-    return state.refresh();
-  }
-
   return (
     <CardList
-      state={{ ...state, refresh }}
+      state={{ ...state, refresh: () => refreshStates([state, accountState]) }}
       sections={sections}
       getKey={entry => entry.id}
       renderRow={entry => <EntryRow entry={entry} />}

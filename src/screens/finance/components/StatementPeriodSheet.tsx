@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { DateField } from '../../../components/forms/DateField';
+import { DateRangeFields } from '../../../components/forms/DateRangeFields';
 import { Sheet } from '../../../components/modals/Sheet';
 import { useSheet } from '../../../components/modals/useSheet';
 import { Button } from '../../../components/ui/Button';
@@ -56,13 +56,7 @@ export function StatementPeriodSheet({
           />
         ))}
       </ChipRow>
-      <DateField control={control} name="from" label="From" rules={{ deps: 'to' }} />
-      <DateField
-        control={control}
-        name="to"
-        label="To"
-        rules={{ validate: (to, { from }) => to >= from || 'The end can’t be before the start' }}
-      />
+      <DateRangeFields control={control} fromName="from" toName="to" />
     </Sheet>
   );
 }

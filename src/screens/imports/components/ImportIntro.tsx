@@ -8,6 +8,7 @@ import { Card } from '../../../components/ui/Card';
 import { IconDisc } from '../../../components/ui/IconDisc';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
 import { Text } from '../../../components/ui/Text';
+import { defineImportTemplateExport } from '../../exports/exportDefinitions';
 import { ExportSheet } from '../../exports/ExportSheet';
 import type { ImportKind } from '../importKinds';
 import { FIELD_LABELS } from '../importLabels';
@@ -49,14 +50,7 @@ export function ImportIntro({ kind }: { kind: ImportKind }): ReactElement {
       </RowGroup>
       {isTemplateOpen && (
         <ExportSheet
-          definition={{
-            title: kind.templateName,
-            description:
-              'An empty sheet with the right columns. Send it to your computer to fill in.',
-            url: `${kind.url}/template`,
-            fileName: kind.templateName,
-            formats: ['xlsx', 'csv'],
-          }}
+          definition={defineImportTemplateExport(kind.templateName, kind.url)}
           onClose={() => setIsTemplateOpen(false)}
         />
       )}
