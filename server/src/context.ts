@@ -8,6 +8,7 @@ import type { Company } from './modules/company/company.schemas.ts';
 import type { Role } from './modules/members/roles.ts';
 import type { Realtime } from './realtime/realtime.ts';
 import type { FileStorage } from './storage/fileStorage.ts';
+import type { WorkQueues } from './workQueues.ts';
 
 /** What every service function may use. Inside a transaction, `db` is that transaction. */
 export interface AppContext {
@@ -19,6 +20,7 @@ export interface AppContext {
   realtime: Realtime;
   rateLimiter: RateLimiter;
   fileStorage: FileStorage;
+  workQueues: WorkQueues;
 }
 
 /** The context of a request by a signed-in user. */

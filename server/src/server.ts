@@ -12,6 +12,7 @@ import { createRateLimiter } from './http/rateLimiter.ts';
 import { authenticateSockets } from './realtime/socketAccess.ts';
 import { createRealtime, createSocketServer } from './realtime/socketServer.ts';
 import { createFileStorage } from './storage/fileStorage.ts';
+import { createWorkQueues } from './workQueues.ts';
 
 export interface RunningServer {
   context: AppContext;
@@ -36,6 +37,7 @@ export async function startServer(
     realtime: createRealtime(socketServer),
     rateLimiter: createRateLimiter(pool),
     fileStorage: createFileStorage(config.STORAGE_DIRECTORY),
+    workQueues: createWorkQueues(),
   };
 
   const handleRequest = getRequestListener(createApp(context).fetch);

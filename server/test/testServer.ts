@@ -11,6 +11,9 @@ import { buildWorkerOptions } from '../src/jobs/worker.ts';
 import { createLogger } from '../src/logger.ts';
 import { startServer } from '../src/server.ts';
 
+// Vitest compiles TypeScript only for this process. The server's child processes need a loader.
+process.execArgv.push('--import', 'tsx');
+
 function createTestClock() {
   let offsetMs = 0;
   return {

@@ -18,7 +18,8 @@ export interface Box {
   height: number;
 }
 
-function hasValidCheckDigit(code: string): boolean {
+/** The check of EAN and UPC numbers, on which leading zeros have no effect. */
+export function hasValidCheckDigit(code: string): boolean {
   const products = [...code].reverse().map((digit, index) => Number(digit) * (index % 2 ? 3 : 1));
   return /^\d+$/.test(code) && sum(products) % 10 === 0;
 }

@@ -1,10 +1,14 @@
 import Papa from 'papaparse';
-import type { Cell, Table } from './table.ts';
+import type { ExportCell, ExportTable } from './table.ts';
 
 /** Includes text that already starts with apostrophes, so that removing one restores any text. */
 const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
 
-function formatCell(cell: Cell, decimalCount: number | undefined, decimalMark: string): string {
+function formatCell(
+  cell: ExportCell,
+  decimalCount: number | undefined,
+  decimalMark: string,
+): string {
   if (typeof cell === 'number') {
     const digits = decimalCount === undefined ? String(cell) : cell.toFixed(decimalCount);
     // A trailing zero keeps 1.125 from being read as a thousand with a group separator.
@@ -15,7 +19,7 @@ function formatCell(cell: Cell, decimalCount: number | undefined, decimalMark: s
 
 /** Writes UTF-8 with the decimal mark and delimiter that spreadsheets expect in `locale`. */
 export async function* streamCsv(
-  { columns, rowPages }: Table,
+  { columns, rowPages }: ExportTable,
   locale = 'en',
 ): AsyncGenerator<Buffer> {
   const hasDecimalComma = new Intl.NumberFormat(locale).format(0.5).includes(',');

@@ -1,8 +1,8 @@
 import { buffer } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 import PDFDocument from 'pdfkit';
+import type { AppContext } from '../context.ts';
 import { createFileResponse } from '../http/fileResponse.ts';
-import { createBuildQueue } from './buildQueue.ts';
 import { COLORS } from './colors.ts';
 
 export const PDF_MIME_TYPE = 'application/pdf';
@@ -26,8 +26,6 @@ function getFontPath(weight: string): string {
 const REGULAR_FONT_PATH = getFontPath('Regular');
 const BOLD_FONT_PATH = getFontPath('SemiBold');
 
-const runBuild = createBuildQueue(3);
-
 export function getPaperSize(locale: string): PaperSize {
   return LETTER_PAPER_REGIONS.includes(new Intl.Locale(locale).region ?? '') ? 'LETTER' : 'A4';
 }
@@ -41,10 +39,11 @@ export function applyTextStyle(pdf: Pdf, { size = 9.5, isBold, color = 'text' }:
 
 /** Sends what `draw` puts on the pages. `title` also names the file. */
 export async function createPdfResponse(
+  { workQueues }: AppContext,
   { title, locale }: { title: string; locale: string },
   draw: (pdf: Pdf) => Promise<void> | void,
 ): Promise<Response> {
-  const content = await runBuild(async () => {
+  const content = await workQueues.pdfs.run(async () => {
     const pdf = new PDFDocument({
       size: getPaperSize(locale),
       margins: {

@@ -17,7 +17,7 @@ function splitLongWords(text: string): string {
   return text.replace(/[^ \n]{40,}/gu, word => word.replace(/.{16}/gu, '$&\u200B'));
 }
 
-/** Prepares users' text for a place where it wraps but keeps no line breaks of its own. */
+/** Removes the line breaks from users' text, and lets its long words wrap. */
 export function flattenText(text: string): string {
   return splitLongWords(text.replace(/[ \p{Control}\u2028\u2029]+/gu, ' '));
 }

@@ -1,6 +1,6 @@
-export type Cell = string | number | null;
+export type ExportCell = string | number | null;
 
-export interface TableColumn {
+export interface ExportColumn {
   header: string;
   /** In characters. */
   width?: number;
@@ -11,9 +11,9 @@ export interface TableColumn {
 }
 
 /** The content of a spreadsheet. A string cell stays text, whatever it starts with. */
-export interface Table {
+export interface ExportTable {
   /** Names the sheet and the file. */
   name: string;
-  columns: TableColumn[];
-  rowPages: AsyncIterable<Cell[][]> | Iterable<Cell[][]>;
+  columns: ExportColumn[];
+  rowPages: AsyncIterable<ExportCell[][]> | Iterable<ExportCell[][]>;
 }

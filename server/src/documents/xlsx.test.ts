@@ -28,6 +28,6 @@ it.each([
 it.each([
   ['500,000 cells', Array(5001).fill(Array(100).fill(null))],
   ['5,000,000 characters', Array(2502).fill(['a'.repeat(2000)])],
-])('refuses more than %s', async (_limit, rows) => {
+])('rejects more than %s', async (_limit, rows) => {
   await expect(buildWorkbook(buildTable(rows))).rejects.toMatchObject({ code: 'export_too_large' });
 });

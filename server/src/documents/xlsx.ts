@@ -4,7 +4,7 @@ import { buffer } from 'node:stream/consumers';
 import { chunk } from 'es-toolkit';
 import { DAY_MS } from '../clock.ts';
 import { ApiError } from '../http/apiError.ts';
-import type { Cell, Table, TableColumn } from './table.ts';
+import type { ExportCell, ExportTable, ExportColumn } from './table.ts';
 import {
   buildFixedParts,
   escapeCellText,
@@ -35,7 +35,7 @@ function getColumnName(index: number): string {
 /** Returns the cell's type attribute and its value. */
 function encodeCell(
   cell: string | number,
-  type: TableColumn['type'],
+  type: ExportColumn['type'],
   stringIndexes: StringIndexes,
 ): ['n' | 's', number] {
   if (typeof cell === 'number') {
@@ -50,14 +50,14 @@ function encodeCell(
 }
 
 async function* streamSheet(
-  { columns, rowPages }: Table,
+  { columns, rowPages }: ExportTable,
   stringIndexes: StringIndexes,
 ): AsyncGenerator<string> {
   const styleIndexes = listColumnStyleIndexes(columns);
   let rowNumber = 0;
   let characterCount = 0;
 
-  function formatCell(cell: Cell, index: number): string {
+  function formatCell(cell: ExportCell, index: number): string {
     if (cell === null || cell === '') {
       return '';
     }
@@ -71,7 +71,7 @@ async function* streamSheet(
     return `<c r="${getColumnName(index)}${rowNumber}" s="${isHeader ? HEADER_STYLE_INDEX : styleIndexes[index]}" t="${type}"><v>${value}</v></c>`;
   }
 
-  function formatRow(row: Cell[]): string {
+  function formatRow(row: ExportCell[]): string {
     if (rowNumber * columns.length > MAX_CELL_COUNT || characterCount > MAX_CHARACTER_COUNT) {
       throw new ApiError(
         'export_too_large',
@@ -106,7 +106,7 @@ function* streamSharedStrings(stringIndexes: StringIndexes): Generator<string> {
   yield '</sst>';
 }
 
-export function buildWorkbook(table: Table): Promise<Buffer> {
+export function buildWorkbook(table: ExportTable): Promise<Buffer> {
   const stringIndexes: StringIndexes = new Map();
   return buffer(
     streamZip([

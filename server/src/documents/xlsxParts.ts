@@ -1,6 +1,6 @@
 import { compact, escape, uniq } from 'es-toolkit';
 import { COLORS } from './colors.ts';
-import type { Table, TableColumn } from './table.ts';
+import type { ExportTable, ExportColumn } from './table.ts';
 
 const SCHEMAS = 'http://schemas.openxmlformats.org';
 const RELATIONSHIPS_NAMESPACE = `${SCHEMAS}/officeDocument/2006/relationships`;
@@ -19,18 +19,18 @@ export function escapeCellText(text: string): string {
   );
 }
 
-function getNumberFormat({ type, decimalCount }: TableColumn): string | undefined {
+function getNumberFormat({ type, decimalCount }: ExportColumn): string | undefined {
   if (type) {
     return type === 'date' ? 'yyyy-mm-dd' : 'yyyy-mm-dd hh:mm';
   }
   return decimalCount === undefined ? undefined : `#,##${(0).toFixed(decimalCount)}`;
 }
 
-function listNumberFormats(columns: TableColumn[]): string[] {
+function listNumberFormats(columns: ExportColumn[]): string[] {
   return uniq(compact(columns.map(getNumberFormat)));
 }
 
-export function listColumnStyleIndexes(columns: TableColumn[]): number[] {
+export function listColumnStyleIndexes(columns: ExportColumn[]): number[] {
   const formats = listNumberFormats(columns);
   return columns
     .map(getNumberFormat)
@@ -77,7 +77,7 @@ function buildRelationships(targetsByType: Record<string, string>): string {
 }
 
 /** Returns, by path, the parts of a one-sheet workbook that do not depend on its rows. */
-export function buildFixedParts({ name, columns }: Table): Record<string, string> {
+export function buildFixedParts({ name, columns }: ExportTable): Record<string, string> {
   return {
     '[Content_Types].xml': `<Types xmlns="${SCHEMAS}/package/2006/content-types">
       <Default Extension="rels" ContentType="application/vnd.openxmlformats-package.relationships+xml"/>

@@ -25,7 +25,7 @@ describe.each([
   },
   {
     resource: 'accounts',
-    headers: ['Name', 'Kind', 'Tax ID', 'Phone', 'Opening balance'],
+    headers: ['Name', 'Type', 'Tax ID', 'Phone', 'Opening balance'],
     buildRow: index => [`Account ${index}`, 'Customer', `T-${index}`, '555 0100', '25'],
   },
 ])('importing $resource', ({ resource, headers, buildRow }) => {

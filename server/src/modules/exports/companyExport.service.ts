@@ -1,7 +1,7 @@
 import { attemptAsync, kebabCase } from 'es-toolkit';
 import type { MemberContext } from '../../context.ts';
 import { streamCsv } from '../../documents/csv.ts';
-import type { Cell } from '../../documents/table.ts';
+import type { ExportCell } from '../../documents/table.ts';
 import {
   sanitizePathSegment,
   streamZip,
@@ -38,7 +38,7 @@ Text that starts with =, +, - or @ has an apostrophe in front, so that spreadshe
 
 type RecordPages = AsyncIterable<Record<string, unknown>[]> | Record<string, unknown>[][];
 
-function convertToCell(value: unknown): Cell {
+function convertToCell(value: unknown): ExportCell {
   return value === null || typeof value === 'string' || typeof value === 'number'
     ? value
     : JSON.stringify(value);

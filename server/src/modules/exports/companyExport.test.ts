@@ -20,6 +20,16 @@ function joinContents(entries) {
   return Buffer.concat(Object.values(entries)).toString();
 }
 
+async function createPhotoSubmission() {
+  const admin = await createTestCompany(server);
+  const template = await createPublishedTemplate(admin, {
+    fields: [buildField({ key: 'front_view', type: 'photo' })],
+  });
+  const { fileRef } = await uploadTestPhoto(admin);
+  const { body } = await postSubmission(admin, template, { front_view: fileRef });
+  return { admin, submissionId: body.id, fileRef };
+}
+
 it('exports every company table that is not derived or transient', async () => {
   const separatelyExportedTables = ['memberships', 'stockMovements', 'files'];
   const omittedTables = [
@@ -66,19 +76,21 @@ it("holds a document's bytes under a name that stays inside the archive", async 
   expect(Buffer.from(entries[`documents/_/__lease ${fileRef}.jpg`])).toEqual(bytes);
 });
 
-it("holds a submission's answers and photo", async () => {
-  const admin = await createTestCompany(server);
-  const template = await createPublishedTemplate(admin, {
-    fields: [buildField({ key: 'front_view', type: 'photo' })],
-  });
-  const { fileRef } = await uploadTestPhoto(admin);
-  const { body } = await postSubmission(admin, template, { front_view: fileRef });
+it("holds a submission's answers", async () => {
+  const { admin, fileRef } = await createPhotoSubmission();
 
   const entries = await fetchZipEntries(admin);
 
   const [record] = parseCsv(entries['records/form-submissions.csv'], { header: true });
   expect(JSON.parse(record.values)).toEqual({ front_view: fileRef });
-  expect(Object.keys(entries)).toContain(`form-photos/${body.id}/${fileRef}.jpg`);
+});
+
+it("holds a submission's photo", async () => {
+  const { admin, submissionId, fileRef } = await createPhotoSubmission();
+
+  const entries = await fetchZipEntries(admin);
+
+  expect(Object.keys(entries)).toContain(`form-photos/${submissionId}/${fileRef}.jpg`);
 });
 
 it('names a file that storage no longer has', async () => {

@@ -29,7 +29,7 @@ exportRoutes.openapi(
   async c => {
     const query = c.req.valid('query');
     const table = await buildSubmissionTable(c.var.member, c.req.valid('param').id, query);
-    return createSpreadsheetResponse(table, query);
+    return createSpreadsheetResponse(c.var.member, table, query);
   },
 );
 
@@ -58,7 +58,11 @@ exportRoutes.openapi(
   }),
   async c => {
     const query = c.req.valid('query');
-    return createSpreadsheetResponse(await buildLeaveTable(c.var.member, query), query);
+    return createSpreadsheetResponse(
+      c.var.member,
+      await buildLeaveTable(c.var.member, query),
+      query,
+    );
   },
 );
 

@@ -28,7 +28,8 @@ financeExportRoutes.openapi(
     request: { query: SpreadsheetQuerySchema },
     responses: SPREADSHEET_RESPONSES,
   }),
-  c => createSpreadsheetResponse(buildBalanceTable(c.var.member), c.req.valid('query')),
+  c =>
+    createSpreadsheetResponse(c.var.member, buildBalanceTable(c.var.member), c.req.valid('query')),
 );
 
 financeExportRoutes.openapi(
@@ -47,7 +48,10 @@ financeExportRoutes.openapi(
     const account = await getCurrentAccount(member, c.req.valid('param').id);
     return format === 'pdf'
       ? exportStatementPdf(member, account, period, locale)
-      : createSpreadsheetResponse(buildStatementTable(member, account, period), { format, locale });
+      : createSpreadsheetResponse(member, buildStatementTable(member, account, period), {
+          format,
+          locale,
+        });
   },
 );
 

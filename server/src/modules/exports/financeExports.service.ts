@@ -7,7 +7,7 @@ import { createFormats } from '../../documents/formats.ts';
 import { createPdfResponse } from '../../documents/pdf.ts';
 import { drawReceipt } from '../../documents/receiptPdf.ts';
 import { drawStatement } from '../../documents/statementPdf.ts';
-import type { Table, TableColumn } from '../../documents/table.ts';
+import type { ExportTable, ExportColumn } from '../../documents/table.ts';
 import { ApiError } from '../../http/apiError.ts';
 import { getBalanceChange, hasMethod } from '../finance/finance.rules.ts';
 import type { CurrentAccount } from '../finance/finance.schemas.ts';
@@ -19,7 +19,7 @@ const MAX_PDF_ENTRY_COUNT = 1000;
 const MAX_PDF_CHARACTER_COUNT = 100_000;
 const KIND_LABELS = { customer: 'Customer', supplier: 'Supplier', both: 'Both' };
 
-function buildAmountColumn({ company }: MemberContext, header: string): TableColumn {
+function buildAmountColumn({ company }: MemberContext, header: string): ExportColumn {
   return { header, width: 18, decimalCount: company.currencyExponent };
 }
 
@@ -49,12 +49,12 @@ async function* readBalanceRows(context: MemberContext) {
   }
 }
 
-export function buildBalanceTable(context: MemberContext): Table {
+export function buildBalanceTable(context: MemberContext): ExportTable {
   return {
     name: 'Balances',
     columns: [
       { header: 'Name', width: 40 },
-      { header: 'Kind' },
+      { header: 'Type' },
       { header: 'Tax ID', width: 20 },
       { header: 'Phone', width: 20 },
       buildAmountColumn(context, 'Balance'),
@@ -97,7 +97,7 @@ export function buildStatementTable(
   context: MemberContext,
   account: CurrentAccount,
   period: Period,
-): Table {
+): ExportTable {
   return {
     name: 'Statement',
     columns: [
@@ -119,7 +119,7 @@ export function exportStatementPdf(
   locale: string,
 ): Promise<Response> {
   const { company, clock } = context;
-  return createPdfResponse({ title: `Statement ${account.name}`, locale }, async pdf => {
+  return createPdfResponse(context, { title: `Statement ${account.name}`, locale }, async pdf => {
     const broughtForwardMinor = await getBalanceBroughtForward(context, account.id, period.from);
     const { items: entries, nextCursor } = await findLedgerPage(
       context,
@@ -163,7 +163,7 @@ export async function exportReceipt(
     recorderName: getMemberName(entry.userId),
     today: getToday(clock, company.timeZone),
   };
-  return createPdfResponse({ title: `Receipt ${entry.account.name}`, locale }, pdf =>
+  return createPdfResponse(context, { title: `Receipt ${entry.account.name}`, locale }, pdf =>
     drawReceipt(pdf, receipt, createFormats(company, locale)),
   );
 }

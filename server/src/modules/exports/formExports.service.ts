@@ -3,7 +3,7 @@ import type { Period } from '../../db/period.ts';
 import { createFormats, createLocalTimeConverter } from '../../documents/formats.ts';
 import { createPdfResponse } from '../../documents/pdf.ts';
 import { drawSubmission } from '../../documents/submissionPdf.ts';
-import type { Cell, Table, TableColumn } from '../../documents/table.ts';
+import type { ExportCell, ExportTable, ExportColumn } from '../../documents/table.ts';
 import { ApiError } from '../../http/apiError.ts';
 import { getFileKey } from '../files/files.service.ts';
 import { renderThumbnail } from '../files/images.ts';
@@ -23,7 +23,7 @@ const PHOTO_SIZE_PIXELS = 1200;
 function buildFieldColumn(
   { label, type, versions }: FieldHistory,
   lastVersion: number,
-): TableColumn {
+): ExportColumn {
   return {
     header: versions.includes(lastVersion) ? label : `${label} (until version ${versions[0]})`,
     type: type === 'date' ? 'date' : undefined,
@@ -31,7 +31,10 @@ function buildFieldColumn(
   };
 }
 
-function buildAnswerCell({ key, type, versions }: FieldHistory, submission: FormSubmission): Cell {
+function buildAnswerCell(
+  { key, type, versions }: FieldHistory,
+  submission: FormSubmission,
+): ExportCell {
   if (!versions.includes(submission.templateVersion)) {
     return null;
   }
@@ -46,7 +49,7 @@ export async function buildSubmissionTable(
   context: MemberContext,
   templateId: string,
   period: Period,
-): Promise<Table> {
+): Promise<ExportTable> {
   const lastVersion = (await getVisibleState(context, templateId)).lastPublished?.version ?? 0;
   const fields = await findFieldHistories(
     context,
@@ -95,7 +98,7 @@ export async function exportSubmissionPdf(
     renderThumbnail(fileStorage.getPath(getFileKey(company.id, fileRef)), PHOTO_SIZE_PIXELS).catch(
       () => undefined,
     );
-  return createPdfResponse({ title: submission.templateName, locale }, pdf =>
+  return createPdfResponse(context, { title: submission.templateName, locale }, pdf =>
     drawSubmission(
       pdf,
       { company, submission, submitterName, loadPhoto },

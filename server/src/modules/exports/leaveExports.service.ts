@@ -1,12 +1,15 @@
 import { capitalize } from 'es-toolkit';
 import type { MemberContext } from '../../context.ts';
 import type { Period } from '../../db/period.ts';
-import type { Table } from '../../documents/table.ts';
+import type { ExportTable } from '../../documents/table.ts';
 import { listLeaveRequests } from '../leave/leaveRequests.service.ts';
 import { loadMemberNames, mapPages } from './exportPages.ts';
 
 /** Lists the requests that have a day in `period`: everyone's for an admin, otherwise one's own. */
-export async function buildLeaveTable(context: MemberContext, period: Period): Promise<Table> {
+export async function buildLeaveTable(
+  context: MemberContext,
+  period: Period,
+): Promise<ExportTable> {
   const getMemberName = await loadMemberNames(context);
   return {
     name: 'Leave',

@@ -21,7 +21,7 @@ stockExportRoutes.openapi(
     request: { query: SpreadsheetQuerySchema },
     responses: SPREADSHEET_RESPONSES,
   }),
-  c => createSpreadsheetResponse(buildItemTable(c.var.member), c.req.valid('query')),
+  c => createSpreadsheetResponse(c.var.member, buildItemTable(c.var.member), c.req.valid('query')),
 );
 
 stockExportRoutes.openapi(
@@ -36,7 +36,11 @@ stockExportRoutes.openapi(
   }),
   async c => {
     const query = c.req.valid('query');
-    return createSpreadsheetResponse(await buildMovementTable(c.var.member, query), query);
+    return createSpreadsheetResponse(
+      c.var.member,
+      await buildMovementTable(c.var.member, query),
+      query,
+    );
   },
 );
 

@@ -2,7 +2,7 @@ import type { MemberContext } from '../../context.ts';
 import { createLocalTimeConverter } from '../../documents/formats.ts';
 import { countLabelsPerSheet, drawLabelSheets, type Label } from '../../documents/labelSheet.ts';
 import { createPdfResponse, getPaperSize } from '../../documents/pdf.ts';
-import type { Table } from '../../documents/table.ts';
+import type { ExportTable } from '../../documents/table.ts';
 import { ApiError } from '../../http/apiError.ts';
 import type { StockItem } from '../stock/stock.schemas.ts';
 import { findItemPage, getStockItem } from '../stock/stock.service.ts';
@@ -13,7 +13,7 @@ import type { LabelQuery } from './exports.schemas.ts';
 const MAX_LABEL_COUNT = 1000;
 const MOVEMENT_LABELS = { receive: 'Received', issue: 'Issued', adjust: 'Adjusted' };
 
-export function buildItemTable(context: MemberContext): Table {
+export function buildItemTable(context: MemberContext): ExportTable {
   return {
     name: 'Stock',
     columns: [
@@ -41,7 +41,7 @@ export function buildItemTable(context: MemberContext): Table {
 export async function buildMovementTable(
   context: MemberContext,
   filter: HistoryFilter,
-): Promise<Table> {
+): Promise<ExportTable> {
   const getMemberName = await loadMemberNames(context);
   const convertToLocalTime = createLocalTimeConverter(context.company.timeZone);
   return {
@@ -95,7 +95,7 @@ async function listLabels(
 
 export async function exportLabels(context: MemberContext, query: LabelQuery): Promise<Response> {
   const labels = await listLabels(context, query);
-  return createPdfResponse({ title: 'Labels', locale: query.locale }, pdf =>
+  return createPdfResponse(context, { title: 'Labels', locale: query.locale }, pdf =>
     drawLabelSheets(pdf, getPaperSize(query.locale), labels),
   );
 }

@@ -127,7 +127,7 @@ describe('labels', () => {
     ]);
   });
 
-  it('refuses more than 1,000 labels', async () => {
+  it('rejects more than 1,000 labels', async () => {
     const admin = await createTestCompany(server);
     await insertItems(server, admin, 1001);
 

@@ -30,7 +30,7 @@ const FIELDS: FieldDefinition[] = [
     ],
     isRequired: true,
   },
-  { field: 'kind', headers: ['Kind', 'Account type', 'Type'] },
+  { field: 'kind', headers: ['Type', 'Account type', 'Kind'] },
   {
     field: 'taxId',
     headers: ['Tax ID', 'Tax number', 'Tax no', 'VAT ID', 'VAT number', 'VAT no', 'TIN'],
@@ -42,12 +42,13 @@ const FIELDS: FieldDefinition[] = [
 const KIND_PATTERNS: Record<CurrentAccount['kind'], RegExp> = {
   customer: /^(customer|client)s?$/i,
   supplier: /^(supplier|vendor)s?$/i,
-  both: /^(both|customer\W+(and\W+)?supplier)$/i,
+  both: /^(both|customer(and)?supplier)$/i,
 };
 
 function readKind(row: RowReader): CurrentAccount['kind'] | undefined {
   const text = row.getText('kind');
-  const kind = SCHEMAS.kind.options.find(option => KIND_PATTERNS[option].test(text));
+  const letters = text.replace(/\P{L}/gu, '');
+  const kind = SCHEMAS.kind.options.find(option => KIND_PATTERNS[option].test(letters));
   return text && !kind ? row.addFault('kind', 'unknown_kind') : kind;
 }
 

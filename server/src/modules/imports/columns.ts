@@ -2,8 +2,8 @@ import { isEqual } from 'es-toolkit';
 import { createFieldError } from '../../http/apiError.ts';
 import type { FieldDefinition } from './importer.ts';
 import type { ImportColumn, ImportQuery } from './imports.schemas.ts';
-import { buildHeaderKey } from './reader/headerRow.js';
-import type { TableRow } from './reader/tableReader.ts';
+import { buildHeaderKey } from './reader/headerRow.ts';
+import type { ParsedRow } from './reader/tableReader.ts';
 import { formatCell } from './rowReader.ts';
 
 const TOTAL_WORDS = '(grand|sub)?totals?|totale|totaal|sum|summe|gesamt|toplam|итого';
@@ -11,11 +11,12 @@ const TOTAL_WORDS = '(grand|sub)?totals?|totale|totaal|sum|summe|gesamt|toplam|�
 const TOTAL_SUBJECTS =
   'account|amount|balance|creditor|customer|debtor|due|item|outstanding|owed|payable|quantity|receivable|stock|supplier';
 const TOTAL_LABEL = new RegExp(`^(${TOTAL_WORDS})((${TOTAL_SUBJECTS})s?)*$`);
+const RULE_CELL = /^[-=_*~`]*$/;
 
 /** Gives each field the column that `choices` name, or else the one with its likeliest header. */
 export function matchColumns(
   fields: FieldDefinition[],
-  header: TableRow,
+  header: ParsedRow,
   choices: ImportQuery['columns'] = {},
 ): ImportColumn[] {
   const chosenIndexes = Object.values(choices);
@@ -42,11 +43,12 @@ export function matchColumns(
   });
 }
 
-/** Whether `row` repeats the header, or starts with "Total" and has no other text to import. */
-export function isSummaryRow(row: TableRow, header: TableRow, textIndexes: number[]): boolean {
+/** Whether `row` repeats the header, is a line of dashes, or has "Total" as its only text to import. */
+export function isLayoutRow(row: ParsedRow, header: ParsedRow, textIndexes: number[]): boolean {
   const labelIndex = row.cells.findIndex(cell => cell !== '');
   const isTotal =
     textIndexes.every(index => index === labelIndex || !row.cells[index]) &&
     TOTAL_LABEL.test(buildHeaderKey(formatCell(row.cells[labelIndex])));
-  return isTotal || isEqual(row.cells, header.cells);
+  const isRule = row.cells.every(cell => RULE_CELL.test(formatCell(cell)));
+  return isTotal || isRule || isEqual(row.cells, header.cells);
 }

@@ -1,17 +1,24 @@
+import { maxBy } from 'es-toolkit';
 import iconv from 'iconv-lite';
 import { ENCODINGS, type ImportSummary } from './imports.schemas.ts';
 
-const CONTEXT_BYTES = 24;
+const EXCERPT_BYTES = 16 * 1024;
+const NON_ASCII_CHARACTER = /\P{ASCII}/gu;
+const CELL_FRAGMENT = /[^,;"\t\r\n]{1,48}/g;
 
-/** Decodes the first cell that is not ASCII in each encoding, so that the user can pick by sight. */
+/** Decodes one cell in each encoding, so that the user can pick by sight. */
 export function listEncodingSamples(bytes: Buffer): ImportSummary['encodingSamples'] {
-  const index = bytes.toString('latin1').search(/\P{ASCII}/u);
+  const text = bytes.toString('latin1');
+  const index = text.search(NON_ASCII_CHARACTER);
   if (index < 0) {
     return [];
   }
-  const excerpt = bytes.subarray(Math.max(0, index - CONTEXT_BYTES), index + CONTEXT_BYTES);
-  return ENCODINGS.map(encoding => {
-    const cells = iconv.decode(excerpt, encoding).split(/[,;"\t\r\n]/);
-    return { encoding, text: cells.find(cell => /\P{ASCII}/u.test(cell)) ?? '' };
-  });
+  const excerpt = text.slice(Math.max(0, index - EXCERPT_BYTES), index + EXCERPT_BYTES);
+  // Code pages share characters such as € and ü, so the cell with the most tells them apart best.
+  const sample = maxBy(
+    excerpt.match(CELL_FRAGMENT) ?? [],
+    cell => new Set(cell.match(NON_ASCII_CHARACTER)).size,
+  );
+  const sampleBytes = Buffer.from(sample ?? '', 'latin1');
+  return ENCODINGS.map(encoding => ({ encoding, text: iconv.decode(sampleBytes, encoding) }));
 }

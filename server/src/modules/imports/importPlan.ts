@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { chunk, compact, partition, uniq } from 'es-toolkit';
 import type { MemberContext } from '../../context.ts';
-import { isSummaryRow, matchColumns } from './columns.ts';
+import { isLayoutRow, matchColumns } from './columns.ts';
 import type { Importer, RecordWrite } from './importer.ts';
 import type {
   DecimalMark,
@@ -11,7 +11,7 @@ import type {
   ImportQuery,
 } from './imports.schemas.ts';
 import { getProvenMark, listNumberReadings } from './numbers.rules.ts';
-import type { Table, TableRow } from './reader/tableReader.ts';
+import type { ParsedTable, ParsedRow } from './reader/tableReader.ts';
 import { RowReader } from './rowReader.ts';
 
 const ROWS_PER_TICK = 250;
@@ -38,7 +38,7 @@ async function flatMapInBatches<Row, Result>(
 
 /** Returns the decimal mark that the file's numbers prove, unless they disagree. */
 async function findDecimalMark(
-  rows: TableRow[],
+  rows: ParsedRow[],
   numberIndexes: number[],
   currency: string,
 ): Promise<DecimalMark | undefined> {
@@ -67,7 +67,7 @@ function getStatus<Values extends object>({
 export async function planImport<Values extends object, Stored extends Values>(
   context: MemberContext,
   importer: Importer<Values, Stored>,
-  { header, rows, encoding }: Table,
+  { header, rows, encoding }: ParsedTable,
   query: ImportQuery,
 ): Promise<ImportPlan<Values, Stored>> {
   const columns = matchColumns(importer.fields, header, query.columns);
@@ -82,7 +82,7 @@ export async function planImport<Values extends object, Stored extends Values>(
   );
   const listIndexes = (group: ImportColumn[]) => group.flatMap(({ index }) => index ?? []);
   const textIndexes = listIndexes(textColumns);
-  const [skippedRows, recordRows] = partition(rows, row => isSummaryRow(row, header, textIndexes));
+  const [skippedRows, recordRows] = partition(rows, row => isLayoutRow(row, header, textIndexes));
 
   const { currency } = context.company;
   const decimalMark =

@@ -1,5 +1,5 @@
 import { createSpreadsheetResponse } from '../../documents/spreadsheet.ts';
-import type { Table } from '../../documents/table.ts';
+import type { ExportTable } from '../../documents/table.ts';
 import { defineMultipartBody } from '../../http/multipart.ts';
 import { defineJsonResponse, defineRoute } from '../../http/route.ts';
 import { createRouter } from '../../http/router.ts';
@@ -16,7 +16,7 @@ import {
 import { importFile } from './imports.service.ts';
 import { stockImporter } from './stockImporter.ts';
 
-function buildTemplate({ name, fields }: Importer<unknown, unknown>): Table {
+function buildTemplate({ name, fields }: Importer<unknown, unknown>): ExportTable {
   return {
     name,
     columns: fields.map(({ headers }) => ({ header: headers[0], width: 24 })),
@@ -53,7 +53,7 @@ importRoutes.openapi(
     request: { query: SpreadsheetQuerySchema },
     responses: SPREADSHEET_RESPONSES,
   }),
-  c => createSpreadsheetResponse(buildTemplate(stockImporter), c.req.valid('query')),
+  c => createSpreadsheetResponse(c.var.member, buildTemplate(stockImporter), c.req.valid('query')),
 );
 
 importRoutes.openapi(
@@ -83,5 +83,6 @@ importRoutes.openapi(
     request: { query: SpreadsheetQuerySchema },
     responses: SPREADSHEET_RESPONSES,
   }),
-  c => createSpreadsheetResponse(buildTemplate(accountImporter), c.req.valid('query')),
+  c =>
+    createSpreadsheetResponse(c.var.member, buildTemplate(accountImporter), c.req.valid('query')),
 );

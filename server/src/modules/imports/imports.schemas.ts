@@ -60,7 +60,7 @@ export const ImportQuerySchema = z.object({
       'Overrides matched columns. `sku:0,unit:` reads SKUs from the first column and no units.',
     ),
   decimalMark: DecimalMarkSchema.optional().describe('Decides numbers such as 1.234.'),
-  encoding: EncodingSchema.optional().describe('Overrides the detected encoding of a CSV file.'),
+  encoding: EncodingSchema.optional().describe('The encoding of a CSV file that is not UTF-8.'),
   sheetIndex: z.coerce.number().int().min(0).max(1000).optional(),
 });
 
@@ -125,7 +125,7 @@ const SummarySchema = z.object({
   encoding: z.string().nullable(),
   encodingSamples: z
     .array(z.object({ encoding: EncodingSchema, text: z.string() }))
-    .describe('Empty if the encoding is certain.'),
+    .describe('Empty unless a CSV file is not UTF-8 or its encoding was chosen.'),
   headerRowNumber: z.int(),
   headers: z.array(z.object({ title: z.string(), sample: z.string() })),
   columns: z.array(ColumnSchema).describe('No row is read while a column is unresolved.'),
@@ -134,7 +134,7 @@ const SummarySchema = z.object({
   unchangedCount: z.int(),
   faultyCount: z.int(),
   faults: z.array(FaultSchema).describe('The first 1,000.'),
-  skippedRowNumbers: z.array(z.int()).describe('Totals and repeated headers.'),
+  skippedRowNumbers: z.array(z.int()).describe('Totals, lines of dashes and repeated headers.'),
 });
 export type ImportSummary = z.infer<typeof SummarySchema>;
 

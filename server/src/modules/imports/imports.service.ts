@@ -1,12 +1,11 @@
 import type { IncomingMessage } from 'node:http';
 import { buffer } from 'node:stream/consumers';
-import { countBy, Semaphore, uniqBy } from 'es-toolkit';
+import { countBy, uniqBy } from 'es-toolkit';
 import type { MemberContext } from '../../context.ts';
 import { runInTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../http/apiError.ts';
 import { readMultipart } from '../../http/multipart.ts';
 import { listEncodingSamples } from './encodingSamples.ts';
-import { getRegionalEncoding } from './regionalEncodings.ts';
 import type { Importer } from './importer.ts';
 import { planImport, type ImportPlan } from './importPlan.ts';
 import { lockImports } from './imports.queries.ts';
@@ -16,18 +15,12 @@ import {
   type ImportQuery,
   type ImportSummary,
 } from './imports.schemas.ts';
-import { buildHeaderKey } from './reader/headerRow.js';
-import { readTable, type Table } from './reader/tableReader.ts';
+import { buildHeaderKey } from './reader/headerRow.ts';
+import { readTable, type ParsedTable } from './reader/tableReader.ts';
 import { formatCell } from './rowReader.ts';
 
 const PREVIEW_ROW_COUNT = 5;
 const MAX_REPORTED_FAULT_COUNT = 1000;
-
-/** Bounds the child processes, memory and database connections that imports hold at once. */
-const importSemaphore = new Semaphore(2);
-/** Bounds the uploaded files that wait in memory for their turn. */
-const MAX_PENDING_IMPORT_COUNT = 10;
-let pendingImportCount = 0;
 
 function requireNoFaults({ columns, faults }: ImportPlan<unknown, unknown>): void {
   const entries = [
@@ -55,7 +48,7 @@ function requireNoFaults({ columns, faults }: ImportPlan<unknown, unknown>): voi
 function storeTable<Values extends object, Stored extends Values>(
   context: MemberContext,
   importer: Importer<Values, Stored>,
-  table: Table,
+  table: ParsedTable,
   query: ImportQuery,
 ): Promise<ImportPlan<Values, Stored>> {
   return runInTransaction(context, async transaction => {
@@ -70,14 +63,16 @@ function storeTable<Values extends object, Stored extends Values>(
   });
 }
 
-function describeFile(bytes: Buffer, { header, rows, ...table }: Table, query: ImportQuery) {
-  // Unicode is recognised by its structure. A code page can only be guessed.
-  const isEncodingCertain =
-    table.encoding === null || (!query.encoding && table.encoding.startsWith('utf'));
+function describeFile(
+  bytes: Buffer,
+  { header, rows, hasDecodingError, ...table }: ParsedTable,
+  query: ImportQuery,
+) {
+  const isEncodingChosen = table.encoding === query.encoding;
   return {
     ...table,
     sizeBytes: bytes.length,
-    encodingSamples: isEncodingCertain ? [] : listEncodingSamples(bytes),
+    encodingSamples: hasDecodingError || isEncodingChosen ? listEncodingSamples(bytes) : [],
     headerRowNumber: header.rowNumber,
     headers: header.cells.map((cell, index) => ({
       title: formatCell(cell),
@@ -111,24 +106,13 @@ export async function importFile<Values extends object, Stored extends Values>(
     tooLargeCode: 'import_too_large',
     consumeFile: buffer,
   });
-  if (pendingImportCount >= MAX_PENDING_IMPORT_COUNT) {
-    throw new ApiError('rate_limited', `${pendingImportCount} imports are pending`, {
-      retryAfterSeconds: 30,
-    });
-  }
-  pendingImportCount += 1;
-  await importSemaphore.acquire();
-  try {
+  return context.workQueues.imports.run(async () => {
     const table = await readTable(bytes, {
       headerKeys: importer.fields.flatMap(({ headers }) => headers.map(buildHeaderKey)),
       encoding: query.encoding,
-      regionalEncoding: getRegionalEncoding(context.company.timeZone),
       sheetIndex: query.sheetIndex,
     });
     const plan = await (query.dryRun ? planImport : storeTable)(context, importer, table, query);
     return { ...describeFile(bytes, table, query), ...describePlan(plan) };
-  } finally {
-    pendingImportCount -= 1;
-    importSemaphore.release();
-  }
+  });
 }

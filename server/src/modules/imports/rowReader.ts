@@ -1,15 +1,17 @@
 import type { z } from 'zod';
 import type { DecimalMark, ImportColumn, ImportFault, ImportField } from './imports.schemas.ts';
 import { listNumberReadings, scaleToInteger } from './numbers.rules.ts';
-import type { Cell, TableRow } from './reader/tableReader.ts';
+import type { ParsedCell, ParsedRow } from './reader/tableReader.ts';
 
 /** A spreadsheet keeps this many digits of a number. */
 const SPREADSHEET_PRECISION = 15;
 const FORMULA_ERROR = /^#(N\/A|NAME\?|(DIV\/0|VALUE|REF|NUM|NULL|SPILL|CALC)!)$/;
 /** How a spreadsheet writes a long number to a CSV file. */
-const ROUNDED_NUMBER = /^\d([.,]\d+)?E\+\d\d$/i;
+const ROUNDED_NUMBER = /^-?\d([.,]\d+)?E\+\d\d$/i;
 /** The apostrophe with which a CSV export keeps text from being read as a formula. */
 const FORMULA_ESCAPE = /^'(?='*[=+\-@\t\r])/;
+/** The Number format, with which people make a barcode's digits show, adds two decimals. */
+const BARCODE_DECIMALS = /(?<=^\d{8,14})[.,]00?$/;
 /** Accounting formats show a dash in place of no amount. */
 const BLANK_NUMBER = /^[\s\p{Sc}\p{Pd}]*$/u;
 
@@ -28,7 +30,7 @@ interface NumberLimits {
   isSigned?: boolean;
 }
 
-export function formatCell(cell: Cell = ''): string {
+export function formatCell(cell: ParsedCell = ''): string {
   if (typeof cell === 'number') {
     return String(Number(cell.toPrecision(SPREADSHEET_PRECISION)));
   }
@@ -44,10 +46,10 @@ export function dropLeadingZeros(code: string): string {
 export class RowReader {
   readonly rowNumber: number;
   readonly faults: ImportFault[] = [];
-  readonly #cells: Cell[];
+  readonly #cells: ParsedCell[];
   readonly #format: RowFormat;
 
-  constructor({ rowNumber, cells, hasQuoteError }: TableRow, format: RowFormat) {
+  constructor({ rowNumber, cells, hasQuoteError }: ParsedRow, format: RowFormat) {
     this.rowNumber = rowNumber;
     this.#cells = cells;
     this.#format = format;
@@ -60,14 +62,15 @@ export class RowReader {
     }
   }
 
-  #getCell(field: ImportField): Cell {
+  #getCell(field: ImportField): ParsedCell {
     const index = this.#format.columns.find(column => column.field === field)?.index;
     return this.#cells[index ?? -1] ?? '';
   }
 
   /** Returns the cell's text unchecked. */
   getText(field: ImportField): string {
-    const text = formatCell(this.#getCell(field));
+    const cellText = formatCell(this.#getCell(field));
+    const text = field === 'barcode' ? cellText.replace(BARCODE_DECIMALS, '') : cellText;
     return this.#format.isCsv ? text.replace(FORMULA_ESCAPE, '') : text;
   }
 
@@ -100,10 +103,6 @@ export class RowReader {
       return this.addFault(field, 'digits_lost');
     }
     return this.getText(field) || undefined;
-  }
-
-  isNumberCell(field: ImportField): boolean {
-    return typeof this.#getCell(field) === 'number';
   }
 
   readText(field: ImportField, schema: z.ZodType): string | undefined {

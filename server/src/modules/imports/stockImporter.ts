@@ -1,3 +1,4 @@
+import { hasValidCheckDigit } from '../../documents/barcodes.ts';
 import {
   buildBarcodeKey,
   buildSkuKey,
@@ -15,8 +16,7 @@ import type { FieldDefinition, Importer } from './importer.ts';
 import { dropLeadingZeros, type RowReader } from './rowReader.ts';
 
 const DEFAULT_UNIT = 'pcs';
-/** The length of a UPC-A code whose leading zero a number cell has dropped. */
-const SHORTENED_UPC_LENGTH = 11;
+const UPC_A_LENGTH = 12;
 const SCHEMAS = CreateStockItemInputSchema.shape;
 
 const FIELDS: FieldDefinition[] = [
@@ -82,13 +82,18 @@ function isSameBarcode(storedBarcode: string, barcode: string): boolean {
   );
 }
 
+/** The zero is not put back, because one in ten other numbers passes the check as well. */
+function isUpcWithoutLeadingZero(barcode: string): boolean {
+  return barcode.length === UPC_A_LENGTH - 1 && hasValidCheckDigit(barcode);
+}
+
 /** Another spelling of the stored barcode is no change. */
 function readBarcode(row: RowReader, storedBarcode: string | null): string | null {
   const barcode = row.readText('barcode', SCHEMAS.barcode);
   if (!barcode || (storedBarcode && isSameBarcode(storedBarcode, barcode))) {
     return storedBarcode;
   }
-  if (row.isNumberCell('barcode') && barcode.length === SHORTENED_UPC_LENGTH) {
+  if (isUpcWithoutLeadingZero(barcode)) {
     row.addFault('barcode', 'digits_lost');
   }
   return barcode;

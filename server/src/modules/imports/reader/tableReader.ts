@@ -1,37 +1,39 @@
-import { execFile, type ExecFileException } from 'node:child_process';
+import type { ExecFileException } from 'node:child_process';
 import path from 'node:path';
-import { promisify } from 'node:util';
-import { noop } from 'es-toolkit';
+import type { CellValue } from 'read-excel-file/node';
+import { MAX_HEAP_MEGABYTES, runChildProcess } from '../../../childProcess.ts';
 import { ApiError } from '../../../http/apiError.ts';
 
-const PROCESS_ENTRY_PATH = path.join(import.meta.dirname, 'tableProcess.js');
-const MAX_HEAP_MEGABYTES = 256;
-const MAX_OUTPUT_BYTES = 32 * 1024 * 1024;
 const TIMEOUT_MS = 60_000;
 
 /** A blank cell is the empty string. Only a workbook has numbers and dates. */
-export type Cell = string | number | { date: string };
+export type ParsedCell = string | number | { date: string };
 
-export interface TableRow {
+export interface ParsedRow {
   /** As a spreadsheet shows it, starting at 1. */
   rowNumber: number;
-  cells: Cell[];
+  cells: ParsedCell[];
   hasQuoteError?: boolean;
 }
 
-export interface Table {
+export interface ParsedTable {
   sheetNames: string[];
   sheetIndex: number;
+  /** Null for a workbook. */
   encoding: string | null;
-  header: TableRow;
+  hasDecodingError?: boolean;
+  header: ParsedRow;
   /** The non-empty rows below the header. */
-  rows: TableRow[];
+  rows: ParsedRow[];
 }
+
+export type RawCell = CellValue | null;
 
 export interface RawSheet {
   name: string;
-  data: unknown[][];
+  data: RawCell[][];
   encoding?: string;
+  hasDecodingError?: boolean;
   quoteErrorIndexes?: Set<number | undefined>;
 }
 
@@ -39,13 +41,11 @@ export interface ReadOptions {
   /** The known headers, by which the sheet and its header row are found. */
   headerKeys: string[];
   encoding?: string;
-  /** The code page that a CSV file most likely has, unless it is Unicode. */
-  regionalEncoding: string;
   sheetIndex?: number;
 }
 
 export type ReadResult =
-  Table | { code: 'import_too_large' | 'import_unreadable'; message: string };
+  ParsedTable | { code: 'import_too_large' | 'import_unreadable'; message: string };
 
 function rethrowLimitError(error: ExecFileException): never {
   if (error.signal || error.code === 'ERR_CHILD_PROCESS_STDIO_MAXBUFFER') {
@@ -57,16 +57,14 @@ function rethrowLimitError(error: ExecFileException): never {
   throw new Error('the table process failed', { cause: error });
 }
 
-/** Reads a CSV or XLSX file in a child process, which keeps its time and memory out of the server. */
-export async function readTable(bytes: Buffer, options: ReadOptions): Promise<Table> {
-  const execution = promisify(execFile)(
-    process.execPath,
-    [`--max-old-space-size=${MAX_HEAP_MEGABYTES}`, PROCESS_ENTRY_PATH, JSON.stringify(options)],
-    { env: {}, timeout: TIMEOUT_MS, killSignal: 'SIGKILL', maxBuffer: MAX_OUTPUT_BYTES },
-  );
-  // The pipe breaks only if the process has ended, which rejects `execution`.
-  execution.child.stdin?.on('error', noop).end(bytes);
-  const { stdout } = await execution.catch(rethrowLimitError);
+/** Reads a CSV or XLSX file in a child process. */
+export async function readTable(bytes: Buffer, options: ReadOptions): Promise<ParsedTable> {
+  const stdout = await runChildProcess({
+    modulePath: path.join(import.meta.dirname, 'tableProcess'),
+    argument: JSON.stringify(options),
+    stdin: bytes,
+    timeoutMs: TIMEOUT_MS,
+  }).catch(rethrowLimitError);
   const result = JSON.parse(stdout) as ReadResult;
   if ('code' in result) {
     throw new ApiError(result.code, result.message);

@@ -1,40 +1,45 @@
-// The entry point of a child process: `node tableProcess.js <ReadOptions as JSON>` reads a file from
-// stdin and prints a `ReadResult`. It and its imports are JavaScript, so they run without a loader.
-import process from 'node:process';
+// The entry point of a child process. It takes `ReadOptions` as JSON in its argument, reads a file
+// from stdin and prints a `ReadResult`.
 import { buffer } from 'node:stream/consumers';
-import { readCsv } from './csvReader.js';
-import { findHeader, HEADER_SEARCH_ROW_COUNT, isRecordRow, MAX_COLUMN_COUNT } from './headerRow.js';
-import { InflationLimitError, readWorkbook } from './workbookReader.js';
-
-/** @import { Cell, RawSheet, ReadOptions, ReadResult, TableRow } from './tableReader.ts' */
+import { readCsv } from './csvReader.ts';
+import { findHeader, HEADER_SEARCH_ROW_COUNT, isRecordRow, MAX_COLUMN_COUNT } from './headerRow.ts';
+import type {
+  ParsedCell,
+  ParsedRow,
+  RawCell,
+  RawSheet,
+  ReadOptions,
+  ReadResult,
+} from './tableReader.ts';
+import { InflationLimitError, readWorkbook } from './workbookReader.ts';
 
 const MAX_ROW_COUNT = 20_000;
 /** Above every field's limit, so a shortened cell is still rejected as too long. */
 const MAX_CELL_LENGTH = 200;
+const MAX_MESSAGE_LENGTH = 200;
 const ZIP_SIGNATURE = 'PK\x03\x04';
+const CONTROL_CHARACTER = /[^\P{Cc}\s]/u;
 
-/**
- * @param {unknown} value
- * @returns {Cell}
- */
-function convertToCell(value) {
+/** Makes text that looks the same equal: a wrapped cell, a no-break space, a separate accent. */
+function normalizeText(text: string): string {
+  return text
+    .normalize()
+    .replace(/[^\S ]+/g, ' ')
+    .trim();
+}
+
+function convertToCell(value: RawCell): ParsedCell {
   if (value instanceof Date) {
     return { date: String(value.toJSON()).slice(0, 10) };
   }
   return typeof value === 'number' && Number.isFinite(value)
     ? value
-    : String(value ?? '')
-        .trim()
-        .slice(0, MAX_CELL_LENGTH);
+    : normalizeText(String(value ?? '')).slice(0, MAX_CELL_LENGTH);
 }
 
-/**
- * Lists the non-empty rows, and stops once there are certainly too many.
- * @param {RawSheet} sheet
- */
-function listRows({ data, quoteErrorIndexes }) {
-  /** @type {TableRow[]} */
-  const rows = [];
+/** Lists the non-empty rows, and stops once there are certainly too many. */
+function listRows({ data, quoteErrorIndexes }: RawSheet): ParsedRow[] {
+  const rows: ParsedRow[] = [];
   for (const [index, values] of data.entries()) {
     const cells = values.slice(0, MAX_COLUMN_COUNT).map(convertToCell);
     if (cells.some(cell => cell !== '')) {
@@ -47,12 +52,7 @@ function listRows({ data, quoteErrorIndexes }) {
   return rows;
 }
 
-/**
- * @param {Buffer} bytes
- * @param {ReadOptions} options
- * @returns {Promise<ReadResult>}
- */
-async function extractTable(bytes, options) {
+async function extractTable(bytes: Buffer, options: ReadOptions): Promise<ReadResult> {
   const isWorkbook = bytes.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE;
   const sheets = (isWorkbook ? await readWorkbook(bytes) : [readCsv(bytes, options)])
     .map(sheet => ({ ...sheet, rows: listRows(sheet) }))
@@ -61,11 +61,13 @@ async function extractTable(bytes, options) {
     .filter((_, index) => index === (options.sheetIndex ?? index))
     .flatMap(sheet => sheet.rows.slice(0, HEADER_SEARCH_ROW_COUNT).map(row => ({ ...row, sheet })));
   const header = findHeader(candidates, options.headerKeys);
-  if (
-    !header ||
-    isRecordRow(header.cells, options.headerKeys) ||
-    /[^\P{Cc}\s]/u.test(header.cells.join())
-  ) {
+  if (header?.cells.some(cell => typeof cell === 'string' && CONTROL_CHARACTER.test(cell))) {
+    return {
+      code: 'import_unreadable',
+      message: 'file is neither XLSX nor CSV in UTF-8 or a Windows code page',
+    };
+  }
+  if (!header || isRecordRow(header.cells, options.headerKeys)) {
     return { code: 'import_unreadable', message: 'file has no header row of text' };
   }
   const { sheet, rowNumber, cells } = header;
@@ -77,6 +79,7 @@ async function extractTable(bytes, options) {
     sheetNames: sheets.map(({ name }) => name),
     sheetIndex: sheets.indexOf(sheet),
     encoding: sheet.encoding ?? null,
+    hasDecodingError: sheet.hasDecodingError,
     header: { rowNumber, cells },
     rows,
   };
@@ -84,9 +87,9 @@ async function extractTable(bytes, options) {
 
 const result = await extractTable(
   await buffer(process.stdin),
-  JSON.parse(String(process.argv[2])),
-).catch(error => ({
+  JSON.parse(String(process.argv[2])) as ReadOptions,
+).catch((error: unknown): ReadResult => ({
   code: error instanceof InflationLimitError ? 'import_too_large' : 'import_unreadable',
-  message: String(error).slice(0, MAX_CELL_LENGTH),
+  message: String(error).slice(0, MAX_MESSAGE_LENGTH),
 }));
 process.stdout.write(JSON.stringify(result));

@@ -1,9 +1,7 @@
-// The entry point of a child process: `node pdfTextProcess.js <pdfPath>` prints the PDF's text.
-// It is JavaScript so that it runs without a loader from both src/ and dist/.
+// The entry point of a child process. It prints the text of the PDF whose path is its argument.
+import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
-import process from 'node:process';
-import { setInterval } from 'node:timers';
-import { isMainThread, Worker, workerData } from 'node:worker_threads';
+import { Worker } from 'node:worker_threads';
 import { getDocumentProxy } from 'unpdf';
 
 const MAX_PAGE_COUNT = 100;
@@ -11,8 +9,7 @@ const MAX_TEXT_LENGTH = 100_000;
 const MAX_MEMORY_BYTES = 384 * 1024 * 1024;
 const MEMORY_CHECK_INTERVAL_MS = 20;
 
-/** @param {string} pdfPath */
-async function readText(pdfPath) {
+async function readText(pdfPath: string): Promise<string> {
   const bytes = new Uint8Array(await readFile(pdfPath));
   const pdf = await getDocumentProxy(bytes, { verbosity: 0 });
   const pageCount = Math.min(pdf.numPages, MAX_PAGE_COUNT);
@@ -29,15 +26,20 @@ async function readText(pdfPath) {
   return text.slice(0, MAX_TEXT_LENGTH);
 }
 
-// V8's heap limit does not cover the buffers that a compressed stream expands into, so the main
-// thread watches the memory of the whole process while a worker thread parses.
-if (isMainThread) {
-  new Worker(import.meta.filename, { workerData: process.argv[2] });
-  setInterval(() => {
-    if (process.memoryUsage.rss() > MAX_MEMORY_BYTES) {
+/**
+ * V8's heap limit does not cover the buffers that a compressed stream expands into. The check has
+ * its own thread, because parsing blocks this one, and is a string, because that thread has no loader.
+ */
+async function startMemoryWatchdog(): Promise<void> {
+  const script = `setInterval(() => {
+    if (process.memoryUsage.rss() > ${MAX_MEMORY_BYTES}) {
       process.kill(process.pid, 'SIGKILL');
     }
-  }, MEMORY_CHECK_INTERVAL_MS).unref();
-} else {
-  process.stdout.write(await readText(workerData));
+  }, ${MEMORY_CHECK_INTERVAL_MS});`;
+  const worker = new Worker(script, { eval: true });
+  await once(worker, 'online');
+  worker.unref();
 }
+
+await startMemoryWatchdog();
+process.stdout.write(await readText(String(process.argv[2])));

@@ -1,7 +1,7 @@
-import { Buffer } from 'node:buffer';
 import { mapValues } from 'es-toolkit';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
+import type { RawSheet } from './tableReader.ts';
 
 const MAX_INFLATED_BYTES = 64 * 1024 * 1024;
 /** Deflate expands about 1,000 times at most, so one step overshoots the limit by up to 8 MB. */
@@ -13,13 +13,9 @@ const UNCALCULATED_CELL = /<c ([^<>]*)><f\b[^<>]*>(?:[^<]*<\/f>)?(<v ?\/>|<v><\/
 
 export class InflationLimitError extends Error {}
 
-/**
- * Returns the XML parts by path. It counts the inflated bytes, because declared sizes can be false.
- * @param {Buffer} bytes
- */
-function inflateParts(bytes) {
-  /** @type {Record<string, Uint8Array[]>} */
-  const chunksByPath = {};
+/** Returns the XML parts by path. It counts the inflated bytes, because declared sizes can be false. */
+function inflateParts(bytes: Buffer): Record<string, Buffer> {
+  const chunksByPath: Record<string, Uint8Array[]> = {};
   let inflatedBytes = 0;
   const unzip = new Unzip(entry => {
     if (/\.(xml|rels)$/.test(entry.name)) {
@@ -44,15 +40,12 @@ function inflateParts(bytes) {
   return mapValues(chunksByPath, chunks => Buffer.concat(chunks));
 }
 
-/**
- * Turns failed and uncalculated formulas into error text. read-excel-file reads both as blank.
- * @param {Buffer} part
- */
-function exposeFormulaErrors(part) {
+/** Turns failed and uncalculated formulas into error text. read-excel-file reads both as blank. */
+function exposeFormulaErrors(part: Buffer): Buffer {
   const xml = part
     .toString()
     .replace(ERROR_CELL_TYPE, '$1t="str"')
-    .replace(UNCALCULATED_CELL, (cell, attributes, emptyValue) =>
+    .replace(UNCALCULATED_CELL, (cell, attributes: string, emptyValue?: string) =>
       emptyValue && attributes.includes('t="str"')
         ? cell
         : `<c ${attributes.replace(/\bt="\w+"/, '')} t="str"><v>#CALC!</v></c>`,
@@ -60,11 +53,7 @@ function exposeFormulaErrors(part) {
   return Buffer.from(xml);
 }
 
-/**
- * @param {Buffer} bytes
- * @returns {Promise<import('./tableReader.ts').RawSheet[]>}
- */
-export async function readWorkbook(bytes) {
+export async function readWorkbook(bytes: Buffer): Promise<RawSheet[]> {
   const archive = zipSync(mapValues(inflateParts(bytes), exposeFormulaErrors), { level: 0 });
   const sheets = await readExcelFile(Buffer.from(archive.buffer));
   return sheets.map(({ sheet, data }) => ({ name: sheet, data }));
