@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import dayjs from 'dayjs';
 import { requireSuccess } from '../../server/scripts/apiClient.ts';
+import { runQuery } from '../../server/scripts/databases.ts';
 import type { SeedTeam } from './seedContext.mts';
 
 const HOLIDAYS: Record<string, string> = {
@@ -72,4 +73,17 @@ export async function seedLeave(team: SeedTeam): Promise<void> {
       await requireSuccess(team.admin.post(`/leave/requests/${input.id}/${action}`, body));
     }
   }
+}
+
+/** The API takes no time for a request. Sick leave is reported on the day, other leave ahead. */
+export async function backdateLeaveRequests(databaseUrl: string, companyId: string): Promise<void> {
+  await runQuery(
+    databaseUrl,
+    `update leave_requests
+     set created_at = least(
+       start - case type when 'sick' then 0 else 21 end + time '08:40',
+       created_at - interval '1 day')
+     where company_id = $1`,
+    [companyId],
+  );
 }

@@ -17,7 +17,7 @@ interface SeedTask {
   creator?: keyof SeedTeam;
   assignee?: keyof SeedTeam;
   dueDayOffset?: number;
-  comments?: [author: keyof SeedTeam, text: string][];
+  comments?: [author: keyof SeedTeam, hoursAgo: number, text: string][];
 }
 
 const CURRENT_TASKS: SeedTask[] = [
@@ -42,7 +42,7 @@ const CURRENT_TASKS: SeedTask[] = [
     assignee: 'finance',
     dueDayOffset: 1,
     status: 'in_progress',
-    comments: [['finance', 'They promised a transfer by Friday.']],
+    comments: [['finance', 46, 'They promised a transfer by Friday.']],
   },
   { title: 'Deliver order 1042 to Pier Cafe', assignee: 'driver', dueDayOffset: 1 },
   { title: 'Service the forklift', assignee: 'staff', dueDayOffset: 5 },
@@ -52,7 +52,7 @@ const CURRENT_TASKS: SeedTask[] = [
     assignee: 'staff',
     dueDayOffset: 0,
     status: 'in_progress',
-    comments: [['staff', 'Top two shelves are done. The rest after lunch.']],
+    comments: [['staff', 1.3, 'Top two shelves are done. The rest after lunch.']],
   },
   { title: 'Return the damaged pallets', assignee: 'staff', dueDayOffset: -1 },
   {
@@ -64,8 +64,8 @@ const CURRENT_TASKS: SeedTask[] = [
     dueDayOffset: -3,
     priority: 'high',
     comments: [
-      ['admin', 'Waiting for the new freight rates before I send it.'],
-      ['finance', 'Delta Freight confirmed: up 3% from next month.'],
+      ['admin', 27, 'Waiting for the new freight rates before I send it.'],
+      ['finance', 2.8, 'Delta Freight confirmed: up 3% from next month.'],
     ],
   },
 ];
@@ -113,8 +113,8 @@ async function seedTask(team: SeedTeam, task: SeedTask) {
   for (const nextStatus of STATUS_PATHS[status]) {
     await requireSuccess(team[assignee ?? creator].patch(`/tasks/${id}`, { status: nextStatus }));
   }
-  for (const [index, [author, text]] of comments.entries()) {
-    const at = getRelativeTimestamp(index + 1 - comments.length);
+  for (const [author, hoursAgo, text] of comments) {
+    const at = getRelativeTimestamp(-hoursAgo / 24);
     await requireSuccess(
       team[author].post(`/tasks/${id}/comments`, { id: randomUUID(), text, at }),
     );
