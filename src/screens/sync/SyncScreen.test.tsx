@@ -3,12 +3,15 @@ import { createTestItem, createTestMovement } from '../../../dev/testing/factori
 import {
   advanceTime,
   applyChange,
+  createSignedInDevice,
   fillField,
   press,
   renderApp,
   restartApp,
+  startApp,
 } from '../../../dev/testing/renderApp';
 import { createTestCompany } from '../../../dev/testing/testCompany';
+import { getStoragePath } from '../../state/persistence/storagePaths';
 
 const ISSUE = { action: 'Issue', field: 'Quantity', quantity: '80' };
 const COUNT = { action: 'Adjust', field: 'Counted quantity', quantity: '98' };
@@ -88,6 +91,31 @@ it('lets the user keep a count that conflicted while offline', async () => {
   await press('Keep count of 98 rolls');
 
   expect(getServerQuantity()).toBe('98');
+});
+
+describe('an unreadable write', () => {
+  async function openMoreWithUnreadableWrite() {
+    const { staff } = createTestCompany();
+    const device = await createSignedInDevice(staff);
+    await device.services.keyValueStorage.setItem(`${getStoragePath(staff, 'queue')}/1`, '{');
+    await startApp(device);
+    await press('More', 'tab');
+  }
+
+  it('is counted as needing attention on the More tab', async () => {
+    await openMoreWithUnreadableWrite();
+
+    expect(screen.getByText('1 needs attention')).toBeOnTheScreen();
+  });
+
+  it('is not reported as synced', async () => {
+    await openMoreWithUnreadableWrite();
+
+    await press(/^Sync/);
+
+    expect(screen.getByText(/^1 change on this phone can’t be read/)).toBeOnTheScreen();
+    expect(screen.queryByText('Everything is synced')).toBeNull();
+  });
 });
 
 describe('a removed member', () => {

@@ -1,10 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
-
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { CardList } from '../../components/lists/CardList';
 import type { ListSection } from '../../components/lists/listEntries';
-
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { LOCAL_STATE } from '../../state/api/loadState';
@@ -69,7 +67,7 @@ export function SyncScreen(): ReactElement {
         }
         empty={{
           icon: 'cloud-done-outline',
-          title: 'Everything is synced',
+          title: unreadableCount > 0 ? 'Everything else is synced' : 'Everything is synced',
           message: 'Changes you make offline wait here until they’re sent.',
         }}
       />

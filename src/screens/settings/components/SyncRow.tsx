@@ -8,12 +8,12 @@ import { formatCount } from '../../../utils/text';
 
 function describeQueue(
   queuedCount: number,
-  stoppedCount: number,
+  attentionCount: number,
 ): Pick<MenuRowProps, 'badge' | 'detail'> {
-  if (stoppedCount > 0) {
+  if (attentionCount > 0) {
     return {
       badge: {
-        label: formatCount(stoppedCount, 'needs attention', 'need attention'),
+        label: formatCount(attentionCount, 'needs attention', 'need attention'),
         tone: 'error',
       },
     };
@@ -28,11 +28,12 @@ export function SyncRow(): ReactElement {
   const navigation = useNavigation();
   const queuedCount = useAppSelector(state => selectQueuedWrites(state).length);
   const stoppedCount = useAppSelector(state => selectStoppedWrites(state).length);
+  const unreadableCount = useAppSelector(state => state.queue.unreadableCount);
   return (
     <MenuRow
       title="Sync"
       icon="sync-outline"
-      {...describeQueue(queuedCount, stoppedCount)}
+      {...describeQueue(queuedCount, stoppedCount + unreadableCount)}
       onPress={() => navigation.navigate('Sync')}
     />
   );
