@@ -1,3 +1,4 @@
+import { openMoreRow } from '../support/accountSteps';
 import {
   addTestMember,
   createRecord,
@@ -57,8 +58,7 @@ test('company settings', async ({ openApp }) => {
 
 test('company members', async ({ openApp }) => {
   const app = await openApp(await signInSeededUser('admin'));
-  await app.openTab('More');
-  await app.press(/^Members/);
+  await openMoreRow(app, /^Members/);
   await app.waitForText('4 people');
   await captureScreen(app, 'members-list');
   for (const [action, expectedText, name] of [
@@ -76,11 +76,34 @@ test('company members', async ({ openApp }) => {
   await captureScreen(app, 'members-invite');
 });
 
+test('company tasks of former members', async ({ openApp }) => {
+  const admin = await createTestCompany({ name: 'Harbor Supply' });
+  await addTestMember(admin, 'finance', 'Farah Haddad');
+  for (const [displayName, titles] of [
+    ['Ben Okafor', ['Count aisle B', 'Service the forklift']],
+    [LONG_MEMBER_NAME, ['Order packing tape']],
+  ]) {
+    const member = await addTestMember(admin, 'staff', displayName);
+    for (const title of titles) {
+      await createRecord(admin, '/tasks', { title, assigneeId: member.userId });
+    }
+    await member.delete(`/members/${member.userId}`);
+  }
+  const app = await openApp(admin);
+  await app.waitForText(/^Ben Okafor has left/);
+  await captureScreen(app, 'home-reassign');
+  await openMoreRow(app, /^Members/);
+  await app.waitForText('2 people');
+  await captureScreen(app, 'members-reassign');
+  await app.getByRole('button', 'Reassign').first().click();
+  await app.waitForText(/^Reassign .* to$/);
+  await captureScreen(app, 'members-reassign-sheet');
+});
+
 test('company invitations', async ({ openApp }) => {
   const admin = await createTestCompany();
   const app = await openApp(admin);
-  await app.openTab('More');
-  await app.press(/^Members/);
+  await openMoreRow(app, /^Members/);
   await app.press(/^Invitations/);
   await app.waitForText('Bring your team in');
   await captureScreen(app, 'invites-empty');

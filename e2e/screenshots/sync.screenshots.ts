@@ -41,4 +41,7 @@ test('sync', async ({ openApp }) => {
   await app.restart();
   await app.waitForText('Access ended');
   await captureScreen(app, 'sync-membership-ended');
+  await app.press('Discard and continue');
+  await app.waitForText('Cancel');
+  await captureScreen(app, 'sync-membership-ended-discard');
 });

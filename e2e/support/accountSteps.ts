@@ -15,9 +15,13 @@ export async function addVirtualAuthenticator({ page }) {
   });
 }
 
-export async function openSettingsRow(app, name) {
+export async function openMoreRow(app, name) {
   await app.openTab('More');
-  await app.press(/^Settings/);
+  await app.press(name);
+}
+
+export async function openSettingsRow(app, name) {
+  await openMoreRow(app, /^Settings/);
   await app.press(name);
 }
 

@@ -18,6 +18,14 @@ async function changeRole(name, roleLabel) {
   await press('Save role');
 }
 
+async function removeStaffAndReassignToAdmin() {
+  await press(/Ben Okafor/);
+  await press('Remove from company');
+  await press(/^Reassign 1 open task to/);
+  await press('Ada Lindqvist');
+  await press('Remove member');
+}
+
 it('shows staff the names without addresses or actions', async () => {
   await openMembers(createTestCompany().staff);
 
@@ -63,19 +71,35 @@ it("drops the former admin's Finance tab after a transfer", async () => {
   expect(screen.queryByRole('tab', { name: 'Finance' })).toBeNull();
 });
 
-it('removes a member and reassigns their open tasks', async () => {
-  const { admin, staff } = createTestCompany();
-  const { id } = createTestTask(staff);
-  await openMembers(admin);
+it('removes a member from the list', async () => {
+  await openMembers(createTestCompany().admin);
   await press(/Ben Okafor/);
   await press('Remove from company');
-  await press(/^Reassign 1 open task to/);
-  await press('Ada Lindqvist');
 
   await press('Remove member');
 
   expect(screen.getByText('2 people')).toBeOnTheScreen();
+});
+
+it('reassigns the open tasks of a member who is removed', async () => {
+  const { admin, staff } = createTestCompany();
+  const { id } = createTestTask(staff);
+  await openMembers(admin);
+
+  await removeStaffAndReassignToAdmin();
+
   expect(admin.call('getTask', { id }).assigneeId).toBe(admin.userId);
+});
+
+it('does not offer to reassign the tasks that a removal has reassigned', async () => {
+  const { backend, admin, staff } = createTestCompany();
+  createTestTask(staff);
+  await openMembers(admin);
+  backend.subscriptions.clear();
+
+  await removeStaffAndReassignToAdmin();
+
+  expect(screen.queryByRole('button', { name: 'Reassign' })).toBeNull();
 });
 
 it('offers to reassign the open tasks of a member who has left', async () => {
@@ -86,7 +110,9 @@ it('offers to reassign the open tasks of a member who has left', async () => {
 
   await press('Reassign');
   await applyChange(() =>
-    fireEvent.press(within(screen.getByLabelText('Reassign to')).getByText('Farah Haddad')),
+    fireEvent.press(
+      within(screen.getByLabelText('Reassign 1 open task to')).getByText('Farah Haddad'),
+    ),
   );
 
   expect(admin.call('getTask', { id }).assigneeId).toBe(finance.userId);

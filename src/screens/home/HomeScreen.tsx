@@ -22,8 +22,8 @@ export function HomeScreen(): ReactElement {
         <LoadFailureNotice state={state} />
         <WorkingSetTiles />
         {canSeeFinance && <SummaryTiles />}
-        {state.isLoaded && <FirstSteps />}
         {isAdmin && <ReassignTasksNotices />}
+        {state.isLoaded && <FirstSteps />}
         <ShortcutRow />
         {state.isLoaded ? <AttentionSection /> : !state.failure && <SkeletonRows />}
       </ScreenScrollView>

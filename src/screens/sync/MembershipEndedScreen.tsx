@@ -12,6 +12,7 @@ import { useAppSelector } from '../../state/hooks';
 import { selectQueuedWrites } from '../../state/offlineQueue/queueSlice';
 import { useSession } from '../../state/session/sessionContext';
 import { useSessionActions } from '../../state/session/useSessionActions';
+import { formatCount } from '../../utils/text';
 import { WriteSummaryRow } from './components/WriteSummaryRow';
 
 /** Shows a removed member their unsent writes before those are cleared. */
@@ -77,8 +78,8 @@ export function MembershipEndedScreen(): ReactElement {
       />
       {isConfirming && (
         <ConfirmDialog
-          title="Discard these changes?"
-          message="They’ll be removed from this phone for good."
+          title={`Discard ${formatCount(writes.length, 'change')}?`}
+          message="This can’t be undone. To keep a copy, share the list first."
           confirmLabel="Discard"
           isLoading={leave.isRunning}
           onConfirm={leave.run}

@@ -4,22 +4,31 @@ import { useState, type ReactElement } from 'react';
 import { presentSuccess } from '../../../components/feedback/toasts';
 import { useAction } from '../../../components/feedback/useAction';
 import { SearchSheet } from '../../../components/modals/SearchSheet';
+import { Avatar } from '../../../components/ui/Avatar';
 import { Notice } from '../../../components/ui/Notice';
 import { useRemoveMemberMutation } from '../../../state/api/generated/endpoints';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import type { RootState } from '../../../state/store';
-import { selectActiveMembers, useMemberNames } from '../../../state/workingSet/members';
+import { useMemberNames } from '../../../state/workingSet/members';
 import { selectOpenTasks, taskSet } from '../../../state/workingSet/tasks';
 import { formatCount } from '../../../utils/text';
+import { useReassignmentOptions } from '../hooks/useReassignmentOptions';
 
-/** The number of open tasks of each assignee who is no longer an active member. */
-const selectOrphanedTaskCounts = createSelector(
+interface FormerAssignee {
+  userId: string;
+  taskCount: number;
+}
+
+/** The assignees of open tasks who are no longer active members. */
+const selectFormerAssignees = createSelector(
   [selectOpenTasks, (state: RootState) => state.members],
   (tasks, { entities, isLoaded }) => {
     const orphanedTasks = tasks.filter(
       ({ assigneeId }) => isLoaded && assigneeId && entities[assigneeId]?.status !== 'active',
     );
-    return Object.entries(countBy(orphanedTasks, task => task.assigneeId));
+    return Object.entries(countBy(orphanedTasks, task => task.assigneeId)).map(
+      ([userId, taskCount]): FormerAssignee => ({ userId, taskCount }),
+    );
   },
 );
 
@@ -27,9 +36,9 @@ const selectOrphanedTaskCounts = createSelector(
 export function ReassignTasksNotices(): ReactElement {
   const dispatch = useAppDispatch();
   const getMemberName = useMemberNames();
-  const members = useAppSelector(selectActiveMembers);
-  const taskCounts = useAppSelector(selectOrphanedTaskCounts);
-  const [formerUserId, setFormerUserId] = useState<string>();
+  const formerAssignees = useAppSelector(selectFormerAssignees);
+  const [selectedAssignee, setSelectedAssignee] = useState<FormerAssignee>();
+  const options = useReassignmentOptions(selectedAssignee?.userId);
   const [removeMember] = useRemoveMemberMutation();
   const reassign = useAction(
     'Couldn’t reassign the tasks.',
@@ -42,22 +51,23 @@ export function ReassignTasksNotices(): ReactElement {
 
   return (
     <>
-      {taskCounts.map(([userId, taskCount]) => (
+      {formerAssignees.map(({ userId, taskCount }) => (
         <Notice
           key={userId}
           tone="warning"
           icon="person-remove-outline"
-          message={`${getMemberName(userId)} left ${formatCount(taskCount, 'open task')}.`}
-          action={{ label: 'Reassign', onPress: () => setFormerUserId(userId) }}
+          message={`${getMemberName(userId)} has left, with ${formatCount(taskCount, 'task')} still open.`}
+          action={{ label: 'Reassign', onPress: () => setSelectedAssignee({ userId, taskCount }) }}
         />
       ))}
-      {formerUserId !== undefined && (
+      {selectedAssignee && (
         <SearchSheet<string>
-          title="Reassign to"
-          options={members.map(member => ({ value: member.userId, label: member.displayName }))}
-          value={formerUserId}
-          onChange={userId => reassign.run(formerUserId, userId)}
-          onClose={() => setFormerUserId(undefined)}
+          title={`Reassign ${formatCount(selectedAssignee.taskCount, 'open task')} to`}
+          options={options}
+          renderLeading={({ label }) => <Avatar name={label} size={36} />}
+          value={selectedAssignee.userId}
+          onChange={userId => reassign.run(selectedAssignee.userId, userId)}
+          onClose={() => setSelectedAssignee(undefined)}
         />
       )}
     </>

@@ -6,26 +6,34 @@ import { SearchSelectField } from '../../../components/forms/SearchSelectField';
 import { useSubmit } from '../../../components/forms/useSubmit';
 import { Sheet } from '../../../components/modals/Sheet';
 import { useSheet } from '../../../components/modals/useSheet';
+import { Avatar } from '../../../components/ui/Avatar';
 import { Button } from '../../../components/ui/Button';
+import { IconDisc } from '../../../components/ui/IconDisc';
 import { Text } from '../../../components/ui/Text';
 import { useRemoveMemberMutation } from '../../../state/api/generated/endpoints';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
-import { memberSet, selectActiveMembers } from '../../../state/workingSet/members';
-import { selectOpenTasks } from '../../../state/workingSet/tasks';
+import { memberSet } from '../../../state/workingSet/members';
+import { selectOpenTasksOfAssignee, taskSet } from '../../../state/workingSet/tasks';
+import type { Option } from '../../../types/options';
 import { formatCount } from '../../../utils/text';
+import { useReassignmentOptions } from '../hooks/useReassignmentOptions';
 import type { MemberModalProps } from './memberModalProps';
+
+function renderAvatar({ value, label }: Option<string | null>): ReactElement {
+  return value ? (
+    <Avatar name={label} size={36} />
+  ) : (
+    <IconDisc icon="close" tone="neutral" size={36} />
+  );
+}
 
 export function RemoveMemberSheet({ member, onClose }: MemberModalProps): ReactElement {
   const { userId, displayName } = member;
   const dispatch = useAppDispatch();
   const sheet = useSheet(onClose);
   const [removeMember] = useRemoveMemberMutation();
-  const openTaskCount = useAppSelector(selectOpenTasks).filter(
-    task => task.assigneeId === userId,
-  ).length;
-  const assigneeOptions = useAppSelector(selectActiveMembers)
-    .filter(other => other.userId !== userId)
-    .map(other => ({ value: other.userId, label: other.displayName }));
+  const openTaskCount = useAppSelector(state => selectOpenTasksOfAssignee(state, userId).length);
+  const assigneeOptions = useReassignmentOptions(userId);
   const form = useForm<{ reassignTasksTo: string | null }>({
     defaultValues: { reassignTasksTo: null },
   });
@@ -33,6 +41,9 @@ export function RemoveMemberSheet({ member, onClose }: MemberModalProps): ReactE
     failureTitle: 'Couldn’t remove the member.',
     async save({ reassignTasksTo }) {
       await removeMember({ userId, reassignTasksTo: reassignTasksTo ?? undefined }).unwrap();
+      if (reassignTasksTo) {
+        await dispatch(taskSet.refresh());
+      }
       dispatch(memberSet.receive([{ ...member, status: 'removed' }]));
       sheet.close(() => presentSuccess(`${displayName} was removed`));
     },
@@ -61,6 +72,7 @@ export function RemoveMemberSheet({ member, onClose }: MemberModalProps): ReactE
           name="reassignTasksTo"
           label={`Reassign ${formatCount(openTaskCount, 'open task')} to`}
           options={[{ value: null, label: 'Don’t reassign' }, ...assigneeOptions]}
+          renderLeading={renderAvatar}
         />
       )}
     </Sheet>
