@@ -1,4 +1,5 @@
 import { TEST_PASSWORD } from '../../dev/testLogins';
+import { openMoreRow, openSettingsRow } from '../support/accountSteps';
 import {
   addTestMember,
   createTestCompany,
@@ -7,12 +8,6 @@ import {
   waitForMail,
 } from '../support/backend';
 import { expect, test } from '../support/fixtures';
-
-async function openFromMore(app, rowName) {
-  await app.openTab('More');
-  await app.press(rowName);
-  return app;
-}
 
 test('creates Test Ltd in EUR and opens Home', async ({ openApp }) => {
   const user = await signUpUser();
@@ -51,7 +46,8 @@ test('acceptance 6: staff have no Finance tab and no form builder', async ({ ope
 
 test('an invited person signs up from the mail and joins with that role', async ({ openApp }) => {
   const email = generateEmail();
-  const adminApp = await openFromMore(await openApp(await createTestCompany()), /^Members/);
+  const adminApp = await openApp(await createTestCompany());
+  await openMoreRow(adminApp, /^Members/);
   await adminApp.press('Invite member');
   await adminApp.fillField('E-mail', email);
   await adminApp.selectOption('Role', 'Finance');
@@ -84,7 +80,8 @@ test("a role change reaches the member's open app", async ({ openApp }) => {
 test("a removal ends access in the member's open app", async ({ openApp }) => {
   const admin = await createTestCompany();
   const memberApp = await openApp(await addTestMember(admin, 'staff'));
-  const app = await openFromMore(await openApp(admin), /^Members/);
+  const app = await openApp(admin);
+  await openMoreRow(app, /^Members/);
 
   await app.press(/^Ben Okafor/);
   await app.press('Remove from company');
@@ -94,13 +91,13 @@ test("a removal ends access in the member's open app", async ({ openApp }) => {
 });
 
 test('deleting the company leads to Create Company', async ({ openApp }) => {
-  const app = await openFromMore(await openApp(await createTestCompany()), /^Settings/);
-  await app.press('Delete company');
+  const app = await openApp(await createTestCompany());
+  await openSettingsRow(app, 'Delete company');
   await app.waitForText('What is deleted');
 
   await app.press('Delete company');
   await app.fillField('Password', TEST_PASSWORD);
-  await app.press('Delete permanently');
+  await app.press('Delete for good');
 
   await expect(app.getText('Create your company')).toBeVisible();
 });

@@ -30,6 +30,16 @@ async function startCrashingApp() {
   return { device, reports };
 }
 
+async function raiseFatalError(error) {
+  const { device, reports } = await createReportingDevice();
+  const defaultHandler = jest.fn();
+  ErrorUtils.setGlobalHandler(defaultHandler);
+  reportUncaughtErrors(device.services);
+  ErrorUtils.getGlobalHandler()(error, true);
+  await advanceTime();
+  return { device, reports, defaultHandler };
+}
+
 it('reads the frames of a Hermes stack', () => {
   const error = new TypeError('x is undefined');
   error.stack = [
@@ -68,18 +78,19 @@ it('leads back to Home after a rendering error', async () => {
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
 });
 
-it('passes a fatal error on, and reports it once at the next start', async () => {
-  const { device, reports } = await createReportingDevice();
-  const defaultHandler = jest.fn();
+it("passes a fatal error to React Native's handler", async () => {
   const error = new TypeError('x is undefined');
-  ErrorUtils.setGlobalHandler(defaultHandler);
-  reportUncaughtErrors(device.services);
 
-  ErrorUtils.getGlobalHandler()(error, true);
-  await advanceTime();
-  await restartApp(await startApp(device));
+  const { defaultHandler } = await raiseFatalError(error);
 
   expect(defaultHandler).toHaveBeenCalledWith(error, true);
+});
+
+it('reports a fatal error once, at the next start', async () => {
+  const { device, reports } = await raiseFatalError(new TypeError('x is undefined'));
+
+  await restartApp(await startApp(device));
+
   expect(reports).toMatchObject([{ kind: 'fatal' }]);
 });
 

@@ -15,6 +15,7 @@ import { LIMITS } from '../../state/api/generated/limits';
 import { useCurrentUser } from '../../state/session/sessionContext';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
+import { SecurityRow } from '../settings/components/SecurityRow';
 import { NameField } from './components/NameField';
 import { useUserUpdate } from './hooks/useUserUpdate';
 
@@ -70,12 +71,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
           tone="info"
           onPress={() => navigation.navigate('ChangeEmail')}
         />
-        <MenuRow
-          title="Security"
-          detail="Passkeys and password"
-          icon="shield-checkmark-outline"
-          onPress={() => navigation.navigate('Security')}
-        />
+        <SecurityRow />
       </RowGroup>
     </FormScreen>
   );

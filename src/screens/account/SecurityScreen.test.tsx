@@ -24,6 +24,13 @@ async function openSecurity({ passkeys = [], hasPassword = true } = {}) {
   return { backend, staff, device: await openSettingsRow(staff, /Security/) };
 }
 
+async function changePassword(newPassword) {
+  await press(/Change password/);
+  await fillField('New password', newPassword);
+  await press('Continue');
+  await confirmWithPassword('Save password');
+}
+
 it('adds a passkey after the password', async () => {
   await openSecurity();
   await press('Add a passkey');
@@ -62,14 +69,18 @@ it('offers no removal of the last credential', async () => {
   expect(screen.queryByRole('button', { name: 'Remove 1Password' })).toBeNull();
 });
 
-it('changes the password and returns without asking to discard', async () => {
+it('changes the password', async () => {
   const { backend, staff } = await openSecurity();
-  await press(/Change password/);
-  await fillField('New password', 'a new password');
-  await press('Continue');
 
-  await confirmWithPassword('Save password');
+  await changePassword('a new password');
+
+  expect(backend.database.users.get(staff.userId).password).toBe('a new password');
+});
+
+it('returns from a saved password without asking to discard', async () => {
+  await openSecurity();
+
+  await changePassword('a new password');
 
   expect(await screen.findByText('No passkeys yet')).toBeOnTheScreen();
-  expect(backend.database.users.get(staff.userId).password).toBe('a new password');
 });

@@ -5,6 +5,7 @@ import { EmailField } from '../../components/forms/EmailField';
 import { Notice } from '../../components/ui/Notice';
 import { TextButton } from '../../components/ui/TextButton';
 import { useDeviceSelector } from '../../state/hooks';
+import { spacing } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 import { WelcomeHeader } from './components/AuthHeaders';
 import { AuthLayout } from './components/AuthLayout';
@@ -88,5 +89,5 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  resetLink: { alignSelf: 'flex-end', marginBottom: -12 },
+  resetLink: { alignSelf: 'flex-end', marginBottom: -spacing.md },
 });

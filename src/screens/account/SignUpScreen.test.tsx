@@ -25,6 +25,15 @@ function openInviteLink(backend) {
   return startApp(createTestDevice(backend));
 }
 
+async function signUpFromInviteLink() {
+  const { backend, staff } = createTestCompany();
+  backend.handlers.signUp = jest.fn(staff.signIn);
+  await openInviteLink(backend);
+  await fillProfile();
+  await submitPassword();
+  return backend.handlers;
+}
+
 it('marks an address that already has an account', async () => {
   await startApp(createTestDevice(createTestCompany().backend));
   await press('Create an account');
@@ -66,15 +75,15 @@ it('marks a wrong invitation code', async () => {
   expect(screen.getByText('This code is wrong or no longer valid')).toBeOnTheScreen();
 });
 
-it("sends the code of an invitation's link, and does not ask for it again", async () => {
-  const { backend, staff } = createTestCompany();
-  backend.handlers.signUp = jest.fn(staff.signIn);
-  await openInviteLink(backend);
-  await fillProfile();
+it("sends the code of an invitation's link", async () => {
+  const { signUp } = await signUpFromInviteLink();
 
-  await submitPassword();
+  expect(signUp.mock.calls[0][0].signUpInput.inviteCode).toBe(INVITE_CODE);
+});
 
-  expect(backend.handlers.signUp.mock.calls[0][0].signUpInput.inviteCode).toBe(INVITE_CODE);
+it('does not ask for a linked code again after signing up', async () => {
+  await signUpFromInviteLink();
+
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
 });
 

@@ -10,7 +10,7 @@ async function deleteCompany(admin, password) {
   await press('Delete company');
   await press('Delete company');
   await fillField('Password', password);
-  await press('Delete permanently');
+  await press('Delete for good');
 }
 
 it('deletes the company and leads to Create Company', async () => {

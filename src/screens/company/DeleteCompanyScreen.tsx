@@ -81,7 +81,7 @@ export function DeleteCompanyScreen(): ReactElement {
         <ReauthenticationSheet
           title={`Delete ${company.name}?`}
           message="All of its records and files are deleted for good."
-          confirmLabel="Delete permanently"
+          confirmLabel="Delete for good"
           tone="error"
           failureTitle="Couldn’t delete the company."
           onConfirm={confirmDeletion}

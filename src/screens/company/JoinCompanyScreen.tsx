@@ -4,16 +4,14 @@ import { ConnectionNotice } from '../../components/feedback/ConnectionNotice';
 import { CodeField } from '../../components/forms/CodeField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useSubmit } from '../../components/forms/useSubmit';
-import { Column } from '../../components/layout/Stacks';
 import { Card } from '../../components/ui/Card';
-import { IconDisc } from '../../components/ui/IconDisc';
-import { Text } from '../../components/ui/Text';
 import { TextButton } from '../../components/ui/TextButton';
 import { useAcceptInviteMutation } from '../../state/api/generated/endpoints';
 import { useDeviceDispatch, useDeviceSelector, useWorkspace } from '../../state/hooks';
 import { useCurrentUser } from '../../state/session/sessionContext';
 import { linkHandled } from '../../state/slices/linksSlice';
 import type { ScreenProps } from '../../types/navigation';
+import { FormIntro } from '../account/components/FormIntro';
 
 export function JoinCompanyScreen({ navigation }: ScreenProps<'JoinCompany'>): ReactElement {
   const { email, hasPendingInvite } = useCurrentUser();
@@ -52,16 +50,13 @@ export function JoinCompanyScreen({ navigation }: ScreenProps<'JoinCompany'>): R
       hasChanges={false}
     >
       <ConnectionNotice subject="Joining a company" />
+      <FormIntro
+        icon="mail-open-outline"
+        tone="primary"
+        title={hasPendingInvite ? 'You’ve been invited' : 'Have an invitation?'}
+        message={`Use the code from the invitation sent to ${email}.`}
+      />
       <Card>
-        <Column gap="sm" align="center">
-          <IconDisc icon="mail-open-outline" tone="primary" size={64} />
-          <Text role="heading" variant="title" align="center">
-            {hasPendingInvite ? 'You’ve been invited' : 'Have an invitation?'}
-          </Text>
-          <Text variant="rowTitle" weight="regular" color="textSecondary" align="center">
-            Use the code from the invitation sent to <Text variant="rowTitle">{email}</Text>.
-          </Text>
-        </Column>
         <CodeField
           control={form.control}
           name="code"

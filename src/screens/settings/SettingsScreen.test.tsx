@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { v4 as generateUuid } from 'uuid';
 import { getMemberships } from '../../../dev/testing/factories/company';
+import { createTestItem } from '../../../dev/testing/factories/stock';
 import {
   applyChange,
   fillField,
@@ -8,7 +9,6 @@ import {
   renderApp,
   restartApp,
 } from '../../../dev/testing/renderApp';
-import { createTestItem } from '../../../dev/testing/factories/stock';
 import { createTestCompany } from '../../../dev/testing/testCompany';
 
 async function openSettings(member) {

@@ -49,7 +49,6 @@ export function useSignUpForm(email: string, linkedInviteCode = ''): SignUpForm 
       invalid_code: 'inviteCode',
       invite_email_mismatch: 'inviteCode',
       invite_expired: 'inviteCode',
-      invite_not_pending: 'inviteCode',
     },
     async save({ password, inviteCode, ...values }) {
       const profile = { ...values, inviteCode: inviteCode.trim() || undefined };

@@ -8,13 +8,14 @@ import { useSheet } from '../../../components/modals/useSheet';
 import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
 import { useUpdateMemberMutation } from '../../../state/api/generated/endpoints';
-import { useWorkspace } from '../../../state/hooks';
+import { useAppDispatch, useWorkspace } from '../../../state/hooks';
 import { memberSet } from '../../../state/workingSet/members';
 import { ROLE_LABELS, ROLE_OPTIONS } from '../roleLabels';
 import type { MemberModalProps } from './memberModalProps';
 
 export function ChangeRoleSheet({ member, onClose }: MemberModalProps): ReactElement {
-  const { scope, store, refreshUser } = useWorkspace();
+  const dispatch = useAppDispatch();
+  const { scope, refreshUser } = useWorkspace();
   const sheet = useSheet(onClose);
   const [updateMember] = useUpdateMemberMutation();
   const form = useForm({ defaultValues: { role: member.role } });
@@ -28,7 +29,7 @@ export function ChangeRoleSheet({ member, onClose }: MemberModalProps): ReactEle
         userId: member.userId,
         updateMemberInput,
       }).unwrap();
-      store.dispatch(memberSet.receive([updatedMember]));
+      dispatch(memberSet.receive([updatedMember]));
       if (isCurrentUser) {
         await refreshUser();
       }

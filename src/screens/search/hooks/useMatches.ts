@@ -56,7 +56,7 @@ const selectLocalTasks = createSelector(
 export function useMatches(
   query: string,
   results: SearchResults = NO_RESULTS,
-  isCurrent = false,
+  isCurrent: boolean,
 ): Matches {
   const items = useAppSelector(selectActiveStockItems);
   const tasks = useAppSelector(selectLocalTasks);

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { MenuRow } from '../../../components/lists/MenuRow';
+import { SecurityRow } from './SecurityRow';
 import { SettingsGroup } from './SettingsGroup';
 import { SignOutRow } from './SignOutRow';
 
@@ -14,13 +15,7 @@ export function AccountSection(): ReactElement {
         icon="person-outline"
         onPress={() => navigation.navigate('Profile')}
       />
-      <MenuRow
-        title="Security"
-        detail="Passkeys and password"
-        icon="finger-print-outline"
-        tone="secondary"
-        onPress={() => navigation.navigate('Security')}
-      />
+      <SecurityRow />
       <SignOutRow />
     </SettingsGroup>
   );
