@@ -86,7 +86,7 @@ async function seedItem(
     }
   }
   await recordMovement(team.admin, 'adjust', finalQuantity + 6, 5);
-  await recordMovement(team.staff, 'issue', 6, 0.02, 'Order 1042');
+  await recordMovement(team.staff, 'issue', 6, 0.02 + index * 0.11, `Order ${1042 - index}`);
 }
 
 export async function seedStock(team: SeedTeam): Promise<void> {
