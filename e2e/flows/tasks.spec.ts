@@ -1,4 +1,4 @@
-import { addTestMember, createTestCompany } from '../support/backend';
+import { addTestMember, createRecord, createTestCompany } from '../support/backend';
 import { expect, test } from '../support/fixtures';
 
 async function openAllTasks(openApp, member) {
@@ -9,7 +9,16 @@ async function openAllTasks(openApp, member) {
   return app;
 }
 
-test('takes a task from its form to Done, with a comment', async ({ openApp }) => {
+async function openTask(openApp) {
+  const admin = await createTestCompany();
+  const staff = await addTestMember(admin, 'staff');
+  const app = await openAllTasks(openApp, admin);
+  await createRecord(admin, '/tasks', { title: 'Count aisle B', assigneeId: staff.userId });
+  await app.press(/^Count aisle B/);
+  return { app, listTasks: async () => (await staff.get('/tasks')).body.items };
+}
+
+test('creates a task with an assignee, a due date and a priority', async ({ openApp }) => {
   const admin = await createTestCompany();
   const staff = await addTestMember(admin, 'staff');
   const app = await openAllTasks(openApp, admin);
@@ -22,27 +31,37 @@ test('takes a task from its form to Done, with a comment', async ({ openApp }) =
   await app.pickDate(/^Due date/, '2099-03-02');
   await app.selectOption('Priority', 'High');
   await app.press('Save task');
-  await app.press(/^Count aisle B/);
-  await app.press('Start');
+
+  await expect(app.getText('Task assigned to Ben')).toBeVisible();
+  expect((await staff.get('/tasks')).body.items).toMatchObject([
+    { assigneeId: staff.userId, dueDate: '2099-03-02', priority: 'high' },
+  ]);
+});
+
+test('adds a comment to a task', async ({ openApp }) => {
+  const { app, listTasks } = await openTask(openApp);
+
   await app.fillField('Comment', 'All counted');
   await app.press('Send comment');
+
   await expect(app.getField('Comment')).toHaveValue('');
   await expect(app.getText('All counted')).toBeInViewport();
+  expect(await listTasks()).toMatchObject([{ commentCount: 1 }]);
+  await app.press('Back');
+  await expect(app.getByRole('button', /^Count aisle B.*Ben · 1 comment$/)).toBeVisible();
+});
+
+test('moves a task to Done', async ({ openApp }) => {
+  const { app, listTasks } = await openTask(openApp);
+
+  await app.press('Start');
   await app.press('Mark done');
   await app.press('Back');
   await app.openTab('By status');
   await app.press('Done', 'radio');
 
-  await expect(app.getByRole('button', /^Count aisle B.*Ben · 1 comment$/)).toBeVisible();
-  expect((await staff.get('/tasks')).body.items).toMatchObject([
-    {
-      assigneeId: staff.userId,
-      dueDate: '2099-03-02',
-      priority: 'high',
-      status: 'done',
-      commentCount: 1,
-    },
-  ]);
+  await expect(app.getByRole('button', /^Count aisle B.*Ben$/)).toBeVisible();
+  expect(await listTasks()).toMatchObject([{ status: 'done' }]);
 });
 
 async function createTaskOffline(openApp) {

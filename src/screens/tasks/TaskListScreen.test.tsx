@@ -4,7 +4,13 @@ import {
   finishTestTask,
   updateTestTask,
 } from '../../../dev/testing/factories/tasks';
-import { applyChange, fillField, press, renderApp } from '../../../dev/testing/renderApp';
+import {
+  advanceTime,
+  applyChange,
+  fillField,
+  press,
+  renderApp,
+} from '../../../dev/testing/renderApp';
 import { createTestCompany } from '../../../dev/testing/testCompany';
 
 function getTexts(pattern) {
@@ -57,6 +63,19 @@ it('finds a task by its description regardless of letter case and accents', asyn
   await fillField('Search title or description', 'CAFE');
 
   expect(getTexts(/^Job/)).toEqual(['Job 1']);
+});
+
+it('counts only the matching tasks in the status chips', async () => {
+  const { staff } = createTestCompany();
+  createTestTask(staff, { title: 'Job 1' });
+  createTestTask(staff, { title: 'Job 2' });
+  await renderApp(staff, 'Tasks');
+  await press('By status', 'tab');
+
+  await press('Search tasks');
+  await fillField('Search title or description', '2');
+
+  expect(screen.getByRole('radio', { name: 'To do · 1' })).toBeOnTheScreen();
 });
 
 it("advances the status by one step with the row's circle", async () => {
@@ -116,5 +135,69 @@ describe('under Done', () => {
     await press('To do · 1', 'radio');
 
     expect(screen.getByText('pending sync')).toBeOnTheScreen();
+  });
+});
+
+describe('searching done tasks', () => {
+  const RESPONSE_DELAY_MS = 5000;
+
+  async function openDoneSearch() {
+    const { staff } = createTestCompany();
+    finishTestTask(staff, createTestTask(staff, { title: 'Job 1' }));
+    finishTestTask(staff, createTestTask(staff, { title: 'Job 2' }));
+    const device = await renderApp(staff, 'Tasks');
+    await press('By status', 'tab');
+    await press('Done', 'radio');
+    await press('Search tasks');
+    device.faults.delayMs = RESPONSE_DELAY_MS;
+    return device;
+  }
+
+  it('keeps the previous rows until the response arrives', async () => {
+    await openDoneSearch();
+
+    await fillField('Search title or description', '2');
+    expect(getTexts(/^Job/)).toHaveLength(2);
+    await advanceTime(RESPONSE_DELAY_MS);
+
+    expect(getTexts(/^Job/)).toEqual(['Job 2']);
+  });
+
+  it('shows no skeleton after a search without matches', async () => {
+    await openDoneSearch();
+    await fillField('Search title or description', '3');
+    await advanceTime(RESPONSE_DELAY_MS);
+
+    await fillField('Search title or description', '34');
+
+    expect(screen.queryByLabelText('Loading')).toBeNull();
+  });
+
+  it('shows a skeleton while another status loads', async () => {
+    await openDoneSearch();
+    await fillField('Search title or description', '2');
+
+    await press('Cancelled', 'radio');
+
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  });
+
+  it('replaces the previous rows with the failure of the search', async () => {
+    const device = await openDoneSearch();
+    device.faults.status = 500;
+
+    await fillField('Search title or description', '2');
+    await advanceTime(RESPONSE_DELAY_MS);
+
+    expect(screen.getByText('Couldn’t load this')).toBeOnTheScreen();
+  });
+
+  it('searches the cached rows while offline', async () => {
+    const device = await openDoneSearch();
+    await applyChange(() => device.setOnline(false));
+
+    await fillField('Search title or description', '2');
+
+    expect(getTexts(/^Job/)).toEqual(['Job 2']);
   });
 });

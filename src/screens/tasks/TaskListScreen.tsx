@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { NO_MATCHES, type StatusViewProps } from '../../components/feedback/StatusView';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { CardList } from '../../components/lists/CardList';
@@ -65,8 +65,12 @@ export function TaskListScreen({ navigation, route }: TabRouteProps<'Tasks'>): R
     view === 'mine' ? selectOpenTasksOfAssignee(state, userId) : selectOpenTasks(state),
   );
   const hasTeamTasks = useAppSelector(state => selectOpenTasks(state).length > 0);
+  const matchingOpenTasks = useMemo(
+    () => filterBySearch(openTasks, trimmedSearch, getTaskSearchText),
+    [openTasks, trimmedSearch],
+  );
   const { state, sections } = useTaskSections(
-    openTasks,
+    matchingOpenTasks,
     view === 'status' ? status : undefined,
     trimmedSearch,
   );
@@ -111,11 +115,7 @@ export function TaskListScreen({ navigation, route }: TabRouteProps<'Tasks'>): R
         empty={trimmedSearch ? NO_MATCHES : emptyStatus}
         header={
           view === 'status' && (
-            <StatusChips
-              openTasks={filterBySearch(openTasks, trimmedSearch, getTaskSearchText)}
-              value={status}
-              onChange={setStatus}
-            />
+            <StatusChips openTasks={matchingOpenTasks} value={status} onChange={setStatus} />
           )
         }
       />

@@ -42,13 +42,21 @@ it("shows a colleague's comment live", async () => {
   expect(screen.getByText('Start at the top')).toBeOnTheScreen();
 });
 
-it('shows a comment as pending while offline and sends it on reconnect', async () => {
-  const { device, getStoredComments } = await openTask();
+it('shows a comment as pending while offline', async () => {
+  const { device } = await openTask();
   await applyChange(() => device.setOnline(false));
 
   await sendComment('Halfway');
+
   expect(screen.getByText('Halfway')).toBeOnTheScreen();
   expect(screen.getAllByText('pending sync')).not.toHaveLength(0);
+});
+
+it('sends an offline comment on reconnect', async () => {
+  const { device, getStoredComments } = await openTask();
+  await applyChange(() => device.setOnline(false));
+  await sendComment('Halfway');
+
   await applyChange(() => device.setOnline(true));
 
   expect(getStoredComments()).toEqual(['Halfway']);

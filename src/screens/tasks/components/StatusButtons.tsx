@@ -4,13 +4,13 @@ import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import { Button } from '../../../components/ui/Button';
 import { isOpenTask, type LocalTask } from '../../../state/workingSet/tasks';
 import { useStatusChange } from '../hooks/useStatusChange';
-import { NEXT_STEPS } from '../taskSteps';
+import { NEXT_TRANSITIONS } from '../statusTransitions';
 
 export function StatusButtons({ task }: { task: LocalTask }): ReactElement | null {
   const [isConfirming, setIsConfirming] = useState(false);
   const changeStatus = useStatusChange(task);
-  const step = NEXT_STEPS[task.status];
-  if (!step) {
+  const transition = NEXT_TRANSITIONS[task.status];
+  if (!transition) {
     return null;
   }
 
@@ -32,11 +32,11 @@ export function StatusButtons({ task }: { task: LocalTask }): ReactElement | nul
         />
       )}
       <Button
-        label={step.label}
-        icon={step.icon}
+        label={transition.label}
+        icon={transition.icon}
         variant={isOpenTask(task) ? 'solid' : 'tinted'}
         isFlexible
-        onPress={() => changeStatus(step.status)}
+        onPress={() => changeStatus(transition.status)}
       />
       {isConfirming && (
         <ConfirmDialog

@@ -3,16 +3,16 @@ import { presentToast } from '../../../components/feedback/toasts';
 import { IconButton } from '../../../components/ui/IconButton';
 import type { LocalTask } from '../../../state/workingSet/tasks';
 import { useStatusChange } from '../hooks/useStatusChange';
+import { NEXT_TRANSITIONS } from '../statusTransitions';
 import { STATUS_BADGES } from '../taskLabels';
-import { NEXT_STEPS } from '../taskSteps';
 
 /** Shows the status of a row's task, and advances it by one step. */
 export function StatusCircle({ task }: { task: LocalTask }): ReactElement {
   const changeStatus = useStatusChange(task);
   const { label, icon, tone } = STATUS_BADGES[task.status];
-  const step = NEXT_STEPS[task.status];
+  const transition = NEXT_TRANSITIONS[task.status];
 
-  // A finished task leaves the list, so the toast is the way back from a stray tap.
+  // A done task is removed from the list, so the toast offers to revert an accidental tap.
   function offerReopen() {
     presentToast({
       kind: 'success',
@@ -25,10 +25,11 @@ export function StatusCircle({ task }: { task: LocalTask }): ReactElement {
     <IconButton
       icon={icon}
       color={tone}
-      label={`${step?.label ?? label}: ${task.title}`}
-      isDisabled={!step}
+      label={`${transition?.label ?? label}: ${task.title}`}
+      isDisabled={!transition}
       onPress={() =>
-        step && changeStatus(step.status, step.status === 'done' ? offerReopen : undefined)
+        transition &&
+        changeStatus(transition.status, transition.status === 'done' ? offerReopen : undefined)
       }
     />
   );

@@ -11,8 +11,8 @@ import { Notice } from '../../../components/ui/Notice';
 import { describeFailure } from '../../../state/api/failureMessages';
 import { LIMITS } from '../../../state/api/generated/limits';
 import { useTaskForm, type TaskFormOptions } from '../hooks/useTaskForm';
+import { getReachableStatuses } from '../statusTransitions';
 import { PRIORITY_LABELS, STATUS_BADGES } from '../taskLabels';
-import { getReachableStatuses } from '../taskSteps';
 import { AssigneeField } from './AssigneeField';
 
 const TASK_LIMITS = LIMITS.CreateTaskInput;

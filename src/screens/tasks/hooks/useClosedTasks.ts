@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import uniqBy from 'lodash/uniqBy';
+import differenceBy from 'lodash/differenceBy';
 import { useMemo } from 'react';
 import type { TaskStatus } from '../../../state/api/generated/endpoints';
 import { useListTasksPagesInfiniteQuery } from '../../../state/api/generated/pagedEndpoints';
@@ -21,20 +21,27 @@ export function useClosedTasks(
   const isOnline = useIsOnline();
   const debouncedSearch = useDebouncedValue(search);
   const serverSearch = isOnline && debouncedSearch ? debouncedSearch : undefined;
+  const query = useListTasksPagesInfiniteQuery(
+    status ? { status, search: serverSearch } : skipToken,
+  );
+  // While a search is in flight, `data` is the result of the previous arguments.
+  const keepsPreviousRows =
+    serverSearch !== undefined &&
+    query.isFetching &&
+    query.data?.pages[0]?.items.every(task => task.status === status);
   const { items: pagedTasks, ...state } = usePagedList(
-    useListTasksPagesInfiniteQuery(status ? { status, search: serverSearch } : skipToken),
+    keepsPreviousRows ? { ...query, currentData: query.currentData ?? query.data } : query,
   );
   const localTasks = useAppSelector(selectTasks);
 
   const tasks = useMemo(() => {
-    if (!status) {
-      return [];
-    }
-    const closedTasks = uniqBy([...localTasks, ...pagedTasks], 'id')
-      .filter(task => task.status === status)
-      .sort((left, right) => compareText(right.updatedAt, left.updatedAt));
-    return filterBySearch(closedTasks, search, getTaskSearchText);
-  }, [localTasks, pagedTasks, status, search]);
+    const localTasksOfStatus = localTasks.filter(task => task.status === status);
+    const otherTasks = differenceBy(pagedTasks, localTasks, 'id');
+    return [
+      ...filterBySearch(localTasksOfStatus, search, getTaskSearchText),
+      ...(isOnline ? otherTasks : filterBySearch(otherTasks, search, getTaskSearchText)),
+    ].sort((left, right) => compareText(right.updatedAt, left.updatedAt));
+  }, [localTasks, pagedTasks, status, search, isOnline]);
 
   return { state, tasks };
 }

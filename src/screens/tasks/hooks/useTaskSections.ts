@@ -4,14 +4,8 @@ import type { ListSection } from '../../../components/lists/listEntries';
 import type { TaskStatus } from '../../../state/api/generated/endpoints';
 import type { LoadState } from '../../../state/api/loadState';
 import { useCurrentMember } from '../../../state/session/sessionContext';
-import {
-  getTaskSearchText,
-  isOpenTask,
-  taskSet,
-  type LocalTask,
-} from '../../../state/workingSet/tasks';
+import { isOpenTask, taskSet, type LocalTask } from '../../../state/workingSet/tasks';
 import { useRecordSetState } from '../../../state/workingSet/useRecordSetState';
-import { filterBySearch } from '../../../utils/search';
 import { useClosedTasks } from './useClosedTasks';
 
 const DUE_GROUPS = ['Overdue', 'Today', 'Upcoming', 'No due date'] as const;
@@ -35,24 +29,27 @@ function groupByDueDate(tasks: LocalTask[], today: string): ListSection<LocalTas
   }));
 }
 
-/** Groups the `openTasks` that have `status` and match `search`. A closed `status` lists its own tasks. */
+/**
+ * Groups the `openTasks` that have `status`. For a closed `status`, it lists the tasks that match
+ * `closedTaskSearch` instead.
+ */
 export function useTaskSections(
   openTasks: LocalTask[],
   status: TaskStatus | undefined,
-  search: string,
+  closedTaskSearch: string,
 ): { state: LoadState; sections: ListSection<LocalTask>[] } {
   const { today } = useCurrentMember();
   const isClosedStatus = status !== undefined && !isOpenTask({ status });
   const openState = useRecordSetState(taskSet);
-  const closed = useClosedTasks(isClosedStatus ? status : undefined, search);
+  const closed = useClosedTasks(isClosedStatus ? status : undefined, closedTaskSearch);
 
   const sections = useMemo(() => {
     if (isClosedStatus) {
       return [{ items: closed.tasks }];
     }
     const tasks = status ? openTasks.filter(task => task.status === status) : openTasks;
-    return groupByDueDate(filterBySearch(tasks, search, getTaskSearchText), today);
-  }, [isClosedStatus, closed.tasks, openTasks, status, search, today]);
+    return groupByDueDate(tasks, today);
+  }, [isClosedStatus, closed.tasks, openTasks, status, today]);
 
   return { state: isClosedStatus ? closed.state : openState, sections };
 }
