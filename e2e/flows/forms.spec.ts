@@ -7,11 +7,17 @@ import {
   openTemplate,
   publishTemplate,
   startFieldDrag,
+  waitForFieldOrder,
 } from '../support/formSteps';
 
 const VEHICLE = { key: 'vehicle', label: 'Vehicle', type: 'choice', options: ['Van 1', 'Van 2'] };
 const ODOMETER = { key: 'odometer', label: 'Odometer', type: 'number', required: true };
 const DAMAGE = { key: 'damage', label: 'Damage', type: 'photo' };
+const NOTES = Array.from({ length: 24 }, (_, index) => ({
+  key: `note${index}`,
+  label: `Note ${index}`,
+  type: 'text',
+}));
 
 async function setUpTemplate(fields) {
   const admin = await createTestCompany();
@@ -55,12 +61,7 @@ test('acceptance 7: after version 2 is published, an old submission renders with
 test('acceptance 8: an empty required number blocks the submit and is marked', async ({
   openApp,
 }) => {
-  const notes = Array.from({ length: 12 }, (_, index) => ({
-    key: `note${index}`,
-    label: `Note ${index}`,
-    type: 'text',
-  }));
-  const { admin, listSubmissions } = await setUpTemplate([...notes, ODOMETER]);
+  const { admin, listSubmissions } = await setUpTemplate([...NOTES, ODOMETER]);
   const app = await openApp(admin);
   await openTemplate(app);
   await app.press('Fill in form');
@@ -90,7 +91,7 @@ test('sends a submission with a photo that was made offline, across a restart', 
   await app.press('Fill in form');
   await app.selectOption('Vehicle', 'Van 2');
   await app.fillField('Odometer', '-12,5');
-  await app.pickDate(/^Date/, '2027-01-11');
+  await app.pickDate(/^Date/, '2024-06-10');
   await app.press('Lights work', 'checkbox');
   await choosePhoto(app, 'Damage', await buildJpegBytes());
   await app.press('Submit');
@@ -101,23 +102,55 @@ test('sends a submission with a photo that was made offline, across a restart', 
   await expect
     .poll(listSubmissions)
     .toMatchObject([
-      { values: { vehicle: 'Van 2', odometer: -12.5, date: '2027-01-11', lights: true } },
+      { values: { vehicle: 'Van 2', odometer: -12.5, date: '2024-06-10', lights: true } },
     ]);
   const [{ values }] = await listSubmissions();
   const photo = await admin.get(`/archive/files/${values.damage}`);
   expect(photo.headers.get('Content-Type')).toBe('image/jpeg');
 });
 
-test('reorders fields by dragging', async ({ openApp }) => {
-  const { admin, path } = await setUpTemplate([VEHICLE, ODOMETER, DAMAGE]);
-  const app = await openApp(admin);
-  await openTemplate(app);
-  await openBuilder(app);
+test.describe('dragging a field', () => {
+  async function setUpBuilder(openApp, fields) {
+    const { admin, path } = await setUpTemplate(fields);
+    const app = await openApp(admin);
+    await openTemplate(app);
+    await openBuilder(app);
+    async function saveFields() {
+      await app.press('Save draft');
+      await app.waitForText('Version 2 is still a draft.');
+      return (await admin.get(path)).body.fields;
+    }
+    return { app, saveFields };
+  }
 
-  await startFieldDrag(app, 'Vehicle', 140);
-  await app.page.mouse.up();
-  await app.press('Save draft');
+  test('reorders the fields', async ({ openApp }) => {
+    const { app, saveFields } = await setUpBuilder(openApp, [VEHICLE, ODOMETER, DAMAGE]);
 
-  await app.waitForText('Version 2 is still a draft.');
-  expect((await admin.get(path)).body.fields).toMatchObject([ODOMETER, DAMAGE, VEHICLE]);
+    await startFieldDrag(app, 'Vehicle', 140);
+    await app.page.mouse.up();
+
+    expect(await saveFields()).toMatchObject([ODOMETER, DAMAGE, VEHICLE]);
+  });
+
+  test('scrolls to the last field at the bottom edge', async ({ openApp }) => {
+    const { app, saveFields } = await setUpBuilder(openApp, [VEHICLE, ...NOTES, DAMAGE]);
+
+    await startFieldDrag(app, 'Vehicle', 500);
+    await waitForFieldOrder(app, 'Damage', 'Vehicle');
+    await expect(app.getText('Damage')).toBeInViewport();
+    await app.page.mouse.up();
+
+    expect(await saveFields()).toMatchObject([...NOTES, DAMAGE, VEHICLE]);
+  });
+
+  test('scrolls to the first field at the top edge', async ({ openApp }) => {
+    const { app, saveFields } = await setUpBuilder(openApp, [VEHICLE, ...NOTES, DAMAGE]);
+
+    await startFieldDrag(app, 'Damage', -700);
+    await waitForFieldOrder(app, 'Damage', 'Vehicle');
+    await expect(app.getText('Vehicle')).toBeInViewport();
+    await app.page.mouse.up();
+
+    expect(await saveFields()).toMatchObject([DAMAGE, VEHICLE, ...NOTES]);
+  });
 });

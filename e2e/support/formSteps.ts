@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { createRecord, requireSuccess } from './backend';
 
 /** Publishes a form named "Van check", unless `values` names another, and returns its path. */
@@ -24,9 +25,21 @@ export async function choosePhoto(app, label, buffer) {
   await app.getByRole('button', `View photo: ${label}`).waitFor();
 }
 
+function getFieldHandle(app, label) {
+  return app.getByRole('img', new RegExp(`^Reorder ${label}`));
+}
+
+/** Waits until the builder shows the field `upperLabel` above the field `lowerLabel`. */
+export async function waitForFieldOrder(app, upperLabel, lowerLabel) {
+  const getTop = async label => (await getFieldHandle(app, label).boundingBox()).y;
+  await expect(async () => {
+    expect(await getTop(upperLabel)).toBeLessThan(await getTop(lowerLabel));
+  }).toPass();
+}
+
 /** Drags the handle of the field `label` by `distance` pixels and keeps holding it. */
 export async function startFieldDrag(app, label, distance) {
-  const handle = app.getByRole('img', new RegExp(`^Reorder ${label}`));
+  const handle = getFieldHandle(app, label);
   await handle.hover();
   const { x, y, width, height } = await handle.boundingBox();
   await app.page.mouse.down();

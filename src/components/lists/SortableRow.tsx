@@ -3,7 +3,9 @@ import { View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
+  useAnimatedReaction,
   useAnimatedStyle,
+  useDerivedValue,
   useSharedValue,
   withTiming,
   type SharedValue,
@@ -14,6 +16,7 @@ import { Icon } from '../ui/Icon';
 import { ListRow, type ListRowProps } from './ListRow';
 import { RowDivider } from './RowGroup';
 import { getRowTop, moveRowToOffset, sumRowHeights, type RowHeights } from './sortableLayout';
+import type { AutoScroll } from './useAutoScroll';
 
 /** Below the distance at which a scroll view takes the touch. */
 const DRAG_START_DISTANCE = 2;
@@ -27,6 +30,7 @@ interface SortableRowProps {
   keys: string[];
   order: SharedValue<string[]>;
   heights: RowHeights;
+  autoScroll: AutoScroll;
   rowProps: ListRowProps;
   onMeasure(height: number): void;
   onMove(index: number): void;
@@ -37,6 +41,7 @@ export function SortableRow({
   keys,
   order,
   heights,
+  autoScroll: { scrollDistance, startDrag, updateDrag, endDrag },
   rowProps,
   onMeasure,
   onMove,
@@ -44,23 +49,44 @@ export function SortableRow({
   const styles = useStyles();
   const index = keys.indexOf(rowKey);
   const restingTop = getRowTop(rowKey, keys, heights);
-  const maxTop = sumRowHeights(keys, heights) - sumRowHeights([rowKey], heights);
-  const dragTop = useSharedValue<number | null>(null);
+  const height = sumRowHeights([rowKey], heights);
+  const maxTop = sumRowHeights(keys, heights) - height;
+  // Both are null unless this row is being dragged.
+  const translation = useSharedValue<number | null>(null);
+  const dragTop = useDerivedValue(() =>
+    translation.value === null
+      ? null
+      : clamp(restingTop + translation.value + scrollDistance.value, 0, maxTop),
+  );
 
-  const dragGesture = usePanGesture({
-    minDistance: DRAG_START_DISTANCE,
-    onUpdate: ({ translationY }) => {
-      'worklet';
-      const top = clamp(restingTop + translationY, 0, maxTop);
+  useAnimatedReaction(
+    () => dragTop.value,
+    top => {
+      if (top === null) {
+        return;
+      }
       const movedOrder = moveRowToOffset(rowKey, top, order.value, heights);
-      dragTop.set(top);
       if (movedOrder.indexOf(rowKey) !== order.value.indexOf(rowKey)) {
         order.set(movedOrder);
       }
     },
+  );
+
+  const dragGesture = usePanGesture({
+    minDistance: DRAG_START_DISTANCE,
+    onActivate: () => {
+      'worklet';
+      startDrag(restingTop + height / 2);
+    },
+    onUpdate: ({ translationY }) => {
+      'worklet';
+      translation.set(translationY);
+      updateDrag(translationY);
+    },
     onDeactivate: () => {
       'worklet';
-      dragTop.set(null);
+      translation.set(null);
+      endDrag();
       scheduleOnRN(onMove, order.value.indexOf(rowKey));
     },
   });

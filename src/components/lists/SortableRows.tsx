@@ -1,10 +1,11 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
+import { useAnimatedRef, useSharedValue } from 'react-native-reanimated';
 import { createStyles, radii, shadows } from '../../theme';
 import type { ListRowProps } from './ListRow';
 import { SortableRow } from './SortableRow';
 import { sumRowHeights, type RowHeights } from './sortableLayout';
+import { useAutoScroll } from './useAutoScroll';
 
 interface SortableRowsProps<Item> {
   items: Item[];
@@ -12,13 +13,18 @@ interface SortableRowsProps<Item> {
   onMove(item: Item, index: number): void;
 }
 
-/** A card of rows that are reordered by dragging a handle, or by a screen reader's actions. */
+/**
+ * A card of rows that are reordered by dragging a handle, or by a screen reader's actions. It must
+ * be inside a `ScreenScrollView`.
+ */
 export function SortableRows<Item extends { key: string }>({
   items,
   getRowProps,
   onMove,
 }: SortableRowsProps<Item>): ReactElement {
   const styles = useStyles();
+  const listRef = useAnimatedRef<View>();
+  const autoScroll = useAutoScroll(listRef);
   const keys = items.map(item => item.key);
   const [heights, setHeights] = useState<RowHeights>([]);
   // The order on screen, which runs ahead of `items` during a drag.
@@ -30,7 +36,7 @@ export function SortableRows<Item extends { key: string }>({
   }
 
   return (
-    <View style={[styles.card, { height: sumRowHeights(keys, heights) }]}>
+    <View ref={listRef} style={[styles.card, { height: sumRowHeights(keys, heights) }]}>
       {items.map(item => (
         <SortableRow
           key={item.key}
@@ -38,6 +44,7 @@ export function SortableRows<Item extends { key: string }>({
           keys={keys}
           order={order}
           heights={heights}
+          autoScroll={autoScroll}
           rowProps={getRowProps(item)}
           onMeasure={height => storeHeight(item.key, height)}
           onMove={index => onMove(item, index)}

@@ -3,6 +3,7 @@ import { UnsavedChangesGuard } from '../../components/forms/UnsavedChangesGuard'
 import { MissingRecordScreen } from '../../components/layout/MissingRecordScreen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
+import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { ConfirmDialog } from '../../components/modals/ConfirmDialog';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
@@ -50,11 +51,13 @@ function FillForm({
       }
       footer={<Button label="Submit" isLoading={submit.isRunning} onPress={submit.run} />}
     >
-      <AnswerFieldList form={form} fields={version.fields}>
-        {isDraftOutdated && (
-          <Notice message="This form has changed since you started. Check your answers." />
-        )}
-      </AnswerFieldList>
+      <ScreenScrollView>
+        <AnswerFieldList form={form} fields={version.fields}>
+          {isDraftOutdated && (
+            <Notice message="This form has changed since you started. Check your answers." />
+          )}
+        </AnswerFieldList>
+      </ScreenScrollView>
       {isConfirming && (
         <ConfirmDialog
           title="Clear your answers?"

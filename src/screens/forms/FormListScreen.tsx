@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { NO_MATCHES } from '../../components/feedback/StatusView';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
@@ -16,6 +16,7 @@ import {
 import { useRecordSetState } from '../../state/workingSet/useRecordSetState';
 import { filterBySearch } from '../../utils/search';
 import { formatCount } from '../../utils/text';
+import { useTabSearch } from '../../utils/useTabSearch';
 import { AddFormButton, NoFormsView } from './components/NewFormChoices';
 import { TemplateRow } from './components/TemplateRow';
 
@@ -30,7 +31,7 @@ function buildSections(templates: FormTemplate[]): ListSection<FormTemplate>[] {
 
 export function FormListScreen(): ReactElement {
   const { isAdmin } = useCurrentMember();
-  const [search, setSearch] = useState('');
+  const [search, setSearch] = useTabSearch();
   const state = useRecordSetState(formTemplateSet);
   const templates = useAppSelector(selectFormTemplates);
   const sections = useMemo(

@@ -1,3 +1,4 @@
+import differenceBy from 'lodash/differenceBy';
 import { useMemo } from 'react';
 import type { StatusViewProps } from '../../../components/feedback/StatusView';
 import type { ListSection } from '../../../components/lists/listEntries';
@@ -30,9 +31,9 @@ export function useSubmissionList({ id, everyoneSeesSubmissions }: FormTemplate)
   );
 
   const sections = useMemo(() => {
-    const storedIds = new Set(storedSubmissions.map(submission => submission.id));
+    const unsentSubmissions = differenceBy(queuedSubmissions, storedSubmissions, 'id');
     const items = [
-      ...queuedSubmissions.filter(queued => queued.templateId === id && !storedIds.has(queued.id)),
+      ...unsentSubmissions.filter(({ templateId }) => templateId === id),
       // The cached pages may be older than a change of `everyoneSeesSubmissions`.
       ...storedSubmissions.filter(({ submittedBy }) => canReadAll || submittedBy === user.id),
     ];

@@ -1,8 +1,7 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { AccessibilityInfo, Keyboard, View } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import { ScreenScrollView } from '../../../../components/layout/ScreenScrollView';
+import { ScrollToViewContext } from '../../../../components/layout/ScrollContent';
 import { Card } from '../../../../components/ui/Card';
 import type { FormField } from '../../../../state/api/generated/endpoints';
 import type { FillFormValues } from '../../answerInputs';
@@ -17,7 +16,7 @@ interface AnswerFieldListProps {
 
 /** The fields of a form. A blocked submit scrolls to the first one that is marked. */
 export function AnswerFieldList({ form, fields, children }: AnswerFieldListProps): ReactElement {
-  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const scrollToView = useContext(ScrollToViewContext);
   const fieldViews = useRef<(View | null)[]>([]);
   const {
     control,
@@ -33,24 +32,22 @@ export function AnswerFieldList({ form, fields, children }: AnswerFieldListProps
       AccessibilityInfo.announceForAccessibility(
         `${fields[index]?.label}: ${errors[index]?.message}`,
       );
-      fieldViews.current[index]?.measure((_x, y) => scrollViewRef.current?.scrollTo({ y }));
+      scrollToView(fieldViews.current[index] ?? null);
     }
-  }, [submitCount, fields, getFieldState]);
+  }, [submitCount, fields, getFieldState, scrollToView]);
 
   return (
-    <ScreenScrollView ref={scrollViewRef}>
-      <Card>
-        {children}
-        {fields.map((field, index) => (
-          <View
-            key={field.key}
-            collapsable={false}
-            ref={view => void (fieldViews.current[index] = view)}
-          >
-            <AnswerField control={control} field={field} index={index} />
-          </View>
-        ))}
-      </Card>
-    </ScreenScrollView>
+    <Card>
+      {children}
+      {fields.map((field, index) => (
+        <View
+          key={field.key}
+          collapsable={false}
+          ref={view => void (fieldViews.current[index] = view)}
+        >
+          <AnswerField control={control} field={field} index={index} />
+        </View>
+      ))}
+    </Card>
   );
 }

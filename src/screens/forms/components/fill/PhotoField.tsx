@@ -47,7 +47,7 @@ export function PhotoField({
       }
     },
   );
-  // Submit must not overtake a photo that is still being compressed.
+  // Blocks the submit while a photo is being compressed.
   const validate = (input: AnswerInput) =>
     addPhoto.isRunning && !input ? 'Wait until the photo is added' : rules.validate(input);
   const { field, fieldState } = useController({ control, name, rules: { validate } });
