@@ -13,12 +13,11 @@ test('summarises tasks, stock, leave and finance', async ({ admin }) => {
     kind: 'supplier',
     openingBalanceMinor: -2500,
   });
-  const year = new Date().getFullYear();
-  for (const month of ['03', '06']) {
+  for (const month of ['2024-03', '2024-06']) {
     await admin.create('/leave/requests', {
       type: 'unpaid',
-      start: `${year}-${month}-01`,
-      end: `${year}-${month}-07`,
+      start: `${month}-01`,
+      end: `${month}-07`,
     });
   }
 
@@ -26,7 +25,7 @@ test('summarises tasks, stock, leave and finance', async ({ admin }) => {
     openTaskCount: 1,
     lowStockCount: 1,
     pendingLeaveCount: 2,
-    nextPendingLeaveStart: `${year}-03-01`,
+    nextPendingLeaveStart: '2024-03-01',
     netBalanceMinor: -2500,
   });
 });

@@ -1,6 +1,6 @@
 import { addTestMember, createTestCompany } from '../support/backend';
 import { expect, test } from '../support/fixtures';
-import { fillLeaveRequest, getJuneDate, openLeave } from '../support/leaveSteps';
+import { fillLeaveRequest, openLeave, selectTestYear, TEST_WEEK } from '../support/leaveSteps';
 
 test('acceptance 9: an approved Monday to Friday makes 5 days used and 9 remaining', async ({
   openApp,
@@ -8,8 +8,9 @@ test('acceptance 9: an approved Monday to Friday makes 5 days used and 9 remaini
   const admin = await createTestCompany();
   const staffApp = await openLeave(openApp, await addTestMember(admin, 'staff'));
   const adminApp = await openLeave(openApp, admin);
+  await selectTestYear(staffApp);
 
-  await fillLeaveRequest(staffApp, getJuneDate(1), getJuneDate(5));
+  await fillLeaveRequest(staffApp, TEST_WEEK.monday, TEST_WEEK.friday);
   await staffApp.press('Send request');
   await adminApp.openTab('Approvals · 1');
   await adminApp.press('Approve');
@@ -22,32 +23,48 @@ test('acceptance 10: 3 weekdays are refused with "2 days remaining"', async ({ o
   const staff = await addTestMember(await createTestCompany({ defaultLeaveDays: 2 }), 'staff');
   const app = await openLeave(openApp, staff);
 
-  await fillLeaveRequest(app, getJuneDate(1), getJuneDate(3));
+  await fillLeaveRequest(app, TEST_WEEK.monday, TEST_WEEK.wednesday);
   await app.press('Send request');
 
   await expect(app.page.getByRole('alert').getByText('2 days remaining')).toBeVisible();
   expect((await staff.get('/leave/requests')).body.items).toEqual([]);
 });
 
-test('counts a request on the working days and holidays that the admin set', async ({
-  openApp,
-}) => {
+async function openWorkingCalendar(openApp) {
   const app = await openLeave(openApp, await createTestCompany());
   await app.openTab('Team');
   await app.press(/^Working days and holidays/);
+  return app;
+}
+
+async function fillWeekRequest(app) {
+  await app.press('Back');
+  await app.openTab('Mine');
+  await fillLeaveRequest(app, TEST_WEEK.monday, TEST_WEEK.sunday);
+}
+
+test('counts the working days that the admin added', async ({ openApp }) => {
+  const app = await openWorkingCalendar(openApp);
   await app.press('Saturday', 'checkbox');
   await app.press('Sunday', 'checkbox');
   await app.press('Save working days');
+  await app.waitForText('Working days saved');
+
+  await fillWeekRequest(app);
+
+  await expect(app.getText('7 working days')).toBeVisible();
+});
+
+test('does not count a holiday that the admin added', async ({ openApp }) => {
+  const app = await openWorkingCalendar(openApp);
   await app.press('Add holiday');
-  await app.pickDate(/^Date/, getJuneDate(3));
+  await app.pickDate(/^Date/, TEST_WEEK.wednesday);
   await app.fillField('Name', 'Harbor Day');
   await app.press('Save holiday');
-  await app.press('Back');
-  await app.openTab('Mine');
 
-  await fillLeaveRequest(app, getJuneDate(1), getJuneDate(7));
+  await fillWeekRequest(app);
 
-  await expect(app.getText('6 working days')).toBeVisible();
+  await expect(app.getText('4 working days')).toBeVisible();
   await expect(app.getText('Not counted: Harbor Day')).toBeVisible();
 });
 
@@ -56,6 +73,7 @@ test("records half a day against a member's own entitlement", async ({ openApp }
   await addTestMember(admin, 'staff');
   const app = await openLeave(openApp, admin);
   await app.openTab('Team');
+  await selectTestYear(app);
   await app.press(/Ben Okafor/);
   await app.press(/^Entitlement/);
   await app.fillField('Entitled days', '20');
@@ -63,8 +81,8 @@ test("records half a day against a member's own entitlement", async ({ openApp }
 
   await app.press('Record leave');
   await app.selectOption('Type', 'Annual leave');
-  await app.pickDate(/^First day/, getJuneDate(1));
-  await app.pickDate(/^Last day/, getJuneDate(1));
+  await app.pickDate(/^First day/, TEST_WEEK.monday);
+  await app.pickDate(/^Last day/, TEST_WEEK.monday);
   await app.selectOption('Length', 'Morning only');
   await app.press('Record as approved');
 

@@ -5,7 +5,7 @@ import {
   signInSeededUser,
 } from '../support/backend';
 import { test } from '../support/fixtures';
-import { fillLeaveRequest, getJuneDate, openLeave } from '../support/leaveSteps';
+import { fillLeaveRequest, openLeave, TEST_WEEK } from '../support/leaveSteps';
 import { captureScreen } from './capture';
 
 test('own leave', async ({ openApp }) => {
@@ -17,7 +17,7 @@ test('own leave', async ({ openApp }) => {
   await captureScreen(app, 'leave-cancel');
   await app.press('Keep it');
   await app.press('Back');
-  await fillLeaveRequest(app, getJuneDate(1), getJuneDate(5));
+  await fillLeaveRequest(app, TEST_WEEK.monday, TEST_WEEK.friday);
   await app.waitForText(/working days$/);
   await captureScreen(app, 'leave-form');
 });
@@ -73,7 +73,7 @@ test('empty leave', async ({ openApp }) => {
   await app.openTab('Approvals');
   await captureScreen(app, 'leave-approvals-empty');
   await app.openTab('Mine');
-  await fillLeaveRequest(app, getJuneDate(1), getJuneDate(3));
+  await fillLeaveRequest(app, TEST_WEEK.monday, TEST_WEEK.wednesday);
   await app.press('Send request');
   await app.waitForText('2 days remaining');
   await captureScreen(app, 'leave-form-refused');

@@ -1,8 +1,18 @@
-import dayjs from 'dayjs';
+const TEST_YEAR = '2024';
 
-/** Returns a weekday, from 1 for Monday, of one week in June of the current year in UTC. */
-export function getJuneDate(weekday) {
-  return dayjs(`${new Date().getUTCFullYear()}-06-15`).day(weekday).format('YYYY-MM-DD');
+/** Fixed dates in the past, so that no result depends on the current date. */
+export const TEST_WEEK = {
+  monday: `${TEST_YEAR}-06-10`,
+  wednesday: `${TEST_YEAR}-06-12`,
+  friday: `${TEST_YEAR}-06-14`,
+  sunday: `${TEST_YEAR}-06-16`,
+};
+
+/** Steps the balance back from the current year to the year of `TEST_WEEK`. */
+export async function selectTestYear(app) {
+  do {
+    await app.press('Previous year');
+  } while (await app.getText(TEST_YEAR).isHidden());
 }
 
 export async function openLeave(openApp, member, address?) {
