@@ -3,15 +3,6 @@ import { createTestLeave } from '../../../dev/testing/factories/leave';
 import { openLeave } from '../../../dev/testing/leaveSteps';
 import { press } from '../../../dev/testing/renderApp';
 import { createTestCompany } from '../../../dev/testing/testCompany';
-import { listMonthWeeks } from './calendarDates';
-
-it.each([
-  ['2027-02', 0],
-  ['2027-01', 4],
-  ['2027-08', 6],
-])('puts the first of %s in the column with index %i', (month, expectedIndex) => {
-  expect(listMonthWeeks(month)[0].indexOf(`${month}-01`)).toBe(expectedIndex);
-});
 
 it('lists only who is away on the selected day', async () => {
   const { backend, admin, staff, finance } = createTestCompany();

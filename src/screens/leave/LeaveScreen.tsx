@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useState, type ReactElement } from 'react';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
@@ -25,8 +26,7 @@ export function LeaveScreen({ navigation, route }: ScreenProps<'Leave'>): ReactE
   const leaveYear = useLeaveYear();
   const [isExporting, setIsExporting] = useState(false);
   const approvalsQuery = useListLeaveApprovalsPagesInfiniteQuery(
-    { limit: APPROVAL_PAGE_SIZE },
-    { skip: !isAdmin },
+    isAdmin ? { limit: APPROVAL_PAGE_SIZE } : skipToken,
   );
   const approvals = usePagedList(approvalsQuery);
   const pendingCount = approvalsQuery.data?.pages[0]?.totalCount ?? 0;

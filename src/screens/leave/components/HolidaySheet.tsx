@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -30,8 +31,7 @@ export function HolidaySheet({ holiday, onSaved, onClose }: HolidaySheetProps): 
   const form = useForm({ defaultValues: holiday ?? { date: '', name: '' } });
   const chosenDate = form.watch('date');
   const { currentData: calendar } = useGetWorkingCalendarQuery(
-    { year: dayjs(chosenDate).year() },
-    { skip: !chosenDate },
+    chosenDate ? { year: dayjs(chosenDate).year() } : skipToken,
   );
 
   function validateUniqueDate(date: string) {

@@ -1,4 +1,3 @@
-import sortBy from 'lodash/sortBy';
 import type { ReactElement } from 'react';
 import { Column, Row } from '../../../components/layout/Stacks';
 import { Icon, type IconName } from '../../../components/ui/Icon';
@@ -7,7 +6,7 @@ import type { LeaveRequestDetail } from '../../../state/api/generated/endpoints'
 import { useAppSelector } from '../../../state/hooks';
 import { useCurrentMember } from '../../../state/session/sessionContext';
 import { useMemberNames } from '../../../state/workingSet/members';
-import { selectOpenTasks, taskSet } from '../../../state/workingSet/tasks';
+import { selectOpenTasksOfAssignee, taskSet } from '../../../state/workingSet/tasks';
 import { useRecordSetState } from '../../../state/workingSet/useRecordSetState';
 import { formatShortDate } from '../../../utils/dates';
 import { formatNumber } from '../../../utils/numbers';
@@ -51,7 +50,7 @@ function Impact({
   );
 }
 
-/** What an admin weighs: the balance, who else is away and the member's tasks that fall due. */
+/** The balance after `request`, the overlapping absences and the member's tasks due in its period. */
 export function LeaveImpact({
   request,
   maxLineCount,
@@ -62,13 +61,10 @@ export function LeaveImpact({
   const { company, today } = useCurrentMember();
   const getMemberName = useMemberNames();
   const areTasksLoaded = useRecordSetState(taskSet).isLoaded;
-  const openTasks = useAppSelector(selectOpenTasks);
   const { userId, start, end, balances, otherAbsences } = request;
+  const openTasks = useAppSelector(state => selectOpenTasksOfAssignee(state, userId));
 
-  const taskLines = sortBy(
-    openTasks.filter(task => task.assigneeId === userId),
-    'dueDate',
-  ).flatMap(({ title, dueDate }) =>
+  const taskLines = openTasks.flatMap(({ title, dueDate }) =>
     dueDate && dueDate >= start && dueDate <= end
       ? [joinDetails(formatShortDate(dueDate, today), title)]
       : [],

@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import type { Action } from '../../../components/feedback/useAction';
 import { useRecordId } from '../../../components/forms/useRecordId';
@@ -70,8 +71,7 @@ export function useLeaveForm({ defaultValues, failureTitle, save }: LeaveFormOpt
   const draft = form.watch();
   const canPreview = !!draft.userId && !!draft.start && validateEnd(draft.end, draft) === true;
   const previewQuery = usePreviewLeaveRequestQuery(
-    { ...buildPeriod(draft), userId: draft.userId },
-    { skip: !canPreview },
+    canPreview ? { ...buildPeriod(draft), userId: draft.userId } : skipToken,
   );
   const submit = useSubmit(form, {
     failureTitle,
