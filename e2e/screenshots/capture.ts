@@ -1,6 +1,7 @@
 import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { runWithFontScale } from './largeText';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 /** Sheets and toasts are animated in JavaScript, which Playwright cannot skip. */
@@ -13,6 +14,9 @@ const PHONES = [
   { viewport: { width: 360, height: 640 }, insets: { top: 24, bottom: 0 } },
   { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
 ];
+
+/** Android's largest text size setting, and the largest scale that the app allows. */
+const LARGE_FONT_SCALE = 2;
 
 const sessionsByPage = new WeakMap();
 
@@ -41,7 +45,15 @@ async function findSeriousViolations(page) {
     );
 }
 
-/** Saves the current screen at each size, light and dark, and checks its accessibility. */
+function saveScreenshot(page, variant, name) {
+  const directory = `${page.viewportSize().width}-${variant}`;
+  return page.screenshot({ path: path.join(OUTPUT_DIRECTORY, directory, `${name}.png`) });
+}
+
+/**
+ * Saves the current screen at each size, light and dark, and at the smallest size with large text.
+ * Also checks its accessibility.
+ */
 export async function captureScreen({ page }, name) {
   await page.mouse.move(0, 0);
   for (const phone of PHONES) {
@@ -51,12 +63,15 @@ export async function captureScreen({ page }, name) {
       await page.evaluate(
         'new Promise(resolve => requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 500 })))',
       );
-      await page.screenshot({
-        path: path.join(OUTPUT_DIRECTORY, `${phone.viewport.width}-${colorScheme}`, `${name}.png`),
-      });
+      await saveScreenshot(page, colorScheme, name);
       if (phone === PHONES.at(-1)) {
         expect.soft(await findSeriousViolations(page), `${name} (${colorScheme})`).toEqual([]);
       }
+    }
+    if (phone === PHONES[0]) {
+      await runWithFontScale(page, LARGE_FONT_SCALE, () =>
+        saveScreenshot(page, 'large-text', name),
+      );
     }
   }
 }
