@@ -29,3 +29,5 @@ export type TextVariant = keyof typeof textStyles;
 export const MAX_FONT_SCALE = 2;
 /** A header does not scroll, so its text grows less than the content's. */
 export const MAX_HEADER_FONT_SCALE = 1.3;
+/** Display text, of 26 points or more, is already large and would break inside a word or figure. */
+export const MAX_DISPLAY_FONT_SCALE = 1.2;

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing, useTheme, type Tone } from '../../theme';
+import { radii, spacing, useIsLargeText, useTheme, type Tone } from '../../theme';
 import { Button, type ButtonProps } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
 import { IconDisc } from '../ui/IconDisc';
@@ -34,11 +34,12 @@ export function StatusView({
   children,
 }: StatusViewProps): ReactElement {
   const backgroundColor = useTheme().colors[`${tone}Tint`];
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isLargeText && styles.compact]}>
       <View style={styles.illustration}>
         <View style={[styles.halo, { backgroundColor }]} />
-        <IconDisc icon={icon} tone={tone} size={100} />
+        <IconDisc icon={icon} tone={tone} size={isLargeText ? 52 : 100} />
       </View>
       <Text role="heading" variant="title" align="center">
         {title}
@@ -66,6 +67,7 @@ const styles = StyleSheet.create({
     paddingTop: 56,
     paddingBottom: spacing.lg,
   },
+  compact: { paddingTop: 0 },
   illustration: { padding: spacing.lg, marginBottom: spacing.sm },
   halo: { position: 'absolute', inset: 0, borderRadius: radii.pill, opacity: 0.45 },
   message: { marginBottom: spacing.lg },

@@ -8,7 +8,7 @@ import { GUTTER, MIN_TARGET_SIZE, spacing, useTheme, type Tone } from '../../the
 import { formatCount } from '../../utils/text';
 import { useDebouncedValue } from '../../utils/useDebouncedValue';
 import { Icon, type IconName } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import { FontScaleLimit, Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
 
 /** Online writes pass through the queue too; one that settles within this time shows no banner. */
@@ -55,15 +55,17 @@ export function SyncBanner(): ReactElement | null {
   return (
     <View role="status" style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}>
       <Icon name={icon} color={tone} size={18} />
-      <Text variant="detail" weight="medium" color={tone} style={styles.text}>
-        <Text variant="detail" weight="bold" color={tone}>
-          {title}
+      <FontScaleLimit>
+        <Text variant="detail" weight="medium" color={tone} style={styles.text}>
+          <Text variant="detail" weight="bold" color={tone}>
+            {title}
+          </Text>
+          {detail !== undefined && ` · ${detail}`}
         </Text>
-        {detail !== undefined && ` · ${detail}`}
-      </Text>
-      {membership && route.name !== 'Sync' && (
-        <TextButton label="View" color={tone} onPress={() => navigation.navigate('Sync')} />
-      )}
+        {membership && route.name !== 'Sync' && (
+          <TextButton label="View" color={tone} onPress={() => navigation.navigate('Sync')} />
+        )}
+      </FontScaleLimit>
     </View>
   );
 }
@@ -76,5 +78,5 @@ const styles = StyleSheet.create({
     minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: GUTTER,
   },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: spacing.xs },
 });

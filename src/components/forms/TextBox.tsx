@@ -7,10 +7,21 @@ import {
   type Ref,
 } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { CONTROL_HEIGHT, createStyles, fonts, MAX_FONT_SCALE, useTheme } from '../../theme';
+import {
+  CONTROL_HEIGHT,
+  createStyles,
+  fonts,
+  MAX_DISPLAY_FONT_SCALE,
+  MAX_FONT_SCALE,
+  useIsLargeText,
+  useTheme,
+} from '../../theme';
 import { useSheetInput } from '../modals/useSheetInput';
 import { Text } from '../ui/Text';
 import { FieldBox } from './FieldFrame';
+
+/** Leaves most of the box to the value. */
+const MAX_SUFFIX_FONT_SCALE = 1.3;
 
 export interface TextBoxProps extends Omit<TextInputProps, 'defaultValue'> {
   ref?: Ref<TextInput>;
@@ -36,6 +47,7 @@ export function TextBox({
 }: TextBoxProps): ReactElement {
   const styles = useStyles();
   const { colors, mode } = useTheme();
+  const isLargeText = useIsLargeText();
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef<TextInput>(null);
   const autoFocus = useSheetInput(inputRef, { autoFocus: props.autoFocus, isFocused });
@@ -44,7 +56,7 @@ export function TextBox({
     <FieldBox isFocused={isFocused} isInvalid={isInvalid}>
       <TextInput
         keyboardAppearance={mode}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={size === 'figure' ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE}
         placeholderTextColor={colors.textTertiary}
         {...props}
         ref={inputRef}
@@ -62,7 +74,12 @@ export function TextBox({
         ]}
       />
       {!!suffix && (
-        <Text color="textTertiary" numberOfLines={1} style={styles.suffix}>
+        <Text
+          color="textTertiary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_SUFFIX_FONT_SCALE}
+          style={[styles.suffix, isLargeText && styles.wideSuffix]}
+        >
           {suffix}
         </Text>
       )}
@@ -91,4 +108,5 @@ const useStyles = createStyles(colors => ({
   },
   figure: { minHeight: 60, fontFamily: fonts.bold, fontSize: 26 },
   suffix: { maxWidth: '40%', paddingRight: 14 },
+  wideSuffix: { maxWidth: '50%' },
 }));

@@ -2,16 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import {
-  createStyles,
-  GUTTER,
-  MAX_HEADER_FONT_SCALE,
-  MIN_TARGET_SIZE,
-  radii,
-  spacing,
-} from '../../theme';
+import { createStyles, GUTTER, MIN_TARGET_SIZE, radii, spacing, useIsLargeText } from '../../theme';
 import { IconButton, type IconButtonProps } from '../ui/IconButton';
-import { Text } from '../ui/Text';
+import { FontScaleLimit, Text } from '../ui/Text';
 import { BrandBackground } from './BrandBackground';
 
 const MAX_BADGE_COUNT = 99;
@@ -68,53 +61,53 @@ export function ScreenHeader({
   const visibleActions = actions.filter(action => !!action);
   // Equal sides keep a stack title in the centre.
   const sideStyle = !isTab && { width: Math.max(1, visibleActions.length) * MIN_TARGET_SIZE };
-  const textProps = {
-    align: isTab ? 'left' : 'center',
-    maxFontSizeMultiplier: MAX_HEADER_FONT_SCALE,
-  } as const;
+  const align = isTab ? 'left' : 'center';
+  const subtitleLineCount = useIsLargeText() ? 2 : 1;
 
   return (
     <BrandBackground style={[styles.header, { paddingTop }]}>
-      <View style={[styles.bar, !isTab && styles.stackBar]}>
-        {!isTab && (
-          <View style={sideStyle}>
-            <IconButton
-              icon={variant === 'form' ? 'close' : 'chevron-back'}
-              label={variant === 'form' ? 'Close' : 'Back'}
-              color="onHeader"
-              onPress={navigation.goBack}
-            />
-          </View>
-        )}
-        <View style={styles.titles}>
-          <Text
-            {...textProps}
-            role="heading"
-            variant={isTab ? 'tabTitle' : 'title'}
-            color="onHeader"
-            numberOfLines={2}
-          >
-            {title}
-          </Text>
-          {subtitle !== undefined && (
-            <Text
-              {...textProps}
-              variant="detail"
-              weight="medium"
-              color="onHeaderSecondary"
-              numberOfLines={1}
-            >
-              {subtitle}
-            </Text>
+      <FontScaleLimit>
+        <View style={[styles.bar, !isTab && styles.stackBar]}>
+          {!isTab && (
+            <View style={sideStyle}>
+              <IconButton
+                icon={variant === 'form' ? 'close' : 'chevron-back'}
+                label={variant === 'form' ? 'Close' : 'Back'}
+                color="onHeader"
+                onPress={navigation.goBack}
+              />
+            </View>
           )}
+          <View style={styles.titles}>
+            <Text
+              align={align}
+              role="heading"
+              variant={isTab ? 'tabTitle' : 'title'}
+              color="onHeader"
+              numberOfLines={2}
+            >
+              {title}
+            </Text>
+            {subtitle !== undefined && (
+              <Text
+                align={align}
+                variant="detail"
+                weight="medium"
+                color="onHeaderSecondary"
+                numberOfLines={subtitleLineCount}
+              >
+                {subtitle}
+              </Text>
+            )}
+          </View>
+          <View style={[styles.actions, isTab ? styles.tabActions : sideStyle]}>
+            {visibleActions.map(action => (
+              <HeaderButton key={action.icon} {...action} hasBackground={isTab} />
+            ))}
+          </View>
         </View>
-        <View style={[styles.actions, isTab ? styles.tabActions : sideStyle]}>
-          {visibleActions.map(action => (
-            <HeaderButton key={action.icon} {...action} hasBackground={isTab} />
-          ))}
-        </View>
-      </View>
-      {children}
+        {children}
+      </FontScaleLimit>
     </BrandBackground>
   );
 }

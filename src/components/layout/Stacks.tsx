@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof spacing;
@@ -26,7 +26,13 @@ export function Row({ style, ...props }: StackProps): ReactElement {
   return <Column align="center" {...props} style={[styles.row, style]} />;
 }
 
+/** A `Row` that wraps with large text. Its flexible children take `useFlexibleStyle`. */
+export function WrappingRow({ style, ...props }: StackProps): ReactElement {
+  return <Row {...props} style={[useIsLargeText() && styles.wrapping, style]} />;
+}
+
 const styles = StyleSheet.create({
   flexible: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row' },
+  wrapping: { flexWrap: 'wrap' },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { createStyles, spacing, type ColorName } from '../../theme';
+import { createStyles, spacing, useIsLargeText, type ColorName } from '../../theme';
 import { Text } from '../ui/Text';
 
 export interface ListRowProps {
@@ -10,8 +10,10 @@ export interface ListRowProps {
   /** Text, or nested `Text` elements. */
   detail?: ReactNode;
   leading?: ReactNode;
-  /** Stacked and aligned to the end: a figure, a badge or an icon. */
+  /** Figures or badges, stacked at the end. With large text they move below the detail. */
   trailing?: ReactNode;
+  /** An icon that stays at the end at every text size. */
+  accessory?: ReactNode;
   /** Controls with their own press, placed outside the row's pressable area. */
   leadingControl?: ReactNode;
   trailingControl?: ReactNode;
@@ -27,12 +29,15 @@ export function ListRow({
   detail,
   leading,
   trailing,
+  accessory,
   leadingControl,
   trailingControl,
   children,
   onPress,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const maxLineCount = isLargeText ? 4 : 2;
   const style = [
     styles.row,
     !!leadingControl && styles.afterControl,
@@ -46,18 +51,24 @@ export function ListRow({
           variant="rowTitle"
           color={titleColor}
           isStruckThrough={isStruckThrough}
-          numberOfLines={2}
+          numberOfLines={maxLineCount}
         >
           {title}
         </Text>
         {!!detail && (
-          <Text variant="detail" color="textTertiary" numberOfLines={onPress ? 2 : undefined}>
+          <Text
+            variant="detail"
+            color="textTertiary"
+            numberOfLines={onPress ? maxLineCount : undefined}
+          >
             {detail}
           </Text>
         )}
         {children}
+        {!!trailing && isLargeText && <View style={styles.trailingBelow}>{trailing}</View>}
       </View>
-      {!!trailing && <View style={styles.trailing}>{trailing}</View>}
+      {!!trailing && !isLargeText && <View style={styles.trailing}>{trailing}</View>}
+      {accessory}
     </>
   );
 
@@ -96,5 +107,13 @@ const useStyles = createStyles(colors => ({
   pressed: { backgroundColor: colors.inset },
   text: { flex: 1, gap: 1 },
   trailing: { alignItems: 'flex-end', gap: 2, maxWidth: '52%' },
+  trailingBelow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+    marginTop: spacing.xs,
+  },
   control: { paddingHorizontal: spacing.sm },
 }));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Tone } from '../../theme';
+import { spacing, type Tone } from '../../theme';
 import { Row } from '../layout/Stacks';
 import { Badge, type BadgeProps } from '../ui/Badge';
 import { Icon, type IconName } from '../ui/Icon';
@@ -33,27 +33,30 @@ export function MenuRow({
       titleColor={tone === 'error' ? 'error' : undefined}
       leading={<IconDisc icon={icon} tone={tone} size={36} />}
       trailing={
-        <Row gap="xs" style={styles.trailing}>
-          {value !== undefined && (
-            <Text
-              variant="label"
-              weight="regular"
-              color="textTertiary"
-              numberOfLines={1}
-              style={styles.value}
-            >
-              {value}
-            </Text>
-          )}
-          {badge && <Badge {...badge} />}
-          <Icon name="chevron-forward" size={18} color="textTertiary" />
-        </Row>
+        (value !== undefined || badge) && (
+          <Row gap="xs" style={styles.trailing}>
+            {value !== undefined && (
+              <Text
+                variant="label"
+                weight="regular"
+                color="textTertiary"
+                numberOfLines={1}
+                style={styles.value}
+              >
+                {value}
+              </Text>
+            )}
+            {badge && <Badge {...badge} />}
+          </Row>
+        )
       }
+      accessory={<Icon name="chevron-forward" size={18} color="textTertiary" />}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  trailing: { maxWidth: '100%' },
+  // The margin narrows the row's gap before the chevron.
+  trailing: { maxWidth: '100%', marginRight: -spacing.sm },
   value: { flexShrink: 1 },
 });

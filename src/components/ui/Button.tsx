@@ -1,6 +1,15 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { CONTROL_HEIGHT, radii, spacing, useTheme, type ColorName, type Tone } from '../../theme';
+import {
+  CONTROL_HEIGHT,
+  radii,
+  spacing,
+  useFlexibleStyle,
+  useIsLargeText,
+  useTheme,
+  type ColorName,
+  type Tone,
+} from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -14,7 +23,7 @@ export interface ButtonProps {
   icon?: IconName;
   isLoading?: boolean;
   isDisabled?: boolean;
-  /** Shares the width of a row equally with its siblings. */
+  /** Shares the width of a `WrappingRow` with its siblings. */
   isFlexible?: boolean;
 }
 
@@ -29,6 +38,8 @@ export function Button({
   isFlexible,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const flexibleStyle = useFlexibleStyle();
+  const isCompact = useIsLargeText() || isFlexible;
   const isSolid = variant === 'solid';
   const tintedColor = tone === 'neutral' ? 'text' : tone;
   const color: ColorName = isSolid ? 'onPrimary' : tintedColor;
@@ -39,7 +50,12 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled}
       onPress={() => !isLoading && onPress()}
-      style={[styles.button, isFlexible && styles.flexible, { backgroundColor }]}
+      style={[
+        styles.button,
+        isFlexible && flexibleStyle,
+        isCompact && styles.compact,
+        { backgroundColor },
+      ]}
     >
       {isLoading ? (
         <ActivityIndicator aria-hidden color={colors[color]} />
@@ -70,6 +86,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.button,
   },
-  flexible: { flex: 1, paddingHorizontal: spacing.sm },
+  compact: { paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
 });

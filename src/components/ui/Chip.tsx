@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createStyles, MIN_TARGET_SIZE, radii, spacing } from '../../theme';
+import { createStyles, MIN_TARGET_SIZE, radii, spacing, useIsLargeText } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -22,6 +22,7 @@ export function Chip({
   accessibilityLabel,
 }: ChipProps): ReactElement {
   const styles = useStyles();
+  const maxLineCount = useIsLargeText() ? 3 : 1;
   const color = isSelected ? 'onPrimary' : 'text';
   return (
     <Touchable
@@ -32,7 +33,7 @@ export function Chip({
       style={styles.target}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
-        <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
+        <Text variant="label" color={color} numberOfLines={maxLineCount} style={styles.label}>
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={15} color={color} />}
@@ -42,14 +43,19 @@ export function Chip({
 }
 
 const useStyles = createStyles(colors => ({
-  target: { minHeight: MIN_TARGET_SIZE, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: MIN_TARGET_SIZE,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: 5,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: 14,
     paddingVertical: 6,
-    borderRadius: radii.pill,
+    borderRadius: radii.sheet,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createStyles, MIN_TARGET_SIZE, radii, spacing } from '../../theme';
+import { createStyles, MIN_TARGET_SIZE, radii, spacing, useFlexibleStyle } from '../../theme';
 import type { SingleChoiceProps } from '../../types/options';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -12,6 +12,7 @@ export function HeaderTabs<Value extends string>({
   onChange,
 }: SingleChoiceProps<Value>): ReactElement {
   const styles = useStyles();
+  const flexibleStyle = useFlexibleStyle();
   return (
     <View role="tablist" style={styles.track}>
       {options.map(option => {
@@ -22,7 +23,7 @@ export function HeaderTabs<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, flexibleStyle]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
@@ -44,7 +45,7 @@ export function HeaderTabs<Value extends string>({
 
 const useStyles = createStyles(colors => ({
   track: { flexDirection: 'row', borderRadius: radii.input, backgroundColor: colors.headerInset },
-  target: { flex: 1, minHeight: MIN_TARGET_SIZE, padding: 3 },
+  target: { minHeight: MIN_TARGET_SIZE, padding: 3 },
   segment: {
     flexGrow: 1,
     alignItems: 'center',

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing, useTheme, type Tone } from '../../theme';
+import { radii, spacing, useIsLargeText, useTheme, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TextButton, type TextButtonProps } from './TextButton';
@@ -20,13 +20,18 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const backgroundColor = useTheme().colors[`${tone}Tint`];
+  const isLargeText = useIsLargeText();
+  const button = action && <TextButton color={tone} {...action} />;
   return (
     <View style={[styles.notice, { backgroundColor }]}>
       <Icon name={icon} color={tone} />
-      <Text variant="label" color={tone} style={styles.message}>
-        {message}
-      </Text>
-      {action && <TextButton color={tone} {...action} />}
+      <View style={styles.content}>
+        <Text variant="label" color={tone}>
+          {message}
+        </Text>
+        {isLargeText && button}
+      </View>
+      {!isLargeText && button}
     </View>
   );
 }
@@ -39,5 +44,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.input,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
+  content: { flex: 1, alignItems: 'flex-start', paddingVertical: spacing.md },
 });

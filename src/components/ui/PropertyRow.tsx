@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { createStyles, spacing } from '../../theme';
-import { Column, Row } from '../layout/Stacks';
+import { createStyles, spacing, useFlexibleStyle, useIsLargeText } from '../../theme';
+import { Column, WrappingRow } from '../layout/Stacks';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -13,7 +13,7 @@ interface PropertyRowProps {
 
 export function PropertyRow({ icon, label, value, isUrgent }: PropertyRowProps): ReactElement {
   return (
-    <Row gap="sm" accessible>
+    <WrappingRow gap="sm" accessible style={useStyles().row}>
       {icon && <Icon name={icon} size={18} color="textTertiary" />}
       <Text variant="label" weight="regular" color="textSecondary">
         {label}
@@ -22,12 +22,12 @@ export function PropertyRow({ icon, label, value, isUrgent }: PropertyRowProps):
         variant="label"
         weight="semibold"
         color={isUrgent ? 'error' : 'text'}
-        align="right"
-        style={useStyles().value}
+        align={useIsLargeText() ? 'left' : 'right'}
+        style={useFlexibleStyle()}
       >
         {value}
       </Text>
-    </Row>
+    </WrappingRow>
   );
 }
 
@@ -37,6 +37,6 @@ export function PropertyList({ children }: { children: ReactNode }): ReactElemen
 }
 
 const useStyles = createStyles(colors => ({
+  row: { rowGap: 0 },
   list: { paddingTop: spacing.lg, borderTopWidth: 1, borderTopColor: colors.divider },
-  value: { flex: 1 },
 }));

@@ -3,7 +3,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import {
   createStyles,
   fonts,
-  MAX_FONT_SCALE,
+  MAX_HEADER_FONT_SCALE,
   MIN_TARGET_SIZE,
   radii,
   spacing,
@@ -40,7 +40,7 @@ export function SearchField({
         autoCorrect={false}
         enterKeyHint="search"
         keyboardAppearance={mode}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         maxLength={200}
         placeholderTextColor={background === 'inset' ? colors.textSecondary : colors.textTertiary}
         style={styles.input}

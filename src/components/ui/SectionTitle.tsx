@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, type ColorName } from '../../theme';
+import { spacing, useFlexibleStyle, type ColorName } from '../../theme';
+import { WrappingRow } from '../layout/Stacks';
 import { Text } from './Text';
 import { TextButton, type TextButtonProps } from './TextButton';
 
@@ -14,8 +15,8 @@ export interface SectionTitleProps {
 
 export function SectionTitle({ title, color, note, action }: SectionTitleProps): ReactElement {
   return (
-    <View style={styles.row}>
-      <Text role="heading" variant="section" color={color} style={styles.title}>
+    <WrappingRow style={styles.row}>
+      <Text role="heading" variant="section" color={color} style={useFlexibleStyle()}>
         {title}
       </Text>
       {note !== undefined && (
@@ -28,13 +29,12 @@ export function SectionTitle({ title, color, note, action }: SectionTitleProps):
           <TextButton {...action} />
         </View>
       )}
-    </View>
+    </WrappingRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginTop: spacing.xs },
-  title: { flex: 1 },
+  row: { marginTop: spacing.xs },
   // The touch target extends past the title's line without making the row taller.
   action: { marginVertical: -11 },
 });

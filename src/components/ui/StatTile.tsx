@@ -1,6 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createStyles, radii, shadows, spacing, useTheme, type Tone } from '../../theme';
+import {
+  createStyles,
+  radii,
+  shadows,
+  spacing,
+  useFlexibleStyle,
+  useTheme,
+  type Tone,
+} from '../../theme';
 import { FigureText } from './FigureText';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
@@ -16,7 +24,7 @@ export interface StatTileProps {
   onPress?(): void;
 }
 
-/** A figure with its label. Two tiles share a `Row`. */
+/** A figure with its label. Two tiles share a `WrappingRow`. */
 export function StatTile({
   label,
   value,
@@ -26,7 +34,7 @@ export function StatTile({
   onPress,
 }: StatTileProps): ReactElement {
   const styles = useStyles();
-  const style = [styles.tile, { borderLeftColor: useTheme().colors[tone] }];
+  const style = [styles.tile, useFlexibleStyle(), { borderLeftColor: useTheme().colors[tone] }];
   const content = (
     <>
       <View style={styles.heading}>
@@ -61,7 +69,6 @@ export function StatTile({
 
 const useStyles = createStyles(colors => ({
   tile: {
-    flex: 1,
     alignSelf: 'stretch',
     paddingVertical: 14,
     paddingLeft: 14,

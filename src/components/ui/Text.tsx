@@ -1,14 +1,23 @@
-import type { ReactElement } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import {
   fonts,
+  MAX_DISPLAY_FONT_SCALE,
   MAX_FONT_SCALE,
+  MAX_HEADER_FONT_SCALE,
   textStyles,
   useTheme,
   type ColorName,
   type FontWeight,
   type TextVariant,
 } from '../../theme';
+
+const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
+
+/** Limits each `Text` inside to a header's scale, in a part of the screen that does not scroll. */
+export function FontScaleLimit({ children }: { children: ReactNode }): ReactElement {
+  return <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>{children}</MaxFontScaleContext>;
+}
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -31,9 +40,11 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
+  const isDisplay = variant === 'hero' || variant === 'tabTitle';
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isDisplay ? MAX_DISPLAY_FONT_SCALE : maxFontScale}
       {...props}
       style={[
         textStyles[variant],

@@ -13,7 +13,7 @@ export interface TextButtonProps {
 export function TextButton({ label, onPress, color = 'primary' }: TextButtonProps): ReactElement {
   return (
     <Touchable onPress={() => onPress()} style={styles.button}>
-      <Text variant="label" weight="semibold" color={color}>
+      <Text variant="label" weight="semibold" color={color} align="center">
         {label}
       </Text>
     </Touchable>
