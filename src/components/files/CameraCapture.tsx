@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { LocalFile } from '../../services/files';
 import { useServices } from '../../services/services';
 import { LIMITS } from '../../state/api/generated/limits';
-import { ANIMATION_DURATION_MS, darkTheme, GUTTER, radii, spacing } from '../../theme';
+import { darkTheme, GUTTER, radii, spacing } from '../../theme';
 import { formatCount } from '../../utils/text';
 import { useAction } from '../feedback/useAction';
 import { Row } from '../layout/Stacks';
@@ -64,12 +64,6 @@ export function CameraCapture({
   function retakePage() {
     setPages(pages.slice(0, -1));
     setIsReviewing(false);
-  }
-
-  /** If the dialog and its modal unmount in one commit, iOS dismisses only the dialog. */
-  function discardScan() {
-    setIsConfirmingClose(false);
-    setTimeout(onClose, ANIMATION_DURATION_MS);
   }
 
   return (
@@ -145,7 +139,7 @@ export function CameraCapture({
           message={`The ${formatCount(pages.length, 'page')} you scanned won’t be saved.`}
           confirmLabel="Discard"
           cancelLabel="Keep scanning"
-          onConfirm={discardScan}
+          onConfirm={onClose}
           onCancel={() => setIsConfirmingClose(false)}
         />
       )}

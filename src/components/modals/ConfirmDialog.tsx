@@ -1,14 +1,14 @@
 import { useEffect, type ReactElement } from 'react';
-import { Keyboard, Modal } from 'react-native';
+import { Keyboard } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ANIMATION_DURATION_MS, createStyles, radii, spacing, type Tone } from '../../theme';
-import { ToastHost } from '../feedback/ToastHost';
 import { Column } from '../layout/Stacks';
 import { Button } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
 import { IconDisc } from '../ui/IconDisc';
 import { Text } from '../ui/Text';
+import { ModalWindow } from './ModalWindow';
 
 interface ConfirmDialogProps {
   title: string;
@@ -47,27 +47,14 @@ export function ConfirmDialog({
   }, [opacity]);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      // If a sheet is unmounted while its dialog fades out, iOS leaves the sheet's empty modal up.
-      animationType="none"
-      aria-label={title}
-      onRequestClose={onCancel}
-    >
+    <ModalWindow title={title} onRequestClose={onCancel}>
       <Animated.ScrollView
         bounces={false}
         keyboardShouldPersistTaps="handled"
         style={fadeStyle}
         contentContainerStyle={styles.backdrop}
       >
-        <Column
-          gap="xl"
-          collapsable={false}
-          onAccessibilityEscape={onCancel}
-          style={[styles.dialog, insetStyle]}
-        >
+        <Column gap="xl" style={[styles.dialog, insetStyle]}>
           <Column gap="sm" align="center">
             <IconDisc icon={icon} tone={tone} size={52} />
             <Text role="heading" variant="title" align="center">
@@ -83,8 +70,7 @@ export function ConfirmDialog({
           </Column>
         </Column>
       </Animated.ScrollView>
-      <ToastHost position="top" />
-    </Modal>
+    </ModalWindow>
   );
 }
 

@@ -1,6 +1,5 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import {
-  Modal,
   Platform,
   Pressable,
   ScrollView,
@@ -8,11 +7,7 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import {
-  GestureDetector,
-  GestureHandlerRootView,
-  usePanGesture,
-} from 'react-native-gesture-handler';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,10 +20,10 @@ import {
   radii,
   spacing,
 } from '../../theme';
-import { ToastHost } from '../feedback/ToastHost';
 import { ScrollContent } from '../layout/ScrollContent';
 import { Text } from '../ui/Text';
 import { DiscardDialog } from './DiscardDialog';
+import { ModalWindow } from './ModalWindow';
 import type { SheetController } from './useSheet';
 import { SheetKeyboardContext } from './useSheetInput';
 
@@ -105,77 +100,67 @@ export function Sheet({
   };
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onShow={handleShow}
-      onRequestClose={requestClose}
-    >
-      <GestureHandlerRootView onAccessibilityEscape={requestClose}>
-        <Animated.View style={[styles.backdrop, backdropStyle]}>
-          <Pressable
-            role="button"
-            aria-label="Dismiss"
-            onPress={requestClose}
-            style={StyleSheet.absoluteFill}
-          />
-        </Animated.View>
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={-insets.bottom}
-          pointerEvents="box-none"
-          style={styles.container}
+    <ModalWindow title={title} onShow={handleShow} onRequestClose={requestClose}>
+      <Animated.View style={[styles.backdrop, backdropStyle]}>
+        <Pressable
+          role="button"
+          aria-label="Dismiss"
+          onPress={requestClose}
+          style={StyleSheet.absoluteFill}
+        />
+      </Animated.View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        pointerEvents="box-none"
+        style={styles.container}
+      >
+        <Animated.View
+          style={[styles.sheet, layout === 'list' && styles.tallSheet, insetStyle, slideStyle]}
         >
-          <Animated.View
-            style={[styles.sheet, layout === 'list' && styles.tallSheet, insetStyle, slideStyle]}
-          >
-            <GestureDetector gesture={dragGesture}>
-              <View collapsable={false} style={styles.header}>
-                <View style={styles.handle} />
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false} style={styles.header}>
+              <View style={styles.handle} />
+              <Text
+                role="heading"
+                variant="title"
+                numberOfLines={3}
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              >
+                {title}
+              </Text>
+              {subtitle !== undefined && (
                 <Text
-                  role="heading"
-                  variant="title"
-                  numberOfLines={3}
+                  variant="detail"
+                  color="textTertiary"
                   maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
                 >
-                  {title}
+                  {subtitle}
                 </Text>
-                {subtitle !== undefined && (
-                  <Text
-                    variant="detail"
-                    color="textTertiary"
-                    maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-                  >
-                    {subtitle}
-                  </Text>
-                )}
-              </View>
-            </GestureDetector>
-            {layout === 'list' ? (
-              children
-            ) : (
-              <ScrollView ref={scrollViewRef} bounces={false} keyboardShouldPersistTaps="handled">
-                <ScrollContent
-                  scrollViewRef={scrollViewRef}
-                  style={layout === 'padded' && styles.paddedContent}
-                >
-                  <SheetKeyboardContext value={isKeyboardReady ? 'ready' : 'pending'}>
-                    {children}
-                  </SheetKeyboardContext>
-                </ScrollContent>
-              </ScrollView>
-            )}
-            {!!footer && <View style={styles.footer}>{footer}</View>}
-          </Animated.View>
-        </KeyboardAvoidingView>
-        {isConfirming && (
-          <DiscardDialog onDiscard={discardChanges} onCancel={() => setIsConfirming(false)} />
-        )}
-        <ToastHost position="top" />
-      </GestureHandlerRootView>
-    </Modal>
+              )}
+            </View>
+          </GestureDetector>
+          {layout === 'list' ? (
+            children
+          ) : (
+            <ScrollView ref={scrollViewRef} bounces={false} keyboardShouldPersistTaps="handled">
+              <ScrollContent
+                scrollViewRef={scrollViewRef}
+                style={layout === 'padded' && styles.paddedContent}
+              >
+                <SheetKeyboardContext value={isKeyboardReady ? 'ready' : 'pending'}>
+                  {children}
+                </SheetKeyboardContext>
+              </ScrollContent>
+            </ScrollView>
+          )}
+          {!!footer && <View style={styles.footer}>{footer}</View>}
+        </Animated.View>
+      </KeyboardAvoidingView>
+      {isConfirming && (
+        <DiscardDialog onDiscard={discardChanges} onCancel={() => setIsConfirming(false)} />
+      )}
+    </ModalWindow>
   );
 }
 
