@@ -36,6 +36,16 @@ test('company setup', async ({ openApp }) => {
   await captureScreen(app, 'company-time-zones');
 });
 
+test.describe(() => {
+  test.use({ timezoneId: 'Europe/London' });
+
+  test('company with a suggested currency', async ({ openApp }) => {
+    const app = await openApp(await signUpUser());
+    await app.waitForText('GBP · Pound Sterling');
+    await captureScreen(app, 'company-create-suggested-currency');
+  });
+});
+
 test('company settings', async ({ openApp }) => {
   const app = await openApp(await signInSeededUser('admin'));
   await app.openTab('More');

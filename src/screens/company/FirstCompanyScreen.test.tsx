@@ -9,6 +9,12 @@ import {
   startApp,
 } from '../../../dev/testing/renderApp';
 
+const resolvedOptions = jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions');
+
+beforeEach(() => {
+  resolvedOptions.mockReturnValue({ locale: 'en-US', timeZone: 'Europe/Berlin' });
+});
+
 async function fillForm() {
   await fillField('Company name', 'Berg Tools');
   await press('Currency: Choose');
@@ -27,6 +33,14 @@ it('creates the company and opens it', async () => {
   expect(getMemberships(user)).toMatchObject([
     { role: 'admin', company: { name: 'Berg Tools', currency: 'EUR', defaultLeaveDays: 14 } },
   ]);
+});
+
+it("preselects the currency of the phone's country", async () => {
+  resolvedOptions.mockReturnValue({ locale: 'de-DE', timeZone: 'Europe/Berlin' });
+
+  await renderApp(createTestUser(createFakeBackend()));
+
+  expect(screen.getByRole('button', { name: 'Currency: EUR · Euro' })).toBeOnTheScreen();
 });
 
 it('marks a missing name and currency', async () => {

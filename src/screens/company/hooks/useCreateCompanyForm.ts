@@ -4,8 +4,19 @@ import { useRecordId } from '../../../components/forms/useRecordId';
 import { useSubmit } from '../../../components/forms/useSubmit';
 import { useCreateCompanyMutation } from '../../../state/api/generated/endpoints';
 import { useWorkspace } from '../../../state/hooks';
-import { getDeviceTimeZone } from '../../../utils/dates';
+import { suggestCurrency } from '../../../utils/currencies';
 import { parseCompanyFormValues, type CompanyFormValues } from '../companyFormValues';
+
+function buildDefaultValues(): CompanyFormValues {
+  const { locale, timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  return {
+    name: '',
+    currency: suggestCurrency(locale, timeZone) ?? '',
+    timeZone,
+    leaveYearStartMonth: 1,
+    defaultLeaveDays: '14',
+  };
+}
 
 export function useCreateCompanyForm(): {
   form: UseFormReturn<CompanyFormValues>;
@@ -14,15 +25,7 @@ export function useCreateCompanyForm(): {
   const { refreshUser } = useWorkspace();
   const [createCompany] = useCreateCompanyMutation();
   const id = useRecordId();
-  const form = useForm<CompanyFormValues>({
-    defaultValues: {
-      name: '',
-      currency: '',
-      timeZone: getDeviceTimeZone(),
-      leaveYearStartMonth: 1,
-      defaultLeaveDays: '14',
-    },
-  });
+  const form = useForm({ defaultValues: buildDefaultValues() });
   const submit = useSubmit(form, {
     failureTitle: 'Couldn’t create the company.',
     async save(values) {
