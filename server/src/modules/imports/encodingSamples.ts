@@ -1,5 +1,5 @@
+import { legacyHookDecode as decodeText } from '@exodus/bytes/encoding.js';
 import { maxBy } from 'es-toolkit';
-import iconv from 'iconv-lite';
 import { ENCODINGS, type ImportSummary } from './imports.schemas.ts';
 
 const EXCERPT_BYTES = 16 * 1024;
@@ -20,5 +20,5 @@ export function listEncodingSamples(bytes: Buffer): ImportSummary['encodingSampl
     cell => new Set(cell.match(NON_ASCII_CHARACTER)).size,
   );
   const sampleBytes = Buffer.from(sample ?? '', 'latin1');
-  return ENCODINGS.map(encoding => ({ encoding, text: iconv.decode(sampleBytes, encoding) }));
+  return ENCODINGS.map(encoding => ({ encoding, text: decodeText(sampleBytes, encoding) }));
 }

@@ -1,4 +1,4 @@
-import iconv from 'iconv-lite';
+import { legacyHookDecode as decodeText } from '@exodus/bytes/encoding.js';
 import Papa from 'papaparse';
 import { findHeader, hasLetter, HEADER_SEARCH_ROW_COUNT } from './headerRow.ts';
 import type { RawSheet, ReadOptions } from './tableReader.ts';
@@ -15,8 +15,7 @@ function findDelimiter(text: string, headerKeys: string[]): string | undefined {
 
 export function readCsv(bytes: Buffer, { headerKeys, encoding = 'utf-8' }: ReadOptions): RawSheet {
   // A spreadsheet does not count the `sep=;` line as a row.
-  const text = iconv
-    .decode(bytes, encoding)
+  const text = decodeText(bytes, encoding)
     .replace(/\r\n?/g, '\n')
     .replace(/^"?sep=."?\n/i, '');
   const { data, errors } = Papa.parse<string[]>(text, {
