@@ -5,6 +5,7 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify/flash-list',
   '@reduxjs/toolkit',
   '@bam.tech',
+  'country-to-currency',
   'gifted-charts-core',
   'immer',
   'react-redux',
