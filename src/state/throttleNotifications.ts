@@ -1,6 +1,5 @@
 import type { StoreEnhancer } from '@reduxjs/toolkit';
-import throttle from 'lodash/throttle';
-import { AppState } from 'react-native';
+import { throttleInForeground } from '../utils/throttleInForeground';
 
 export const NOTIFICATION_INTERVAL_MS = 100;
 
@@ -16,14 +15,8 @@ export const throttleNotifications: StoreEnhancer =
     return {
       ...store,
       subscribe(listener) {
-        const notifyListener = throttle(listener, NOTIFICATION_INTERVAL_MS);
-        const unsubscribe = store.subscribe(() => {
-          notifyListener();
-          // Timers stop in the background.
-          if (AppState.currentState === 'background') {
-            notifyListener.flush();
-          }
-        });
+        const notifyListener = throttleInForeground(listener, NOTIFICATION_INTERVAL_MS);
+        const unsubscribe = store.subscribe(notifyListener);
         return () => {
           unsubscribe();
           notifyListener.flush();

@@ -1,6 +1,6 @@
-import throttle from 'lodash/throttle';
 import { AppState } from 'react-native';
 import type { Services } from '../../services/services';
+import { throttleInForeground } from '../../utils/throttleInForeground';
 import type { AppStore, RootState } from '../store';
 import type { WorkspaceScope } from '../workspace';
 import { WORKING_SET } from '../workingSet/workingSet';
@@ -26,8 +26,8 @@ const SECTIONS: CacheSection[] = [
   },
   ...WORKING_SET.map(({ name }): CacheSection => ({
     name,
-    select: state => state[name].isLoaded && state[name].entities,
-    buildStoredValue: state => Object.values(state[name].entities),
+    select: state => state[name].isLoaded && state[name].records,
+    buildStoredValue: state => state[name].records,
   })),
 ];
 
@@ -85,20 +85,14 @@ export function persistCache(
     }
   }
 
-  const scheduleSave = throttle(
+  const scheduleSave = throttleInForeground(
     () => {
       lastSave = lastSave.then(saveChangedSections);
     },
     SAVE_INTERVAL_MS,
     { leading: false },
   );
-  const unsubscribe = store.subscribe(() => {
-    scheduleSave();
-    // Timers stop in the background, and a write that is sent there has already left the queue.
-    if (AppState.currentState === 'background') {
-      scheduleSave.flush();
-    }
-  });
+  const unsubscribe = store.subscribe(scheduleSave);
   const appStateSubscription = AppState.addEventListener('change', () => scheduleSave.flush());
 
   return () => {

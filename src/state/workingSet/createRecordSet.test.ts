@@ -3,7 +3,7 @@ import { createTestCompany } from '../../../dev/testing/testCompany';
 import { createTestDevice } from '../../../dev/testing/testServices';
 import { openTestWorkspace } from '../../../dev/testing/testWorkspace';
 import { buildUpdateTaskWrite } from '../../screens/tasks/taskWrites';
-import { selectOpenTasks, taskSet } from './tasks';
+import { selectOpenTasks, selectTask, taskSet } from './tasks';
 
 afterEach(() => jest.clearAllTimers());
 
@@ -28,6 +28,28 @@ it('ignores a refresh that ends after a later one', async () => {
   await jest.advanceTimersByTimeAsync(5000);
 
   expect(selectOpenTasks(store.getState())).toEqual([]);
+});
+
+it('finds a task by its id after an earlier one is removed', async () => {
+  const { admin, task, store } = await setUpTask();
+  const laterTask = createTestTask(admin, { title: 'Count the shelves' });
+  await store.dispatch(taskSet.refresh());
+  finishTestTask(admin, task);
+  await jest.advanceTimersByTimeAsync(0);
+
+  await store.dispatch(taskSet.refresh());
+
+  expect(selectTask(store.getState(), task.id)).toBeUndefined();
+  expect(selectTask(store.getState(), laterTask.id)).toMatchObject({ title: 'Count the shelves' });
+});
+
+it('holds a new task once if one response lists it twice', async () => {
+  const { task, store } = await setUpTask();
+  const newTask = { ...task, id: 'new' };
+
+  store.dispatch(taskSet.receive([newTask, newTask]));
+
+  expect(taskSet.selectAll(store.getState()).map(({ id }) => id)).toEqual([task.id, 'new']);
 });
 
 it('keeps a task through a refresh while its reopening is pending', async () => {

@@ -1,9 +1,6 @@
 import {
-  createEntityAdapter,
-  createSelector,
   createSlice,
   original,
-  type EntityState,
   type PayloadAction,
   type Reducer,
   type ThunkAction,
@@ -14,10 +11,11 @@ import type { Page } from '../api/definePagedQuery';
 import { convertToFailure, type Failure } from '../api/failure';
 import { selectWritesByRecordId, type QueueState } from '../offlineQueue/queueSlice';
 import { cacheRestored } from '../persistence/cacheRestored';
+import { buildIndexedRecords, findRecord, type IndexedRecords } from './indexedRecords';
 
 const PAGE_SIZE = 1000;
 
-export interface RecordSetState<Item> extends EntityState<Item, string> {
+export interface RecordSetState<Item> extends IndexedRecords<Item> {
   /** Whether the whole set has been fetched, now or before the last restart. */
   isLoaded: boolean;
   failure?: Failure;
@@ -77,18 +75,28 @@ export function createRecordSet<Name extends string, Item>({
   isExcluded,
 }: RecordSetOptions<Name, Item>): RecordSet<Name, Item> {
   type State = RecordSetState<Item>;
-  const adapter = createEntityAdapter<Item, string>({ selectId: getId });
-  const initialState: State = adapter.getInitialState({ isLoaded: false, refreshIndex: 0 });
+  const initialState: State = { records: [], indexById: {}, isLoaded: false, refreshIndex: 0 };
   let refreshCount = 0;
 
+  // Reading through the draft would create a proxy for every record.
+  const getOriginalState = (draft: State) => original<object>(draft) as State;
+
   function keepNewerItems(state: State, items: Item[]) {
-    // Reading through the draft would create a proxy for every record.
-    const { entities } = original<object>(state) as State;
-    const newerItems = items.filter(item => {
-      const storedItem = entities[getId(item)];
-      return !storedItem || isNewer(item, storedItem);
-    });
-    adapter.setMany(state, newerItems);
+    for (const item of items) {
+      const storedItem = findRecord(getOriginalState(state), getId(item));
+      if (!storedItem || isNewer(item, storedItem)) {
+        const index = state.indexById[getId(item)] ?? state.records.length;
+        state.indexById[getId(item)] = index;
+        state.records[index] = item;
+      }
+    }
+  }
+
+  function removeItems(state: State, ids: Set<string>) {
+    if (ids.size > 0) {
+      const keptItems = getOriginalState(state).records.filter(item => !ids.has(getId(item)));
+      Object.assign(state, buildIndexedRecords(keptItems, getId));
+    }
   }
 
   const { reducer, actions } = createSlice({
@@ -102,8 +110,8 @@ export function createRecordSet<Name extends string, Item>({
         state,
         { payload }: PayloadAction<{ items: Item[]; removedIds: string[]; refreshIndex: number }>,
       ) {
+        removeItems(state as State, new Set(payload.removedIds));
         keepNewerItems(state as State, payload.items);
-        adapter.removeMany(state as State, payload.removedIds);
         state.isLoaded = true;
         state.failure = undefined;
         state.refreshIndex = payload.refreshIndex;
@@ -115,7 +123,9 @@ export function createRecordSet<Name extends string, Item>({
     extraReducers: builder =>
       builder.addCase(cacheRestored, (state, { payload }) => {
         const items = payload[name] as Item[] | undefined;
-        return items ? adapter.setAll({ ...initialState, isLoaded: true }, items) : state;
+        return items
+          ? { ...initialState, ...buildIndexedRecords(items, getId), isLoaded: true }
+          : state;
       }),
   });
 
@@ -124,13 +134,11 @@ export function createRecordSet<Name extends string, Item>({
     tag,
     reducer,
     receive: actions.received,
-    selectAll: createSelector([(state: StateWith<Name, Item>) => state[name].entities], entities =>
-      Object.values(entities),
-    ),
+    selectAll: state => state[name].records,
     refresh:
       () =>
       async (dispatch, getState, { api }) => {
-        const entitiesBefore = getState()[name].entities;
+        const stateBefore = getState()[name];
         const refreshIndex = ++refreshCount;
         // An older response would restore the records that a later refresh has removed.
         const isSuperseded = () => getState()[name].refreshIndex > refreshIndex;
@@ -141,14 +149,12 @@ export function createRecordSet<Name extends string, Item>({
           }
           const writesByRecordId = selectWritesByRecordId(getState());
           const listedIds = new Set(items.map(getId));
-          const { ids, entities } = getState()[name];
           // A record that changed during the refresh may be missing from pages that were read earlier.
-          const removedIds = ids.filter(
-            id =>
-              !listedIds.has(id) &&
-              entities[id] === entitiesBefore[id] &&
-              !(writesByRecordId[id] && isExcluded?.(entities[id] as Item)),
-          );
+          const isRemoved = (item: Item) =>
+            !listedIds.has(getId(item)) &&
+            item === findRecord(stateBefore, getId(item)) &&
+            !(writesByRecordId[getId(item)] && isExcluded?.(item));
+          const removedIds = getState()[name].records.filter(isRemoved).map(getId);
           dispatch(actions.refreshed({ items, removedIds, refreshIndex }));
         } catch (error) {
           return isSuperseded()

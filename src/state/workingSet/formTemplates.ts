@@ -4,6 +4,7 @@ import { createSearchTextGetter } from '../../utils/search';
 import type { FormTemplate } from '../api/generated/endpoints';
 import type { RootState } from '../store';
 import { createRecordSet } from './createRecordSet';
+import { findRecord } from './indexedRecords';
 
 /** The templates that the role may see, with their fields, so that any can be filled offline. */
 export const formTemplateSet = createRecordSet({
@@ -23,5 +24,5 @@ export const selectFormTemplates = createSelector([formTemplateSet.selectAll], t
 );
 
 export function selectFormTemplate(state: RootState, templateId: string): FormTemplate | undefined {
-  return state.formTemplates.entities[templateId];
+  return findRecord(state.formTemplates, templateId);
 }

@@ -5,6 +5,7 @@ import { getFirstName } from '../../utils/text';
 import type { Member } from '../api/generated/endpoints';
 import { useAppSelector } from '../hooks';
 import { createRecordSet } from './createRecordSet';
+import { findRecord } from './indexedRecords';
 
 /** Active and removed members. A deleted account is not among them. */
 export const memberSet = createRecordSet({
@@ -23,16 +24,15 @@ export const selectActiveMembers = createSelector([memberSet.selectAll], members
 
 /** Returns a function that names the author or assignee of a record. */
 export function useMemberNames(): (userId: string, form?: 'full' | 'first') => string {
-  const members = useAppSelector(state => state.members.entities);
-  const isLoaded = useAppSelector(state => state.members.isLoaded);
+  const members = useAppSelector(state => state.members);
   return useCallback(
     (userId, form = 'full') => {
-      const displayName = members[userId]?.displayName;
+      const displayName = findRecord(members, userId)?.displayName;
       if (!displayName) {
-        return isLoaded ? 'Former member' : 'A member';
+        return members.isLoaded ? 'Former member' : 'A member';
       }
       return form === 'first' ? getFirstName(displayName) : displayName;
     },
-    [members, isLoaded],
+    [members],
   );
 }

@@ -1,4 +1,5 @@
 import type { QueuedWrite } from '../offlineQueue/queuedWrite';
+import { findRecord, type IndexedRecords } from './indexedRecords';
 
 /** `pending` while a record has unsent writes, and `rejected` while one of them needs the user. */
 export type SyncStatus = 'pending' | 'rejected';
@@ -16,7 +17,10 @@ export interface WriteMerger<Item> {
     item: Item | undefined,
     writes: QueuedWrite[] | undefined,
   ): WithSyncStatus<Item> | undefined;
-  mergeAll(items: Item[], writesByRecordId: Record<string, QueuedWrite[]>): WithSyncStatus<Item>[];
+  mergeAll(
+    stored: IndexedRecords<Item>,
+    writesByRecordId: Record<string, QueuedWrite[]>,
+  ): WithSyncStatus<Item>[];
 }
 
 /**
@@ -51,20 +55,18 @@ export function createWriteMerger<Item extends { id: string }>(
     return entry.result;
   }
 
-  function mergeAll(items: Item[], writesByRecordId: Record<string, QueuedWrite[]>) {
-    const unmergedWrites = new Map(Object.entries(writesByRecordId));
-    if (unmergedWrites.size === 0) {
-      return items;
-    }
-    const storedItems = items.map(item => {
-      const writes = unmergedWrites.get(item.id);
-      unmergedWrites.delete(item.id);
-      return mergeOne(item, writes) ?? item;
-    });
-    const createdItems = [...unmergedWrites.values()].flatMap(
-      writes => mergeOne(undefined, writes) ?? [],
+  function mergeAll(stored: IndexedRecords<Item>, writesByRecordId: Record<string, QueuedWrite[]>) {
+    const mergedItems = Object.entries(writesByRecordId).flatMap(
+      ([id, writes]) => mergeOne(findRecord(stored, id), writes) ?? [],
     );
-    return storedItems.concat(createdItems);
+    if (mergedItems.length === 0) {
+      return stored.records;
+    }
+    const items = [...stored.records];
+    for (const item of mergedItems) {
+      items[stored.indexById[item.id] ?? items.length] = item;
+    }
+    return items;
   }
 
   return { mergeOne, mergeAll };

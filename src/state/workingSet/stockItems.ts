@@ -8,6 +8,7 @@ import type { QueuedWrite } from '../offlineQueue/queuedWrite';
 import { selectWritesByRecordId } from '../offlineQueue/queueSlice';
 import type { RootState } from '../store';
 import { createRecordSet } from './createRecordSet';
+import { findRecord } from './indexedRecords';
 import { createWriteMerger, type WithSyncStatus } from './mergeQueuedWrites';
 
 /** An item with its queued writes applied. */
@@ -59,7 +60,7 @@ export const getItemSearchText = createSearchTextGetter((item: LocalStockItem) =
 ]);
 
 const selectUnsortedItems = createSelector(
-  [stockItemSet.selectAll, selectWritesByRecordId],
+  [(state: RootState) => state.stockItems, selectWritesByRecordId],
   mergeAll,
 );
 
@@ -96,5 +97,5 @@ export const selectLowStockItems = createSelector([selectActiveStockItems], item
 );
 
 export function selectStockItem(state: RootState, itemId: string): LocalStockItem | undefined {
-  return mergeOne(state.stockItems.entities[itemId], selectWritesByRecordId(state)[itemId]);
+  return mergeOne(findRecord(state.stockItems, itemId), selectWritesByRecordId(state)[itemId]);
 }

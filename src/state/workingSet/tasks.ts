@@ -7,6 +7,7 @@ import type { QueuedWrite } from '../offlineQueue/queuedWrite';
 import { selectWritesByRecordId } from '../offlineQueue/queueSlice';
 import type { AppThunk, RootState } from '../store';
 import { createRecordSet } from './createRecordSet';
+import { findRecord } from './indexedRecords';
 import { createWriteMerger, type WithSyncStatus } from './mergeQueuedWrites';
 
 /** A task with its queued writes applied. */
@@ -76,7 +77,10 @@ function compareByUrgency(left: LocalTask, right: LocalTask): number {
   );
 }
 
-export const selectTasks = createSelector([taskSet.selectAll, selectWritesByRecordId], mergeAll);
+export const selectTasks = createSelector(
+  [(state: RootState) => state.tasks, selectWritesByRecordId],
+  mergeAll,
+);
 
 /** Ordered by due date, then priority, then newest first. */
 export const selectOpenTasks = createSelector([selectTasks], tasks =>
@@ -104,5 +108,5 @@ export function receiveCachedTask(taskId: string): AppThunk<void> {
 }
 
 export function selectTask(state: RootState, taskId: string): LocalTask | undefined {
-  return mergeOne(state.tasks.entities[taskId], selectWritesByRecordId(state)[taskId]);
+  return mergeOne(findRecord(state.tasks, taskId), selectWritesByRecordId(state)[taskId]);
 }

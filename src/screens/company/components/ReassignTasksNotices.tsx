@@ -9,6 +9,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { useRemoveMemberMutation } from '../../../state/api/generated/endpoints';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import type { RootState } from '../../../state/store';
+import { findRecord } from '../../../state/workingSet/indexedRecords';
 import { useMemberNames } from '../../../state/workingSet/members';
 import { selectOpenTasks, taskSet } from '../../../state/workingSet/tasks';
 import { formatCount } from '../../../utils/text';
@@ -22,9 +23,10 @@ interface FormerAssignee {
 /** The assignees of open tasks who are no longer active members. */
 const selectFormerAssignees = createSelector(
   [selectOpenTasks, (state: RootState) => state.members],
-  (tasks, { entities, isLoaded }) => {
+  (tasks, members) => {
     const orphanedTasks = tasks.filter(
-      ({ assigneeId }) => isLoaded && assigneeId && entities[assigneeId]?.status !== 'active',
+      ({ assigneeId }) =>
+        members.isLoaded && assigneeId && findRecord(members, assigneeId)?.status !== 'active',
     );
     return Object.entries(countBy(orphanedTasks, task => task.assigneeId)).map(
       ([userId, taskCount]): FormerAssignee => ({ userId, taskCount }),

@@ -24,7 +24,7 @@ export function FirstSteps(): ReactElement | null {
   const isNewCompany = company.createdAt >= addDays(today, -NEW_COMPANY_DAY_COUNT);
   const hasItems = useAppSelector(state => selectStockItems(state).length > 0);
   const hasLocalTasks = useAppSelector(state => selectTasks(state).length > 0);
-  const isOnlyMember = useAppSelector(state => state.members.ids.length === 1);
+  const isOnlyMember = useAppSelector(state => state.members.records.length === 1);
   const taskPage = useListTasksQuery(
     { limit: 1 },
     { skip: !isNewCompany || hasLocalTasks },

@@ -9,6 +9,7 @@ import { useAppSelector } from '../../../state/hooks';
 import type { QueuedWrite } from '../../../state/offlineQueue/queuedWrite';
 import { selectRecordWrites } from '../../../state/offlineQueue/queueSlice';
 import { useCurrentUser } from '../../../state/session/sessionContext';
+import { findRecord } from '../../../state/workingSet/indexedRecords';
 import { getSyncStatus, type WithSyncStatus } from '../../../state/workingSet/mergeQueuedWrites';
 import { addQuantities } from '../../../utils/stock';
 
@@ -39,7 +40,7 @@ export function useMovementList(itemId: string): {
 } {
   const userId = useCurrentUser().id;
   const writes = useAppSelector(state => selectRecordWrites(state, itemId));
-  const storedRevision = useAppSelector(state => state.stockItems.entities[itemId]?.revision);
+  const storedRevision = useAppSelector(state => findRecord(state.stockItems, itemId)?.revision);
   const query = useListStockMovementsPagesInfiniteQuery(
     storedRevision ? { id: itemId } : skipToken,
   );

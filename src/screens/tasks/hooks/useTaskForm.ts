@@ -11,6 +11,7 @@ import { useWorkspace } from '../../../state/hooks';
 import type { QueuedWrite } from '../../../state/offlineQueue/queuedWrite';
 import { useRejectedWrite } from '../../../state/offlineQueue/useRejectedWrite';
 import { useCurrentUser } from '../../../state/session/sessionContext';
+import { findRecord } from '../../../state/workingSet/indexedRecords';
 import { useMemberNames } from '../../../state/workingSet/members';
 import type { LocalTask } from '../../../state/workingSet/tasks';
 import { pickChanges } from '../../../utils/pickChanges';
@@ -61,7 +62,9 @@ export function useTaskForm(
   const rejectedInput =
     rejectedWrite?.kind === 'createTask' ? rejectedWrite.payload.input : rejectedWrite?.payload;
   // A correction is sent before the task's other queued writes, so it edits the server's copy.
-  const [editedTask] = useState(() => (rejectedWrite ? store.getState().tasks.entities[id] : task));
+  const [editedTask] = useState(() =>
+    rejectedWrite ? findRecord(store.getState().tasks, id) : task,
+  );
   const form = useForm({
     defaultValues: buildFormValues({
       assigneeId: userId,

@@ -7,6 +7,7 @@ import {
   type UpdateStockItemInput,
 } from '../../api/generated/endpoints';
 import { pagedApi } from '../../api/generated/pagedEndpoints';
+import { findRecord } from '../../workingSet/indexedRecords';
 import { stockItemSet } from '../../workingSet/stockItems';
 import type { WriteHandlers } from '../queuedWrite';
 
@@ -45,7 +46,7 @@ export const stockWriteHandlers: WriteHandlers<StockWritePayloads> = {
 
   createStockMovement: {
     predictResult({ input }, state, itemId) {
-      const item = state.stockItems.entities[itemId];
+      const item = findRecord(state.stockItems, itemId);
       return { input, resultingQuantity: item && calculateResultingQuantity(item.quantity, input) };
     },
     async send({ input }, { store, recordId: id }) {

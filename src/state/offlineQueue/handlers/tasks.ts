@@ -7,6 +7,7 @@ import {
 } from '../../api/generated/endpoints';
 import { pagedApi } from '../../api/generated/pagedEndpoints';
 import { prependToPages } from '../../api/prependToPages';
+import { findRecord } from '../../workingSet/indexedRecords';
 import { taskSet } from '../../workingSet/tasks';
 import type { WriteHandlers } from '../queuedWrite';
 
@@ -38,7 +39,7 @@ export const taskWriteHandlers: WriteHandlers<TaskWritePayloads> = {
 
   createTaskComment: {
     predictResult(payload, state, taskId) {
-      const task = state.tasks.entities[taskId];
+      const task = findRecord(state.tasks, taskId);
       return { ...payload, resultingCount: task && task.commentCount + 1 };
     },
     async send(payload, { store, recordId: id }) {
