@@ -36,6 +36,22 @@ test('adds an item with an initial quantity', async ({ openApp }) => {
   expect((await admin.get('/stock/items')).body.items).toMatchObject([{ quantity: '12.75' }]);
 });
 
+test('scrolls to the last item of a long list', async ({ openApp }) => {
+  const admin = await createTestCompany();
+  const skus = Array.from({ length: 250 }, (_, index) => `A-${1001 + index}`);
+  for (const sku of skus) {
+    await createRecord(admin, '/stock/items', { name: 'Bolt', sku, unit: 'pcs' });
+  }
+  const app = await openApp(admin);
+  await app.openTab('Stock');
+  await app.getText(skus[0]).hover();
+
+  await expect(async () => {
+    await app.page.mouse.wheel(0, 50_000);
+    await expect(app.getText(skus.at(-1))).toBeInViewport({ timeout: 500 });
+  }).toPass();
+});
+
 test('acceptance 2: issuing 6 of 10 leaves 4 and flags the item as low', async ({ openApp }) => {
   const { app } = await openItem(openApp, { quantity: '10', minQuantity: '5' });
 

@@ -9,12 +9,12 @@ import type { FormRoutes } from './routes/forms';
 import type { HomeRoutes } from './routes/home';
 import type { ImportRoutes } from './routes/imports';
 import type { LeaveRoutes } from './routes/leave';
-import type { StockRoutes } from './routes/stock';
+import type { StockFilter, StockRoutes } from './routes/stock';
 import type { TaskRoutes } from './routes/tasks';
 
 export type TabRoutes = {
   Home: undefined;
-  Stock: { filter?: 'all' | 'low' | 'archived' } | undefined;
+  Stock: { filter?: StockFilter } | undefined;
   Tasks: { view?: 'mine' | 'all' | 'status' } | undefined;
   Finance: { view?: 'accounts' | 'insights' } | undefined;
   Forms: undefined;

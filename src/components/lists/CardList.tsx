@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, Keyboard, View } from 'react-native';
 import type { LoadState } from '../../state/api/loadState';
 import { createStyles, GUTTER, radii, spacing, useTheme } from '../../theme';
@@ -14,6 +14,11 @@ import { SectionTitle } from '../ui/SectionTitle';
 import { TextButton } from '../ui/TextButton';
 import { buildListEntries, type ListEntry, type ListSection } from './listEntries';
 import { RowDivider } from './RowGroup';
+
+/** FlashList lays out every entry that it is given, so it gets more only as the user scrolls. */
+const INITIAL_ENTRY_LIMIT = 100;
+/** FlashList's default on phones. Its default on the web is twice that. */
+const DRAW_DISTANCE = 250;
 
 interface CardListProps<Item> {
   /** The rows of one card. Pass either this or `sections`, with a stable identity. */
@@ -49,9 +54,10 @@ export function CardList<Item>({
   const { colors } = useTheme();
   const listRef = useRef<FlashListRef<ListEntry<Item>>>(null);
   const paddingBottom = useBottomInset() + ADD_BUTTON_SIZE + GUTTER;
+  const [entryLimit, setEntryLimit] = useState(INITIAL_ENTRY_LIMIT);
   const entries = useMemo(
-    () => buildListEntries(sections ?? [{ items: items ?? [] }]),
-    [items, sections],
+    () => buildListEntries(sections ?? [{ items: items ?? [] }], entryLimit),
+    [items, sections, entryLimit],
   );
 
   useEffect(() => {
@@ -63,6 +69,13 @@ export function CardList<Item>({
       void listRef.current?.scrollToIndex({ index: 0, viewPosition: 0.5, animated: true });
     }
   }, [revealCount]);
+
+  function extendList() {
+    if (entries.length === entryLimit) {
+      setEntryLimit(entryLimit * 2);
+    }
+    state.loadMore?.();
+  }
 
   function renderEntry({ item: entry }: { item: ListEntry<Item> }) {
     if (entry.type === 'title') {
@@ -109,7 +122,8 @@ export function CardList<Item>({
         ListHeaderComponent={header ? <Column style={styles.block}>{header}</Column> : null}
         ListEmptyComponent={renderEmpty()}
         ListFooterComponent={renderFooter()}
-        onEndReached={state.loadMore}
+        drawDistance={DRAW_DISTANCE}
+        onEndReached={extendList}
         onEndReachedThreshold={1}
         refreshControl={useRefreshControl(state.refresh)}
         maintainVisibleContentPosition={{ disabled: true }}

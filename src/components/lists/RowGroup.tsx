@@ -1,10 +1,8 @@
-import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles, radii, shadows, spacing } from '../../theme';
 
-export function RowDivider(): ReactElement {
-  return <View style={useStyles().divider} />;
-}
+export const RowDivider = memo((): ReactElement => <View style={useStyles().divider} />);
 
 /** A card of a few rows. A list that can grow uses `CardList`. */
 export function RowGroup({ children }: { children: ReactNode }): ReactElement {

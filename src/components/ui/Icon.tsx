@@ -1,5 +1,5 @@
 import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTheme, type ColorName } from '../../theme';
 
 export type IconName = IoniconsIconName;
@@ -11,7 +11,9 @@ interface IconProps {
 }
 
 /** A decorative icon. The control around it carries the label. */
-export function Icon({ name, size = 20, color = 'textSecondary' }: IconProps): ReactElement {
-  const { colors } = useTheme();
-  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
-}
+export const Icon = memo(
+  ({ name, size = 20, color = 'textSecondary' }: IconProps): ReactElement => {
+    const { colors } = useTheme();
+    return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+  },
+);

@@ -4,7 +4,6 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { CardList } from '../../components/lists/CardList';
 import { AddButton } from '../../components/ui/AddButton';
-import { FilterChips } from '../../components/ui/FilterChips';
 import { TextButton } from '../../components/ui/TextButton';
 import { useAppSelector } from '../../state/hooks';
 import { useCurrentMember } from '../../state/session/sessionContext';
@@ -21,6 +20,7 @@ import { formatNumber } from '../../utils/numbers';
 import { filterBySearch } from '../../utils/search';
 import { formatCount, joinDetails } from '../../utils/text';
 import { useTabSearch } from '../../utils/useTabSearch';
+import { StockFilterChips } from './components/StockFilterChips';
 import { StockItemRow } from './components/StockItemRow';
 import { StockMenu } from './components/StockMenu';
 import { StockSearchField } from './components/StockSearchField';
@@ -61,9 +61,12 @@ export function StockListScreen({ navigation, route }: TabRouteProps<'Stock'>): 
     [filteredItems, search],
   );
   const hasItems = itemsByFilter.all.length + itemsByFilter.archived.length > 0;
-  const lowCount = itemsByFilter.low.length > 0 && formatNumber(itemsByFilter.low.length);
+  const lowCount = itemsByFilter.low.length;
   const subtitle = hasItems
-    ? joinDetails(formatCount(itemsByFilter.all.length, 'item'), lowCount && `${lowCount} low`)
+    ? joinDetails(
+        formatCount(itemsByFilter.all.length, 'item'),
+        lowCount > 0 && `${formatNumber(lowCount)} low`,
+      )
     : 'No items yet';
   const addAction = {
     label: 'Add item',
@@ -110,19 +113,7 @@ export function StockListScreen({ navigation, route }: TabRouteProps<'Stock'>): 
             ? NO_MATCHES
             : { ...EMPTY_STATUSES[filter], ...(!hasItems && firstItemChoices) }
         }
-        header={
-          hasItems && (
-            <FilterChips
-              options={[
-                { value: 'all', label: 'All' },
-                { value: 'low', label: joinDetails('Low stock', lowCount) },
-                { value: 'archived', label: 'Archived' },
-              ]}
-              value={filter}
-              onChange={value => navigation.setParams({ filter: value })}
-            />
-          )
-        }
+        header={hasItems && <StockFilterChips filter={filter} lowCount={lowCount} />}
       />
       {hasItems && <AddButton {...addAction} />}
       <StockMenu search={search} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />

@@ -1,3 +1,5 @@
+export type StockFilter = 'all' | 'low' | 'archived';
+
 export type StockRoutes = {
   /** `movementType` opens that movement's sheet; `rejectedWriteId` opens it with a rejected one. */
   StockItem: {
