@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
-import { Column, Row } from '../layout/Stacks';
+import { useFlexibleStyle } from '../../theme';
+import { Column, WrappingRow } from '../layout/Stacks';
 import { DateField } from './DateField';
 
 interface DateRangeFieldsProps<Values extends FieldValues> {
@@ -14,12 +15,13 @@ export function DateRangeFields<Values extends FieldValues>({
   fromName,
   toName,
 }: DateRangeFieldsProps<Values>): ReactElement {
+  const flexibleStyle = useFlexibleStyle();
   return (
-    <Row align="flex-start">
-      <Column isFlexible>
+    <WrappingRow align="flex-start">
+      <Column style={flexibleStyle}>
         <DateField control={control} name={fromName} label="From" rules={{ deps: toName }} />
       </Column>
-      <Column isFlexible>
+      <Column style={flexibleStyle}>
         <DateField
           control={control}
           name={toName}
@@ -29,6 +31,6 @@ export function DateRangeFields<Values extends FieldValues>({
           }}
         />
       </Column>
-    </Row>
+    </WrappingRow>
   );
 }

@@ -39,7 +39,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const flexibleStyle = useFlexibleStyle();
-  const isCompact = useIsLargeText() || isFlexible;
+  const isLargeText = useIsLargeText();
   const isSolid = variant === 'solid';
   const tintedColor = tone === 'neutral' ? 'text' : tone;
   const color: ColorName = isSolid ? 'onPrimary' : tintedColor;
@@ -52,8 +52,8 @@ export function Button({
       onPress={() => !isLoading && onPress()}
       style={[
         styles.button,
-        isFlexible && flexibleStyle,
-        isCompact && styles.compact,
+        isLargeText && styles.compact,
+        isFlexible && [flexibleStyle, styles.flexible],
         { backgroundColor },
       ]}
     >
@@ -86,6 +86,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.button,
   },
-  compact: { paddingHorizontal: spacing.sm },
+  compact: { paddingHorizontal: spacing.md },
+  flexible: { paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
 });

@@ -5,6 +5,7 @@ import { FieldError } from '../../components/forms/FieldFrame';
 import { Sheet } from '../../components/modals/Sheet';
 import { useSheet } from '../../components/modals/useSheet';
 import { Button } from '../../components/ui/Button';
+import { FontScaleLimit } from '../../components/ui/Text';
 import { FilePreview } from './components/FilePreview';
 import { FormatField } from './components/FormatField';
 import { PeriodFields } from './components/PeriodFields';
@@ -36,14 +37,18 @@ export function ExportSheet({ definition, onClose }: ExportSheetProps): ReactEle
       subtitle={definition.description}
       footer={
         <>
-          <ConnectionNotice subject="Exporting" />
-          {limitMessage !== undefined && <FieldError message={limitMessage} />}
-          {submit.isRunning && (
-            <TransferProgress
-              label={progress > 0 ? 'Downloading…' : 'Preparing the file. Closing this cancels it.'}
-              fraction={progress}
-            />
-          )}
+          <FontScaleLimit>
+            <ConnectionNotice subject="Exporting" />
+            {limitMessage !== undefined && <FieldError message={limitMessage} />}
+            {submit.isRunning && (
+              <TransferProgress
+                label={
+                  progress > 0 ? 'Downloading…' : 'Preparing the file. Closing this cancels it.'
+                }
+                fraction={progress}
+              />
+            )}
+          </FontScaleLimit>
           <Button
             label={`Share ${EXPORT_FORMATS[form.watch('format')].label} file`}
             icon="share-outline"

@@ -6,10 +6,11 @@ import { requireText } from '../../components/forms/validators';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScreenLayout } from '../../components/layout/ScreenLayout';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
-import { Row } from '../../components/layout/Stacks';
+import { WrappingRow } from '../../components/layout/Stacks';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
+import { FontScaleLimit } from '../../components/ui/Text';
 import { LIMITS } from '../../state/api/generated/limits';
 import type { ScreenProps } from '../../types/navigation';
 import { DiscardDraftButton } from './components/builder/DiscardDraftButton';
@@ -42,13 +43,15 @@ export function FormBuilderScreen({ navigation, route }: ScreenProps<'FormBuilde
       footer={
         <>
           {hasConflict && (
-            <Notice
-              tone="warning"
-              icon="warning-outline"
-              message="Someone else changed this form while you were editing. Saving again replaces their changes."
-            />
+            <FontScaleLimit>
+              <Notice
+                tone="warning"
+                icon="warning-outline"
+                message="Someone else changed this form while you were editing. Saving again replaces their changes."
+              />
+            </FontScaleLimit>
           )}
-          <Row gap="sm">
+          <WrappingRow gap="sm">
             <Button
               label="Save draft"
               variant="tinted"
@@ -64,7 +67,7 @@ export function FormBuilderScreen({ navigation, route }: ScreenProps<'FormBuilde
               isDisabled={save.isRunning}
               onPress={publish.run}
             />
-          </Row>
+          </WrappingRow>
         </>
       }
     >

@@ -19,8 +19,13 @@ export const MOVEMENT_LABELS: Record<StockMovementType, MovementLabels> = {
   adjust: { action: 'Adjust', pastTense: 'Counted', icon: 'options-outline', tone: 'info' },
 };
 
+/** Joins the words of `unit` with no-break spaces, so that it wraps as a whole. */
+export function formatUnit(unit: string): string {
+  return unit.replace(/ /g, '\u00A0');
+}
+
 export function formatQuantity(quantity: string, unit: string): string {
-  return `${formatNumber(quantity)} ${unit}`;
+  return `${formatNumber(quantity)} ${formatUnit(unit)}`;
 }
 
 /** `quantity` is the entered one, so for a count it is the total and not the difference. */

@@ -11,7 +11,7 @@ export function LinkPrompt({
 }: TextButtonProps & { question: string }): ReactElement {
   return (
     <View style={styles.row}>
-      <Text variant="label" weight="regular" color="textSecondary">
+      <Text variant="label" weight="regular" color="textSecondary" align="center">
         {question}
       </Text>
       <TextButton {...link} />

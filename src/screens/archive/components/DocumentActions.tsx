@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { presentSuccess } from '../../../components/feedback/toasts';
 import { useAction } from '../../../components/feedback/useAction';
-import { Row } from '../../../components/layout/Stacks';
+import { WrappingRow } from '../../../components/layout/Stacks';
 import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import { Button } from '../../../components/ui/Button';
 import { IconButton } from '../../../components/ui/IconButton';
@@ -44,7 +44,7 @@ export function DocumentActions({
   });
 
   return (
-    <Row gap="sm">
+    <WrappingRow gap="sm">
       <Button label="Share link" icon="link" isFlexible onPress={shareLink.run} />
       <Button
         label="Send a copy"
@@ -74,6 +74,6 @@ export function DocumentActions({
           onCancel={() => setIsConfirming(false)}
         />
       )}
-    </Row>
+    </WrappingRow>
   );
 }

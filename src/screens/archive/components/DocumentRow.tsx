@@ -10,7 +10,7 @@ import {
   type ArchiveDocument,
 } from '../../../state/api/generated/endpoints';
 import { useCurrentMember } from '../../../state/session/sessionContext';
-import { spacing } from '../../../theme';
+import { spacing, useIsLargeText } from '../../../theme';
 import { formatShortTimestamp } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import { describeFile, getExpiryBadge } from '../documentLabels';
@@ -26,6 +26,7 @@ export function DocumentRow({
   trailingControl,
   onPress,
 }: DocumentRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const { company, today } = useCurrentMember();
   const [, { isSuccess: isJustUploaded }] = useCreateDocumentMutation({
@@ -47,7 +48,10 @@ export function DocumentRow({
       )}
       leading={<FileThumbnail source={document} />}
       trailing={
-        !trailingControl && trailingBadge && <Row style={styles.trailing}>{trailingBadge}</Row>
+        !trailingControl &&
+        trailingBadge && (
+          <Row style={isLargeText ? styles.wideTrailing : styles.trailing}>{trailingBadge}</Row>
+        )
       }
       trailingControl={trailingControl}
       onPress={onPress ?? (() => navigation.navigate('Document', { documentId: document.id }))}
@@ -64,5 +68,6 @@ export function DocumentRow({
 
 const styles = StyleSheet.create({
   trailing: { maxWidth: 84 },
+  wideTrailing: { maxWidth: '100%' },
   badges: { flexWrap: 'wrap', marginTop: spacing.xs },
 });

@@ -8,7 +8,7 @@ import { SectionTitle } from '../../../components/ui/SectionTitle';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import type { DocumentGroup } from '../../../state/api/generated/endpoints';
-import { createStyles, radii, shadows, spacing } from '../../../theme';
+import { createStyles, radii, shadows, spacing, useIsLargeText } from '../../../theme';
 import { formatNumber } from '../../../utils/numbers';
 import { formatCount } from '../../../utils/text';
 
@@ -47,6 +47,7 @@ function FolderTile({
 /** Shows the first folders as tiles, and all of them in a searchable sheet. */
 export function FolderGrid({ folders, onOpen }: FolderGridProps): ReactElement {
   const styles = useStyles();
+  const columnCount = useIsLargeText() ? 1 : 2;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <Column>
@@ -59,13 +60,15 @@ export function FolderGrid({ folders, onOpen }: FolderGridProps): ReactElement {
           }}
         />
       )}
-      {chunk(folders.slice(0, MAX_TILE_COUNT), 2).map(([left, right], rowIndex) => (
+      {chunk(folders.slice(0, MAX_TILE_COUNT), columnCount).map((rowFolders, rowIndex) => (
         <Row key={rowIndex} align="stretch">
-          {[left, right].map((folder, columnIndex) => (
-            <View key={columnIndex} style={styles.flexible}>
-              {folder && <FolderTile folder={folder} onOpen={onOpen} />}
-            </View>
-          ))}
+          {Array.from({ length: columnCount }, (_, index) => rowFolders[index]).map(
+            (folder, columnIndex) => (
+              <View key={columnIndex} style={styles.flexible}>
+                {folder && <FolderTile folder={folder} onOpen={onOpen} />}
+              </View>
+            ),
+          )}
         </Row>
       ))}
       {isSheetOpen && (

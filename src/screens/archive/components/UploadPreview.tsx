@@ -32,7 +32,7 @@ export function UploadPreview({
           title={title}
           detail={describeFile({ mimeType, sizeBytes: sumBy(files, file => file.sizeBytes) })}
           leading={<FileThumbnail source={firstFile} size={52} />}
-          trailing={isImage && <Icon name="expand-outline" color="textTertiary" />}
+          accessory={isImage && <Icon name="expand-outline" color="textTertiary" />}
           onPress={isImage ? () => setIsViewing(true) : undefined}
         />
       </RowGroup>

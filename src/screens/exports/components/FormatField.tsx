@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { FieldFrame } from '../../../components/forms/FieldFrame';
-import { Row } from '../../../components/layout/Stacks';
+import { Row, WrappingRow } from '../../../components/layout/Stacks';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
-import { createStyles, radii, spacing } from '../../../theme';
+import { createStyles, radii, spacing, useFlexibleStyle } from '../../../theme';
 import { EXPORT_FORMATS, type ExportFormat } from '../exportFormats';
 import type { ExportValues } from '../hooks/useExportForm';
 
@@ -15,11 +15,12 @@ interface FormatFieldProps {
 }
 
 export function FormatField({ control, formats }: FormatFieldProps): ReactElement {
+  const flexibleStyle = useFlexibleStyle();
   const styles = useStyles();
   const { field } = useController({ control, name: 'format' });
   return (
     <FieldFrame label="Format">
-      <Row role="radiogroup" aria-label="Format" gap="sm" align="stretch">
+      <WrappingRow role="radiogroup" aria-label="Format" gap="sm" align="stretch">
         {formats.map(format => {
           const { label, detail, icon } = EXPORT_FORMATS[format];
           const isSelected = format === field.value;
@@ -30,7 +31,7 @@ export function FormatField({ control, formats }: FormatFieldProps): ReactElemen
               aria-label={label}
               aria-checked={isSelected}
               onPress={() => field.onChange(format)}
-              style={[styles.tile, isSelected && styles.selected]}
+              style={[styles.tile, flexibleStyle, isSelected && styles.selected]}
             >
               <Icon name={icon} size={24} color={isSelected ? 'primary' : 'textSecondary'} />
               <Row gap="xs">
@@ -43,14 +44,13 @@ export function FormatField({ control, formats }: FormatFieldProps): ReactElemen
             </Touchable>
           );
         })}
-      </Row>
+      </WrappingRow>
     </FieldFrame>
   );
 }
 
 const useStyles = createStyles(colors => ({
   tile: {
-    flex: 1,
     alignItems: 'center',
     gap: 2,
     paddingVertical: spacing.md,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Row } from '../../../components/layout/Stacks';
+import { WrappingRow } from '../../../components/layout/Stacks';
 import { StatTile } from '../../../components/ui/StatTile';
 import type { FinanceInsights } from '../../../state/api/generated/endpoints';
 import { useCurrentMember } from '../../../state/session/sessionContext';
@@ -9,7 +9,7 @@ import { formatCount } from '../../../utils/text';
 export function BalanceTiles({ insights }: { insights: FinanceInsights }): ReactElement {
   const { company } = useCurrentMember();
   return (
-    <Row>
+    <WrappingRow>
       <StatTile
         label="Receivable"
         icon="arrow-down"
@@ -24,6 +24,6 @@ export function BalanceTiles({ insights }: { insights: FinanceInsights }): React
         value={formatMoney(insights.payableMinor, company)}
         detail={formatCount(insights.creditorCount, 'account')}
       />
-    </Row>
+    </WrappingRow>
   );
 }

@@ -93,6 +93,7 @@ export function CashFlowChart({
           xAxisColor={colors.border}
           rulesType="solid"
           rulesColor={colors.divider}
+          allowFontScaling={false}
           disablePress
           disableScroll
         />

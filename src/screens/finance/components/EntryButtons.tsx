@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { Row } from '../../../components/layout/Stacks';
+import { WrappingRow } from '../../../components/layout/Stacks';
 import { ActionSheet, type SheetAction } from '../../../components/modals/ActionSheet';
 import { Button } from '../../../components/ui/Button';
 import { IconButton } from '../../../components/ui/IconButton';
@@ -26,7 +26,7 @@ export function EntryButtons({ account }: { account: CurrentAccountDetail }): Re
 
   return (
     <>
-      <Row gap="sm">
+      <WrappingRow gap="sm">
         <IconButton
           icon="add"
           label="Other entries"
@@ -49,7 +49,7 @@ export function EntryButtons({ account }: { account: CurrentAccountDetail }): Re
             />
           );
         })}
-      </Row>
+      </WrappingRow>
       {isMenuOpen && (
         <ActionSheet
           title="Add an entry"

@@ -1,25 +1,27 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Row } from '../../../components/layout/Stacks';
+import { WrappingRow } from '../../../components/layout/Stacks';
 import { RowGroup } from '../../../components/lists/RowGroup';
 import { Text } from '../../../components/ui/Text';
 import type { FinanceEntryDetail } from '../../../state/api/generated/endpoints';
 import { useCurrentMember } from '../../../state/session/sessionContext';
 import { useMemberNames } from '../../../state/workingSet/members';
-import { spacing } from '../../../theme';
+import { spacing, useFlexibleStyle, useIsLargeText } from '../../../theme';
 import { formatFullDate, formatFullTimestamp } from '../../../utils/dates';
 import { describeOpeningSign, METHOD_LABELS } from '../financeLabels';
 
 function DetailRow({ label, value }: { label: string; value: string }): ReactElement {
+  const isLargeText = useIsLargeText();
+  const flexibleStyle = useFlexibleStyle();
   return (
-    <Row accessible align="flex-start" gap="lg" style={styles.row}>
+    <WrappingRow accessible align="flex-start" gap="lg" style={styles.row}>
       <Text variant="label" weight="regular" color="textTertiary">
         {label}
       </Text>
-      <Text variant="label" align="right" selectable style={styles.value}>
+      <Text variant="label" align={isLargeText ? 'left' : 'right'} selectable style={flexibleStyle}>
         {value}
       </Text>
-    </Row>
+    </WrappingRow>
   );
 }
 
@@ -52,6 +54,5 @@ export function EntryDetails({ entry }: { entry: FinanceEntryDetail }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.lg, paddingVertical: 14 },
-  value: { flex: 1 },
+  row: { rowGap: 0, paddingHorizontal: spacing.lg, paddingVertical: 14 },
 });

@@ -24,7 +24,6 @@ export function HeaderAmount({
         color="onHeader"
         align="center"
         fittingLength={14}
-        maxFontSizeMultiplier={1.2}
         isStruckThrough={isStruckThrough}
       >
         {amount}

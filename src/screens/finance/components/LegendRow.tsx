@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Row } from '../../../components/layout/Stacks';
+import { WrappingRow } from '../../../components/layout/Stacks';
 import { Text } from '../../../components/ui/Text';
 import { useCurrentMember } from '../../../state/session/sessionContext';
-import { radii, useTheme, type ColorName } from '../../../theme';
+import { type ColorName, radii, useFlexibleStyle, useTheme } from '../../../theme';
 import { formatMoney } from '../../../utils/money';
 
 interface LegendRowProps {
@@ -13,12 +13,13 @@ interface LegendRowProps {
 }
 
 export function LegendRow({ label, color, amountMinor }: LegendRowProps): ReactElement {
+  const flexibleStyle = useFlexibleStyle();
   const { company } = useCurrentMember();
   const backgroundColor = useTheme().colors[color];
   return (
-    <Row accessible gap="sm">
+    <WrappingRow accessible gap="sm">
       <View style={[styles.marker, { backgroundColor }]} />
-      <Text variant="label" color="textSecondary" style={styles.label}>
+      <Text variant="label" color="textSecondary" style={flexibleStyle}>
         {label}
       </Text>
       <Text
@@ -29,11 +30,10 @@ export function LegendRow({ label, color, amountMinor }: LegendRowProps): ReactE
       >
         {formatMoney(amountMinor, company)}
       </Text>
-    </Row>
+    </WrappingRow>
   );
 }
 
 const styles = StyleSheet.create({
   marker: { width: 10, height: 10, borderRadius: radii.pill },
-  label: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useAction } from '../../../components/feedback/useAction';
-import { Column, Row } from '../../../components/layout/Stacks';
+import { Column, Row, WrappingRow } from '../../../components/layout/Stacks';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';
@@ -46,7 +46,7 @@ export function OverdueCard({ account }: { account: CurrentAccountDetail }): Rea
           >{`${formatMoney(account.overdueMinor, member.company)} overdue`}</Text>
         </Column>
       </Row>
-      <Row gap="sm">
+      <WrappingRow gap="sm">
         {phone !== null && (
           <Button
             label="Call"
@@ -65,7 +65,7 @@ export function OverdueCard({ account }: { account: CurrentAccountDetail }): Rea
           isFlexible
           onPress={remind.run}
         />
-      </Row>
+      </WrappingRow>
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Row } from '../../../components/layout/Stacks';
+import { WrappingRow } from '../../../components/layout/Stacks';
 import { Card } from '../../../components/ui/Card';
 import { Meter } from '../../../components/ui/Meter';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
@@ -9,10 +9,11 @@ import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import type { CurrentAccount } from '../../../state/api/generated/endpoints';
 import { useCurrentMember } from '../../../state/session/sessionContext';
-import { MIN_TARGET_SIZE, spacing } from '../../../theme';
+import { MIN_TARGET_SIZE, spacing, useFlexibleStyle } from '../../../theme';
 import { formatMoney } from '../../../utils/money';
 
 export function TopDebtorsCard({ debtors }: { debtors: CurrentAccount[] }): ReactElement {
+  const flexibleStyle = useFlexibleStyle();
   const navigation = useNavigation();
   const { company } = useCurrentMember();
   const maxBalanceMinor = Math.max(...debtors.map(debtor => debtor.balanceMinor));
@@ -25,14 +26,14 @@ export function TopDebtorsCard({ debtors }: { debtors: CurrentAccount[] }): Reac
           onPress={() => navigation.navigate('Statement', { accountId: id })}
           style={styles.debtor}
         >
-          <Row>
-            <Text variant="label" numberOfLines={1} style={styles.name}>
+          <WrappingRow>
+            <Text variant="label" numberOfLines={1} style={flexibleStyle}>
               {name}
             </Text>
             <Text variant="label" weight="semibold" isTabular>
               {formatMoney(balanceMinor, company)}
             </Text>
-          </Row>
+          </WrappingRow>
           <Meter segments={[{ fraction: balanceMinor / maxBalanceMinor, color: 'primary' }]} />
         </Touchable>
       ))}
@@ -42,5 +43,4 @@ export function TopDebtorsCard({ debtors }: { debtors: CurrentAccount[] }): Reac
 
 const styles = StyleSheet.create({
   debtor: { justifyContent: 'center', gap: spacing.xs, minHeight: MIN_TARGET_SIZE },
-  name: { flex: 1 },
 });

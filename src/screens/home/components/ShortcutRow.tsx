@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Row } from '../../../components/layout/Stacks';
+import { WrappingRow } from '../../../components/layout/Stacks';
 import type { IconName } from '../../../components/ui/Icon';
 import { IconDisc } from '../../../components/ui/IconDisc';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useCurrentMember } from '../../../state/session/sessionContext';
-import { spacing, type Tone } from '../../../theme';
+import { spacing, type Tone, useIsLargeText } from '../../../theme';
 
 interface ShortcutProps {
   label: string;
@@ -18,8 +18,13 @@ interface ShortcutProps {
 }
 
 function Shortcut({ label, icon, tone, onPress }: ShortcutProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.shortcut}>
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.shortcut, isLargeText && styles.halfWidth]}
+    >
       <IconDisc icon={icon} tone={tone} size={52} />
       <Text variant="badge" align="center">
         {label}
@@ -34,7 +39,7 @@ export function ShortcutRow(): ReactElement {
   return (
     <>
       <SectionTitle title="Quick actions" />
-      <Row gap="xs" align="flex-start">
+      <WrappingRow gap="xs" align="flex-start">
         <Shortcut
           label="Scan item"
           icon="barcode-outline"
@@ -68,11 +73,12 @@ export function ShortcutRow(): ReactElement {
           tone="warning"
           onPress={() => navigate('Archive', { source: 'scan' })}
         />
-      </Row>
+      </WrappingRow>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   shortcut: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  halfWidth: { minWidth: '45%' },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Row } from '../../../components/layout/Stacks';
+import { WrappingRow } from '../../../components/layout/Stacks';
 import { useGetHomeSummaryQuery } from '../../../state/api/generated/endpoints';
 import { getQueryState } from '../../../state/api/loadState';
 import { useCurrentMember } from '../../../state/session/sessionContext';
@@ -31,7 +31,7 @@ export function SummaryTiles(): ReactElement {
   const balanceMinor = summary?.netBalanceMinor ?? 0;
 
   return (
-    <Row>
+    <WrappingRow>
       {isAdmin && (
         <HomeTile
           state={state}
@@ -52,6 +52,6 @@ export function SummaryTiles(): ReactElement {
         detail={describeDirection(balanceMinor)}
         onPress={() => navigate('Tabs', { screen: 'Finance', params: { view: 'accounts' } })}
       />
-    </Row>
+    </WrappingRow>
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Row } from '../../../components/layout/Stacks';
+import { WrappingRow } from '../../../components/layout/Stacks';
 import { useAppSelector } from '../../../state/hooks';
 import { useCurrentMember } from '../../../state/session/sessionContext';
 import {
@@ -26,7 +26,7 @@ export function WorkingSetTiles(): ReactElement {
   const overdueCount = tasks.filter(task => isOverdueTask(task, today)).length;
 
   return (
-    <Row>
+    <WrappingRow>
       <HomeTile
         state={taskState}
         label="My open tasks"
@@ -45,6 +45,6 @@ export function WorkingSetTiles(): ReactElement {
         detail={itemCount > 0 ? `of ${formatCount(itemCount, 'item')}` : 'no items yet'}
         onPress={() => navigation.navigate('Tabs', { screen: 'Stock', params: { filter: 'low' } })}
       />
-    </Row>
+    </WrappingRow>
   );
 }

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { Column, Row } from '../../../components/layout/Stacks';
+import { Column, WrappingRow } from '../../../components/layout/Stacks';
 import { Card } from '../../../components/ui/Card';
 import { IconDisc } from '../../../components/ui/IconDisc';
 import { Notice } from '../../../components/ui/Notice';
 import { Text } from '../../../components/ui/Text';
 import { TextButton } from '../../../components/ui/TextButton';
+import { useFlexibleStyle } from '../../../theme';
 import { formatCount } from '../../../utils/text';
 import type { ImportPreview } from '../hooks/useImport';
 import { FIELD_LABELS } from '../importLabels';
@@ -16,15 +17,16 @@ interface FileCardProps {
 }
 
 export function FileCard({ preview: { file, report }, onReplace }: FileCardProps): ReactElement {
+  const flexibleStyle = useFlexibleStyle();
   const { skippedRowNumbers } = report;
   const rowCount =
     report.newCount + report.changedCount + report.unchangedCount + report.faultyCount;
   const unresolvedColumn = report.columns.find(column => column.isUnresolved);
   return (
     <Card>
-      <Row>
+      <WrappingRow>
         <IconDisc icon="document-text-outline" tone="primary" />
-        <Column gap="xs" isFlexible>
+        <Column gap="xs" style={flexibleStyle}>
           <Text variant="rowTitle" numberOfLines={2}>
             {file.name}
           </Text>
@@ -35,7 +37,7 @@ export function FileCard({ preview: { file, report }, onReplace }: FileCardProps
           )}
         </Column>
         <TextButton label="Replace" onPress={onReplace} />
-      </Row>
+      </WrappingRow>
       {rowCount > 0 ? (
         <RowCounts report={report} />
       ) : (

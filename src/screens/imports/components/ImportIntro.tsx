@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Column, Row } from '../../../components/layout/Stacks';
+import { Column, WrappingRow } from '../../../components/layout/Stacks';
 import { ListRow } from '../../../components/lists/ListRow';
 import { RowGroup } from '../../../components/lists/RowGroup';
 import { Badge } from '../../../components/ui/Badge';
@@ -8,19 +8,21 @@ import { Card } from '../../../components/ui/Card';
 import { IconDisc } from '../../../components/ui/IconDisc';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
 import { Text } from '../../../components/ui/Text';
+import { useFlexibleStyle } from '../../../theme';
 import { defineImportTemplateExport } from '../../exports/exportDefinitions';
 import { ExportSheet } from '../../exports/ExportSheet';
 import type { ImportKind } from '../importKinds';
 import { FIELD_LABELS } from '../importLabels';
 
 export function ImportIntro({ kind }: { kind: ImportKind }): ReactElement {
+  const flexibleStyle = useFlexibleStyle();
   const [isTemplateOpen, setIsTemplateOpen] = useState(false);
   return (
     <>
       <Card>
-        <Row align="flex-start">
+        <WrappingRow align="flex-start">
           <IconDisc icon="grid-outline" tone="primary" size={52} />
-          <Column gap="xs" isFlexible>
+          <Column gap="xs" style={flexibleStyle}>
             <Text role="heading" variant="section">
               Bring in your spreadsheet
             </Text>
@@ -29,7 +31,7 @@ export function ImportIntro({ kind }: { kind: ImportKind }): ReactElement {
               anything is saved.
             </Text>
           </Column>
-        </Row>
+        </WrappingRow>
         <Button
           label="Share the template"
           icon="share-outline"

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Column, Row } from '../../../components/layout/Stacks';
+import { Column, Row, WrappingRow } from '../../../components/layout/Stacks';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { IconDisc } from '../../../components/ui/IconDisc';
@@ -39,7 +39,7 @@ export function NumberQuestion({
           </Text>
         </Column>
       </Row>
-      <Row>
+      <WrappingRow>
         <Button
           label={`Exactly ${digits}`}
           variant="tinted"
@@ -52,7 +52,7 @@ export function NumberQuestion({
           isFlexible
           onPress={() => onChange({ decimalMark: hasComma ? 'comma' : 'point' })}
         />
-      </Row>
+      </WrappingRow>
     </Card>
   );
 }

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Column, Row } from '../../../components/layout/Stacks';
+import { Column, Row, WrappingRow } from '../../../components/layout/Stacks';
 import { Card } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';
 import { Notice } from '../../../components/ui/Notice';
 import { Text } from '../../../components/ui/Text';
 import type { LeaveBalance } from '../../../state/api/generated/endpoints';
 import type { LoadState } from '../../../state/api/loadState';
+import { useFlexibleStyle } from '../../../theme';
 import { formatNumber } from '../../../utils/numbers';
 import type { LeaveYear } from '../hooks/useLeaveYear';
 import { BalanceMeter } from './BalanceMeter';
@@ -40,6 +41,7 @@ function RemainingDays({ days }: { days?: number }): ReactElement {
 }
 
 export function BalanceCard({ state, leaveYear }: BalanceCardProps): ReactElement {
+  const flexibleStyle = useFlexibleStyle();
   const balance = state.data;
   return (
     <Card gap="md">
@@ -52,7 +54,7 @@ export function BalanceCard({ state, leaveYear }: BalanceCardProps): ReactElemen
         <RemainingDays days={balance?.remainingDays} />
       </Column>
       <BalanceMeter balance={balance} height={10} />
-      <Row align="flex-start">
+      <WrappingRow align="flex-start">
         {FIGURES.map(({ label, field, color }) => {
           const figure = balance ? formatNumber(balance[field]) : UNKNOWN_FIGURE;
           return (
@@ -61,7 +63,7 @@ export function BalanceCard({ state, leaveYear }: BalanceCardProps): ReactElemen
               accessible
               role="group"
               aria-label={`${label}: ${figure}`}
-              style={styles.figure}
+              style={flexibleStyle}
             >
               <Row gap="xs">
                 <Icon name="ellipse" size={8} color={color} />
@@ -73,7 +75,7 @@ export function BalanceCard({ state, leaveYear }: BalanceCardProps): ReactElemen
             </View>
           );
         })}
-      </Row>
+      </WrappingRow>
       {!balance && state.failure && (
         <Notice
           tone="warning"
@@ -88,5 +90,4 @@ export function BalanceCard({ state, leaveYear }: BalanceCardProps): ReactElemen
 
 const styles = StyleSheet.create({
   caption: { letterSpacing: 0 },
-  figure: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Row } from '../../../components/layout/Stacks';
+import { WrappingRow } from '../../../components/layout/Stacks';
 import { Button } from '../../../components/ui/Button';
 import type { LeaveRequest } from '../../../state/api/generated/endpoints';
 import type { LeaveDecisions } from '../hooks/useLeaveDecisions';
@@ -11,7 +11,7 @@ interface DecisionButtonsProps {
 
 export function DecisionButtons({ request, decisions }: DecisionButtonsProps): ReactElement {
   return (
-    <Row gap="sm">
+    <WrappingRow gap="sm">
       <Button
         label="Reject"
         variant="tinted"
@@ -25,6 +25,6 @@ export function DecisionButtons({ request, decisions }: DecisionButtonsProps): R
         isLoading={decisions.approvingId === request.id}
         onPress={() => decisions.approve(request)}
       />
-    </Row>
+    </WrappingRow>
   );
 }

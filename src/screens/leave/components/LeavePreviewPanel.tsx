@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { Column, Row } from '../../../components/layout/Stacks';
+import { Column, WrappingRow } from '../../../components/layout/Stacks';
 import { Notice } from '../../../components/ui/Notice';
 import { Text } from '../../../components/ui/Text';
 import type { LeavePreview, LeaveType } from '../../../state/api/generated/endpoints';
 import { useCurrentMember } from '../../../state/session/sessionContext';
-import { createStyles, radii, spacing, type ColorName } from '../../../theme';
+import { type ColorName, createStyles, radii, spacing, useFlexibleStyle } from '../../../theme';
 import { formatCount } from '../../../utils/text';
 import type { LeaveForm } from '../hooks/useLeaveForm';
 import { describeRemainingDays, formatLeaveYear } from '../leaveLabels';
@@ -30,9 +30,10 @@ function PreviewLine({
   value: string;
   color?: ColorName;
 }): ReactElement {
+  const flexibleStyle = useFlexibleStyle();
   return (
-    <Row accessible>
-      <Column isFlexible>
+    <WrappingRow accessible>
+      <Column style={flexibleStyle}>
         <Text variant="label" color="textSecondary">
           {label}
         </Text>
@@ -40,7 +41,7 @@ function PreviewLine({
       <Text variant="rowTitle" color={color}>
         {value}
       </Text>
-    </Row>
+    </WrappingRow>
   );
 }
 

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Column, Row } from '../../../components/layout/Stacks';
+import { Column, WrappingRow } from '../../../components/layout/Stacks';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Text } from '../../../components/ui/Text';
-import { spacing } from '../../../theme';
+import { spacing, useFlexibleStyle } from '../../../theme';
 
 export interface PeriodStepperProps {
   label: string;
@@ -38,11 +38,12 @@ export function PeriodHeading({
   children,
   ...stepperProps
 }: PeriodStepperProps & { children: ReactNode }): ReactElement {
+  const flexibleStyle = useFlexibleStyle();
   return (
-    <Row style={styles.heading}>
-      <Column isFlexible>{children}</Column>
+    <WrappingRow style={styles.heading}>
+      <Column style={flexibleStyle}>{children}</Column>
       <PeriodStepper {...stepperProps} />
-    </Row>
+    </WrappingRow>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Row } from '../../../components/layout/Stacks';
+import { View } from 'react-native';
+import { WrappingRow } from '../../../components/layout/Stacks';
 import { Badge } from '../../../components/ui/Badge';
 import { Card } from '../../../components/ui/Card';
 import { IconDisc } from '../../../components/ui/IconDisc';
@@ -10,6 +10,7 @@ import { Text } from '../../../components/ui/Text';
 import type { LeaveRequest } from '../../../state/api/generated/endpoints';
 import { useCurrentMember } from '../../../state/session/sessionContext';
 import { useMemberNames } from '../../../state/workingSet/members';
+import { useFlexibleStyle } from '../../../theme';
 import { formatDateParts, formatFullTimestamp } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
 import { describeLeave, formatPeriod, LEAVE_TYPES, STATUS_BADGES } from '../leaveLabels';
@@ -22,6 +23,7 @@ function formatBoundary(date: string, suffix: string | false): string {
 }
 
 export function RequestSummary({ request }: { request: LeaveRequest }): ReactElement {
+  const flexibleStyle = useFlexibleStyle();
   const { company, today } = useCurrentMember();
   const getMemberName = useMemberNames();
   const { icon, tone } = LEAVE_TYPES[request.type];
@@ -29,9 +31,9 @@ export function RequestSummary({ request }: { request: LeaveRequest }): ReactEle
 
   return (
     <Card>
-      <Row>
+      <WrappingRow>
         <IconDisc icon={icon} tone={tone} size={52} />
-        <View style={styles.flexible}>
+        <View style={flexibleStyle}>
           <Text role="heading" variant="title">
             {formatPeriod(request, today)}
           </Text>
@@ -40,7 +42,7 @@ export function RequestSummary({ request }: { request: LeaveRequest }): ReactEle
           </Text>
         </View>
         <Badge {...STATUS_BADGES[request.status]} />
-      </Row>
+      </WrappingRow>
       {!!request.note && (
         <Text color="textSecondary" selectable>
           {request.note}
@@ -73,5 +75,3 @@ export function RequestSummary({ request }: { request: LeaveRequest }): ReactEle
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ flexible: { flex: 1 } });

@@ -18,7 +18,7 @@ export function ProfileCard(): ReactElement {
         title={user.displayName}
         detail={user.email}
         leading={<Avatar name={user.displayName} size={60} />}
-        trailing={<Icon name="chevron-forward" size={18} color="textTertiary" />}
+        accessory={<Icon name="chevron-forward" size={18} color="textTertiary" />}
         onPress={() => navigation.navigate('Profile')}
       >
         <Row style={{ marginTop: spacing.xs }}>

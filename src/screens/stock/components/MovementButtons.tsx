@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Row } from '../../../components/layout/Stacks';
+import { WrappingRow } from '../../../components/layout/Stacks';
 import { Button } from '../../../components/ui/Button';
 import type { StockMovementType } from '../../../state/api/generated/endpoints';
 import { MOVEMENT_LABELS, MOVEMENT_TYPES } from '../stockLabels';
@@ -10,7 +10,7 @@ export function MovementButtons({
   onSelect(type: StockMovementType): void;
 }): ReactElement {
   return (
-    <Row gap="sm">
+    <WrappingRow gap="sm">
       {MOVEMENT_TYPES.map(type => {
         const { action, icon, tone } = MOVEMENT_LABELS[type];
         return (
@@ -25,6 +25,6 @@ export function MovementButtons({
           />
         );
       })}
-    </Row>
+    </WrappingRow>
   );
 }

@@ -5,6 +5,7 @@ import { IconDisc } from '../../../components/ui/IconDisc';
 import { Text } from '../../../components/ui/Text';
 import { useCurrentMember } from '../../../state/session/sessionContext';
 import { useMemberNames } from '../../../state/workingSet/members';
+import { useIsLargeText } from '../../../theme';
 import { formatShortTimestamp } from '../../../utils/dates';
 import { formatNumber, formatSignedNumber } from '../../../utils/numbers';
 import { joinDetails } from '../../../utils/text';
@@ -12,6 +13,7 @@ import type { ListedMovement } from '../hooks/useMovementList';
 import { MOVEMENT_LABELS } from '../stockLabels';
 
 export function MovementRow({ movement }: { movement: ListedMovement }): ReactElement {
+  const isLargeText = useIsLargeText();
   const { company } = useCurrentMember();
   const getMemberName = useMemberNames();
   const { pastTense, icon, tone } = MOVEMENT_LABELS[movement.type];
@@ -28,14 +30,14 @@ export function MovementRow({ movement }: { movement: ListedMovement }): ReactEl
       leading={<IconDisc icon={icon} tone={tone} />}
       trailing={
         <>
-          <Text variant="rowTitle" color={tone} isTabular>
+          <Text variant="rowTitle" color={tone} isTabular numberOfLines={1} adjustsFontSizeToFit>
             {formatSignedNumber(change)}
           </Text>
           {movement.syncStatus ? (
             <SyncBadge status={movement.syncStatus} />
           ) : (
             <Text variant="detail" color="textTertiary" isTabular>
-              {resultingQuantity}
+              {isLargeText ? `${resultingQuantity} in stock` : resultingQuantity}
             </Text>
           )}
         </>

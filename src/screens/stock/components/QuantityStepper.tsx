@@ -5,6 +5,7 @@ import { FieldFrame } from '../../../components/forms/FieldFrame';
 import { TextBox } from '../../../components/forms/TextBox';
 import { Column, Row } from '../../../components/layout/Stacks';
 import { IconButton } from '../../../components/ui/IconButton';
+import { useIsLargeText } from '../../../theme';
 import { formatDecimalInput, parseDecimalInput } from '../../../utils/decimalInput';
 import { addQuantities } from '../../../utils/stock';
 import type { MovementFormValues } from '../hooks/useMovementForm';
@@ -19,6 +20,7 @@ export function QuantityStepper({
   unit,
   ...controllerProps
 }: QuantityStepperProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const { field, fieldState } = useController(controllerProps);
 
   function addStep(step: number) {
@@ -45,7 +47,8 @@ export function QuantityStepper({
             placeholder="0"
             autoFocus
             selectTextOnFocus
-            suffix={unit}
+            // With large text the value needs the whole box.
+            suffix={isLargeText ? undefined : unit}
             value={field.value}
             onChangeText={field.onChange}
             isInvalid={fieldState.invalid}

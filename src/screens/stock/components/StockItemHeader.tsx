@@ -6,7 +6,7 @@ import { Badge } from '../../../components/ui/Badge';
 import { Text } from '../../../components/ui/Text';
 import type { LocalStockItem } from '../../../state/workingSet/stockItems';
 import { formatNumber } from '../../../utils/numbers';
-import { getLowStockFlag } from '../stockLabels';
+import { formatUnit, getLowStockFlag } from '../stockLabels';
 import { StockItemMenu } from './StockItemMenu';
 
 export function StockItemHeader({ item }: { item: LocalStockItem }): ReactElement {
@@ -33,10 +33,11 @@ export function StockItemHeader({ item }: { item: LocalStockItem }): ReactElemen
         ]}
       >
         <Column gap="xs" align="center">
-          <Text variant="hero" color="onHeader" align="center" maxFontSizeMultiplier={1.2}>
+          {/* The largest quantity fills the width at the regular size. */}
+          <Text variant="hero" color="onHeader" align="center" maxFontSizeMultiplier={1}>
             {formatNumber(item.quantity)}
             <Text variant="title" weight="medium" color="onHeader">
-              {` ${item.unit}`}
+              {` ${formatUnit(item.unit)}`}
             </Text>
           </Text>
           {flag ? (

@@ -7,7 +7,7 @@ import { IconDisc } from '../../../components/ui/IconDisc';
 import { Text } from '../../../components/ui/Text';
 import type { LocalStockItem } from '../../../state/workingSet/stockItems';
 import { formatNumber } from '../../../utils/numbers';
-import { getLowStockFlag } from '../stockLabels';
+import { formatUnit, getLowStockFlag } from '../stockLabels';
 
 export const StockItemRow = memo(({ item }: { item: LocalStockItem }): ReactElement => {
   const navigation = useNavigation();
@@ -28,7 +28,7 @@ export const StockItemRow = memo(({ item }: { item: LocalStockItem }): ReactElem
             <Text variant="rowTitle" isTabular>
               {formatNumber(item.quantity)}
             </Text>{' '}
-            {item.unit}
+            {formatUnit(item.unit)}
           </Text>
           {flag && <Badge {...flag} />}
           {item.syncStatus && <SyncBadge status={item.syncStatus} />}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAction } from '../../../components/feedback/useAction';
-import { Row } from '../../../components/layout/Stacks';
+import { WrappingRow } from '../../../components/layout/Stacks';
 import { Button } from '../../../components/ui/Button';
 import { Text } from '../../../components/ui/Text';
 import { describeFailure } from '../../../state/api/failureMessages';
@@ -38,7 +38,7 @@ export function StoppedWriteRow({
           </Text>
         )}
       </WriteSummaryRow>
-      <Row gap="sm" style={styles.actions}>
+      <WrappingRow gap="sm" style={styles.actions}>
         <Button label="Retry" variant="tinted" tone="neutral" isFlexible onPress={retry.run} />
         {write.status === 'rejected' && (
           <>
@@ -51,7 +51,7 @@ export function StoppedWriteRow({
             <Button label="Discard" variant="tinted" tone="error" isFlexible onPress={onDiscard} />
           </>
         )}
-      </Row>
+      </WrappingRow>
     </>
   );
 }

@@ -9,7 +9,7 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { LIMITS } from '../../../state/api/generated/limits';
 import { useRejectedWrite } from '../../../state/offlineQueue/useRejectedWrite';
 import type { LocalTask } from '../../../state/workingSet/tasks';
-import { CONTROL_HEIGHT } from '../../../theme';
+import { CONTROL_HEIGHT, useIsLargeText } from '../../../theme';
 import { buildCommentWrite } from '../taskWrites';
 
 interface CommentComposerProps {
@@ -23,6 +23,7 @@ export function CommentComposer({
   rejectedWriteId,
   onSaved,
 }: CommentComposerProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const submitWrite = useQueuedWrite();
   const rejectedWrite = useRejectedWrite(rejectedWriteId, ['createTaskComment']);
   const initialText = rejectedWrite?.payload.text ?? '';
@@ -41,7 +42,7 @@ export function CommentComposer({
       <Column isFlexible>
         <TextBox
           aria-label="Comment"
-          placeholder="Write a comment"
+          placeholder={isLargeText ? 'Comment' : 'Write a comment'}
           multiline
           numberOfLines={text === '' ? 1 : undefined}
           maxLength={LIMITS.CreateTaskCommentInput.text.maxLength}

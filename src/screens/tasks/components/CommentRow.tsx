@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SyncBadge } from '../../../components/feedback/SyncBadge';
-import { Column, Row } from '../../../components/layout/Stacks';
+import { Column, Row, WrappingRow } from '../../../components/layout/Stacks';
 import { Avatar } from '../../../components/ui/Avatar';
 import { Text } from '../../../components/ui/Text';
 import { useCurrentMember } from '../../../state/session/sessionContext';
 import { useMemberNames } from '../../../state/workingSet/members';
-import { spacing } from '../../../theme';
+import { spacing, useFlexibleStyle } from '../../../theme';
 import { formatShortTimestamp } from '../../../utils/dates';
 import type { ListedComment } from '../hooks/useCommentList';
 
 export function CommentRow({ comment }: { comment: ListedComment }): ReactElement {
+  const flexibleStyle = useFlexibleStyle();
   const { company } = useCurrentMember();
   const getMemberName = useMemberNames();
   const authorName = getMemberName(comment.userId);
@@ -19,8 +20,8 @@ export function CommentRow({ comment }: { comment: ListedComment }): ReactElemen
     <Row align="flex-start" style={styles.row}>
       <Avatar name={authorName} size={36} />
       <Column gap="xs" isFlexible>
-        <Row gap="sm">
-          <Text variant="rowTitle" numberOfLines={1} style={styles.author}>
+        <WrappingRow gap="sm">
+          <Text variant="rowTitle" numberOfLines={1} style={flexibleStyle}>
             {authorName}
           </Text>
           {comment.syncStatus ? (
@@ -30,7 +31,7 @@ export function CommentRow({ comment }: { comment: ListedComment }): ReactElemen
               {formatShortTimestamp(comment.at, company.timeZone)}
             </Text>
           )}
-        </Row>
+        </WrappingRow>
         <Text variant="rowTitle" weight="regular" color="textSecondary" selectable>
           {comment.text}
         </Text>
@@ -41,5 +42,4 @@ export function CommentRow({ comment }: { comment: ListedComment }): ReactElemen
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  author: { flex: 1 },
 });

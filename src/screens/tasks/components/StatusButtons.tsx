@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Row } from '../../../components/layout/Stacks';
+import { WrappingRow } from '../../../components/layout/Stacks';
 import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import { Button } from '../../../components/ui/Button';
 import { isOpenTask, type LocalTask } from '../../../state/workingSet/tasks';
@@ -20,7 +20,7 @@ export function StatusButtons({ task }: { task: LocalTask }): ReactElement | nul
   }
 
   return (
-    <Row gap="sm">
+    <WrappingRow gap="sm">
       {isOpenTask(task) && (
         <Button
           label="Cancel task"
@@ -49,6 +49,6 @@ export function StatusButtons({ task }: { task: LocalTask }): ReactElement | nul
           onCancel={() => setIsConfirming(false)}
         />
       )}
-    </Row>
+    </WrappingRow>
   );
 }

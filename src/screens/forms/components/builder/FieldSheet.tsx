@@ -4,7 +4,7 @@ import { SelectField } from '../../../../components/forms/SelectField';
 import { SwitchField } from '../../../../components/forms/SwitchField';
 import { TextField } from '../../../../components/forms/TextField';
 import { requireText } from '../../../../components/forms/validators';
-import { Row } from '../../../../components/layout/Stacks';
+import { WrappingRow } from '../../../../components/layout/Stacks';
 import { ConfirmDialog } from '../../../../components/modals/ConfirmDialog';
 import { Sheet } from '../../../../components/modals/Sheet';
 import { useSheet } from '../../../../components/modals/useSheet';
@@ -66,7 +66,7 @@ export function FieldSheet({
       title={`${FIELD_TYPE_LABELS[field.type].label} field`}
       hasChanges={formState.isDirty}
       footer={
-        <Row gap="sm">
+        <WrappingRow gap="sm">
           {!isNew && (
             <Button
               label="Delete"
@@ -76,7 +76,7 @@ export function FieldSheet({
             />
           )}
           <Button label={isNew ? 'Add field' : 'Save field'} isFlexible onPress={saveField} />
-        </Row>
+        </WrappingRow>
       }
     >
       <TextField
