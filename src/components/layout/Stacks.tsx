@@ -27,8 +27,12 @@ export function Row({ style, ...props }: StackProps): ReactElement {
 }
 
 /** A `Row` that wraps with large text. Its flexible children take `useFlexibleStyle`. */
-export function WrappingRow({ style, ...props }: StackProps): ReactElement {
-  return <Row {...props} style={[useIsLargeText() && styles.wrapping, style]} />;
+export function WrappingRow({
+  rowGap,
+  style,
+  ...props
+}: StackProps & { rowGap?: number }): ReactElement {
+  return <Row {...props} style={[useIsLargeText() && styles.wrapping, { rowGap }, style]} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing, type Tone } from '../../theme';
 import { Row } from '../layout/Stacks';
 import { Badge, type BadgeProps } from '../ui/Badge';
@@ -27,13 +27,14 @@ export function MenuRow({
   badge,
   ...props
 }: MenuRowProps): ReactElement {
+  const hasTrailing = value !== undefined || !!badge;
   return (
     <ListRow
       {...props}
       titleColor={tone === 'error' ? 'error' : undefined}
       leading={<IconDisc icon={icon} tone={tone} size={36} />}
       trailing={
-        (value !== undefined || badge) && (
+        hasTrailing && (
           <Row gap="xs" style={styles.trailing}>
             {value !== undefined && (
               <Text
@@ -50,13 +51,17 @@ export function MenuRow({
           </Row>
         )
       }
-      accessory={<Icon name="chevron-forward" size={18} color="textTertiary" />}
+      accessory={
+        <View style={hasTrailing && styles.afterTrailing}>
+          <Icon name="chevron-forward" size={18} color="textTertiary" />
+        </View>
+      }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  // The margin narrows the row's gap before the chevron.
-  trailing: { maxWidth: '100%', marginRight: -spacing.sm },
+  trailing: { maxWidth: '100%' },
+  afterTrailing: { marginLeft: -spacing.sm },
   value: { flexShrink: 1 },
 });

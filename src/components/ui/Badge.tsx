@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing, useTheme, type Tone } from '../../theme';
+import { radii, spacing, useIsLargeText, useTheme, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -11,11 +11,12 @@ export interface BadgeProps {
 }
 
 export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const backgroundColor = useTheme().colors[`${tone}Tint`];
   return (
     <View style={[styles.badge, { backgroundColor }]}>
       {icon && <Icon name={icon} size={12} color={tone} />}
-      <Text variant="badge" color={tone} numberOfLines={1} style={styles.label}>
+      <Text variant="badge" color={tone} numberOfLines={isLargeText ? 2 : 1} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -30,7 +31,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,
-    borderRadius: radii.pill,
+    borderRadius: radii.card,
   },
   label: { flexShrink: 1 },
 });

@@ -13,7 +13,7 @@ interface PropertyRowProps {
 
 export function PropertyRow({ icon, label, value, isUrgent }: PropertyRowProps): ReactElement {
   return (
-    <WrappingRow gap="sm" accessible style={useStyles().row}>
+    <WrappingRow gap="sm" rowGap={0} accessible>
       {icon && <Icon name={icon} size={18} color="textTertiary" />}
       <Text variant="label" weight="regular" color="textSecondary">
         {label}
@@ -37,6 +37,5 @@ export function PropertyList({ children }: { children: ReactNode }): ReactElemen
 }
 
 const useStyles = createStyles(colors => ({
-  row: { rowGap: 0 },
   list: { paddingTop: spacing.lg, borderTopWidth: 1, borderTopColor: colors.divider },
 }));

@@ -12,6 +12,7 @@ import { Card } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
 import { FontScaleLimit } from '../../components/ui/Text';
 import { LIMITS } from '../../state/api/generated/limits';
+import { useIsLargeText } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 import { DiscardDraftButton } from './components/builder/DiscardDraftButton';
 import { FieldsEditor } from './components/builder/FieldsEditor';
@@ -19,6 +20,7 @@ import { PreviewSheet } from './components/builder/PreviewSheet';
 import { useTemplateForm } from './hooks/useTemplateForm';
 
 export function FormBuilderScreen({ navigation, route }: ScreenProps<'FormBuilder'>): ReactElement {
+  const isLargeText = useIsLargeText();
   const { form, draftVersion, hasStoredDraft, hasConflict, save, publish, discard } =
     useTemplateForm(route.params, navigation.goBack);
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
@@ -56,6 +58,7 @@ export function FormBuilderScreen({ navigation, route }: ScreenProps<'FormBuilde
               label="Save draft"
               variant="tinted"
               tone="neutral"
+              isFlexible={isLargeText}
               isLoading={save.isRunning}
               isDisabled={publish.isRunning}
               onPress={save.run}

@@ -14,7 +14,7 @@ function DetailRow({ label, value }: { label: string; value: string }): ReactEle
   const isLargeText = useIsLargeText();
   const flexibleStyle = useFlexibleStyle();
   return (
-    <WrappingRow accessible align="flex-start" gap="lg" style={styles.row}>
+    <WrappingRow accessible align="flex-start" gap="lg" rowGap={0} style={styles.row}>
       <Text variant="label" weight="regular" color="textTertiary">
         {label}
       </Text>
@@ -54,5 +54,5 @@ export function EntryDetails({ entry }: { entry: FinanceEntryDetail }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  row: { rowGap: 0, paddingHorizontal: spacing.lg, paddingVertical: 14 },
+  row: { paddingHorizontal: spacing.lg, paddingVertical: 14 },
 });

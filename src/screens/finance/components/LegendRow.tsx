@@ -17,7 +17,7 @@ export function LegendRow({ label, color, amountMinor }: LegendRowProps): ReactE
   const { company } = useCurrentMember();
   const backgroundColor = useTheme().colors[color];
   return (
-    <WrappingRow accessible gap="sm">
+    <WrappingRow accessible gap="sm" rowGap={0}>
       <View style={[styles.marker, { backgroundColor }]} />
       <Text variant="label" color="textSecondary" style={flexibleStyle}>
         {label}

@@ -26,7 +26,7 @@ export function TopDebtorsCard({ debtors }: { debtors: CurrentAccount[] }): Reac
           onPress={() => navigation.navigate('Statement', { accountId: id })}
           style={styles.debtor}
         >
-          <WrappingRow>
+          <WrappingRow rowGap={0}>
             <Text variant="label" numberOfLines={1} style={flexibleStyle}>
               {name}
             </Text>
@@ -42,5 +42,10 @@ export function TopDebtorsCard({ debtors }: { debtors: CurrentAccount[] }): Reac
 }
 
 const styles = StyleSheet.create({
-  debtor: { justifyContent: 'center', gap: spacing.xs, minHeight: MIN_TARGET_SIZE },
+  debtor: {
+    justifyContent: 'center',
+    gap: spacing.xs,
+    minHeight: MIN_TARGET_SIZE,
+    paddingVertical: spacing.xs,
+  },
 });

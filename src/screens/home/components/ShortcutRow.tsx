@@ -39,7 +39,7 @@ export function ShortcutRow(): ReactElement {
   return (
     <>
       <SectionTitle title="Quick actions" />
-      <WrappingRow gap="xs" align="flex-start">
+      <WrappingRow gap="xs" rowGap={spacing.lg} align="flex-start">
         <Shortcut
           label="Scan item"
           icon="barcode-outline"

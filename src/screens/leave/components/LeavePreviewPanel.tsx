@@ -32,7 +32,7 @@ function PreviewLine({
 }): ReactElement {
   const flexibleStyle = useFlexibleStyle();
   return (
-    <WrappingRow accessible>
+    <WrappingRow accessible rowGap={0}>
       <Column style={flexibleStyle}>
         <Text variant="label" color="textSecondary">
           {label}

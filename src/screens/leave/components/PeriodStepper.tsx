@@ -40,7 +40,7 @@ export function PeriodHeading({
 }: PeriodStepperProps & { children: ReactNode }): ReactElement {
   const flexibleStyle = useFlexibleStyle();
   return (
-    <WrappingRow style={styles.heading}>
+    <WrappingRow rowGap={0} style={styles.heading}>
       <Column style={flexibleStyle}>{children}</Column>
       <PeriodStepper {...stepperProps} />
     </WrappingRow>

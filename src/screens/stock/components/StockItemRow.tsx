@@ -9,6 +9,9 @@ import type { LocalStockItem } from '../../../state/workingSet/stockItems';
 import { formatNumber } from '../../../utils/numbers';
 import { formatUnit, getLowStockFlag } from '../stockLabels';
 
+/** Keeps the largest quantity on one line. */
+const MAX_QUANTITY_FONT_SCALE = 1.8;
+
 export const StockItemRow = memo(({ item }: { item: LocalStockItem }): ReactElement => {
   const navigation = useNavigation();
   const flag = getLowStockFlag(item);
@@ -25,7 +28,7 @@ export const StockItemRow = memo(({ item }: { item: LocalStockItem }): ReactElem
       trailing={
         <>
           <Text variant="detail" color="textTertiary" align="right">
-            <Text variant="rowTitle" isTabular>
+            <Text variant="rowTitle" isTabular maxFontSizeMultiplier={MAX_QUANTITY_FONT_SCALE}>
               {formatNumber(item.quantity)}
             </Text>{' '}
             {formatUnit(item.unit)}

@@ -20,7 +20,7 @@ export function CommentRow({ comment }: { comment: ListedComment }): ReactElemen
     <Row align="flex-start" style={styles.row}>
       <Avatar name={authorName} size={36} />
       <Column gap="xs" isFlexible>
-        <WrappingRow gap="sm">
+        <WrappingRow gap="sm" rowGap={0}>
           <Text variant="rowTitle" numberOfLines={1} style={flexibleStyle}>
             {authorName}
           </Text>
