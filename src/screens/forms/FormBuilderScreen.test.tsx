@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import {
   createTestTemplate,
   editTestTemplate,
@@ -7,6 +8,9 @@ import {
 } from '../../../dev/testing/factories/forms';
 import { applyChange, fillField, press, renderApp } from '../../../dev/testing/renderApp';
 import { createTestCompany } from '../../../dev/testing/testCompany';
+
+// The preset's ScrollView mock has no view tag, which `useScrollOffset` requires.
+jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
 
 async function openBuilder(fields = [VEHICLE_FIELD, ODOMETER_FIELD]) {
   const { admin } = createTestCompany();
