@@ -41,16 +41,15 @@ export async function startServer(
   };
 
   const handleRequest = getRequestListener(createApp(context).fetch);
-  const { httpServer, startDraining } = createHttpServer(
-    (request, response) => void handleRequest(request, response),
-  );
+  const { httpServer, startDraining, waitForHandlers } = createHttpServer(handleRequest);
   authenticateSockets(socketServer, context);
   socketServer.attach(httpServer);
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
 
-  const drain = callOnce(() => {
+  const drain = callOnce(async () => {
     startDraining();
-    return closeSocketServer();
+    await closeSocketServer();
+    await waitForHandlers();
   });
 
   return {

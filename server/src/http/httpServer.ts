@@ -1,4 +1,4 @@
-import { createServer, type RequestListener, type Server } from 'node:http';
+import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { HOUR_MS } from '../clock.ts';
 
@@ -12,11 +12,16 @@ const DRAIN_INTERVAL_MS = 50;
  * Creates a server whose `close` waits for requests alone. By itself, Node also waits for
  * keep-alive connections that were busy at that moment and for unresponsive WebSocket clients.
  */
-export function createHttpServer(handleRequest: RequestListener): {
+export function createHttpServer(
+  handleRequest: (request: IncomingMessage, response: ServerResponse) => Promise<void>,
+): {
   httpServer: Server;
   startDraining: () => void;
+  /** A handler outlives `close` if its client has disconnected. */
+  waitForHandlers: () => Promise<unknown>;
 } {
   let isDraining = false;
+  const runningHandlers = new Set<Promise<void>>();
   const webSockets = new Set<Duplex>();
 
   const httpServer = createServer(
@@ -25,7 +30,10 @@ export function createHttpServer(handleRequest: RequestListener): {
       if (isDraining) {
         response.setHeader('Connection', 'close');
       }
-      handleRequest(request, response);
+      const handler = handleRequest(request, response).finally(() =>
+        runningHandlers.delete(handler),
+      );
+      runningHandlers.add(handler);
     },
   );
   httpServer.on('upgrade', (_request, socket: Duplex) => {
@@ -42,5 +50,5 @@ export function createHttpServer(handleRequest: RequestListener): {
     httpServer.once('close', () => clearInterval(timer));
   }
 
-  return { httpServer, startDraining };
+  return { httpServer, startDraining, waitForHandlers: () => Promise.all(runningHandlers) };
 }

@@ -47,6 +47,31 @@ it('completes a request in flight on a keep-alive connection, then exits', async
   await expect.poll(() => logMessages).toContain('server stopped');
 });
 
+it('completes a request whose client has disconnected', async () => {
+  const { url, stop, logMessages } = await startProcess();
+  const admin = await createTestCompany(server);
+  const lockHolder = await server.pool.connect();
+  onTestFinished(() => lockHolder.release(true));
+  await lockHolder.query('begin; lock table session_tokens');
+  const headers = { Authorization: `Bearer ${admin.accessToken}` };
+  const signOut = request(`${url}/auth/signout`, { method: 'POST', headers }).end();
+  const countBlockedQueries = async () =>
+    (
+      await lockHolder.query(
+        'select from pg_locks where pg_backend_pid() = any(pg_blocking_pids(pid))',
+      )
+    ).rowCount;
+  await expect.poll(countBlockedQueries, WAIT_OPTIONS).toBeGreaterThan(0);
+  await once(signOut.destroy(), 'error');
+
+  const exit = stop('SIGTERM');
+  await expect.poll(() => logMessages, WAIT_OPTIONS).toContain('draining requests');
+  await lockHolder.query('commit');
+  await exit;
+
+  expect((await admin.get('/me')).status).toBe(401);
+});
+
 it('does not wait for an idle connection or an unresponsive WebSocket client', async () => {
   const { url, stop, logMessages } = await startProcess();
   await createApiClient(url).get('/health');
