@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import type { MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { ApiError } from './apiError.ts';
@@ -17,3 +18,12 @@ const checkBodySize = bodyLimit({
  */
 export const limitJsonBody: MiddlewareHandler = (c, next) =>
   Number(c.req.header('Content-Length')) <= MAX_JSON_BODY_BYTES ? next() : checkBodySize(c, next);
+
+/**
+ * Precedes the access check, so that a request which is held open cannot outlast its sender's
+ * access. The validator reads the cached body, and reports a failed read.
+ */
+export const waitForJsonBody: MiddlewareHandler = async (c, next) => {
+  await c.req.text().catch(noop);
+  await next();
+};

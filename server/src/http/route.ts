@@ -1,6 +1,6 @@
 import type { RouteConfig, z } from '@hono/zod-openapi';
 import { requireAccess, type Access } from './access.ts';
-import { limitJsonBody } from './bodyLimit.ts';
+import { limitJsonBody, waitForJsonBody } from './bodyLimit.ts';
 import { ErrorResponseSchema } from './schemas.ts';
 
 interface JsonContent<Schema> {
@@ -44,7 +44,7 @@ export function defineRoute<
     ...route,
     'x-access': access,
     security: access === 'public' ? [] : [{ bearer: [] }],
-    middleware: hasJsonBody ? [requireAccess(access), limitJsonBody] : [requireAccess(access)],
+    middleware: [...(hasJsonBody ? [limitJsonBody, waitForJsonBody] : []), requireAccess(access)],
     responses: { ...route.responses, default: defineJsonResponse(ErrorResponseSchema, 'Error') },
   };
   // Handlers are typed by the declaration alone; errors are thrown, never returned.

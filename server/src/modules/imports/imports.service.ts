@@ -5,6 +5,9 @@ import type { MemberContext } from '../../context.ts';
 import { runInTransaction } from '../../db/transaction.ts';
 import { ApiError } from '../../http/apiError.ts';
 import { readMultipart } from '../../http/multipart.ts';
+import { requireActiveCaller } from '../members/members.service.ts';
+import { requireRole } from '../members/roles.ts';
+import { requireActiveSession } from '../sessions/sessions.service.ts';
 import { listEncodingSamples } from './encodingSamples.ts';
 import type { Importer } from './importer.ts';
 import { planImport, type ImportPlan } from './importPlan.ts';
@@ -107,6 +110,9 @@ export async function importFile<Values extends object, Stored extends Values>(
     consumeFile: buffer,
   });
   return context.workQueues.imports.run(async () => {
+    // The caller may have lost access during the upload.
+    await requireActiveSession(context);
+    requireRole(await requireActiveCaller(context), [context.role, 'admin']);
     const table = await readTable(bytes, {
       headerKeys: importer.fields.flatMap(({ headers }) => headers.map(buildHeaderKey)),
       encoding: query.encoding,
