@@ -1,4 +1,10 @@
+import dayjs from 'dayjs';
+import timezonePlugin from 'dayjs/plugin/timezone.js';
+import utcPlugin from 'dayjs/plugin/utc.js';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
+
+dayjs.extend(utcPlugin);
+dayjs.extend(timezonePlugin);
 
 /** Both dates are inclusive. */
 export interface Period {
@@ -12,7 +18,9 @@ export function matchPeriod(
   { from, to }: Period,
   timeZone: string,
 ): RawBuilder<SqlBool> {
-  const start = sql`${from ?? '-infinity'}::timestamp at time zone ${timeZone}`;
-  const end = sql`(${to ?? 'infinity'}::timestamp + interval '1 day') at time zone ${timeZone}`;
+  // Many hosts' PostgreSQL lacks the legacy zone names that phones report, such as Asia/Calcutta.
+  const getStartOfDate = (date: string) => dayjs.tz(date, timeZone).toISOString();
+  const start = from ? getStartOfDate(from) : '-infinity';
+  const end = to ? getStartOfDate(dayjs.utc(to).add(1, 'day').format('YYYY-MM-DD')) : 'infinity';
   return sql<SqlBool>`(${sql.ref(column)} >= ${start} and ${sql.ref(column)} < ${end})`;
 }

@@ -16,7 +16,7 @@ function isTimeZone(timeZone: string): boolean {
   return resolveTimeZone(timeZone) !== undefined && /^[A-Z]/.test(timeZone);
 }
 
-/** `Intl` accepts aliases that PostgreSQL rejects or reads as another zone, such as IST. */
+/** `Intl` accepts aliases that a phone rejects or reads as another zone, such as IST. */
 function resolveAlias(timeZone: string): string {
   return GEOGRAPHIC_ZONE.test(timeZone) ? timeZone : (resolveTimeZone(timeZone) ?? timeZone);
 }
