@@ -1,8 +1,8 @@
 /* global jest */
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });
 require('react-native-gesture-handler/jestSetup');
 require('@shopify/flash-list/jestSetup');
 require('react-native-reanimated').setUpTests();
-require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),

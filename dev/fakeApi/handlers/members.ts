@@ -20,7 +20,7 @@ export function listFakeMembers(
         role,
         status,
         displayName,
-        email: caller.role === 'admin' ? email : null,
+        email: caller.role === 'admin' && status === 'active' ? email : null,
       };
     });
 }

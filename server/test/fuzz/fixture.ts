@@ -1,16 +1,10 @@
 import { pick } from 'es-toolkit';
+import { AUTHORIZATION_ROWS } from '../authorization/table.ts';
 import { createTestDocument } from '../factories/archive.ts';
 import { addTestMember, createTestCompany } from '../factories/company.ts';
 import { createTestAccount, createTestEntry } from '../factories/finance.ts';
 import { createTestItem } from '../factories/stock.ts';
 import { createTestTask } from '../factories/tasks.ts';
-
-const AUTHORIZATION_ROWS = Object.assign(
-  {},
-  ...Object.values(
-    import.meta.glob('../authorization/*.rows.ts', { eager: true, import: 'default' }),
-  ),
-);
 
 /** Creates a company with records of several kinds, whose ids the generated requests use. */
 export async function createFixture(server) {

@@ -10,18 +10,12 @@ import {
 } from '../../documents/zip.ts';
 import type { FileDownload } from '../../http/fileResponse.ts';
 import { CompanySchema } from '../company/company.schemas.ts';
+import { EXTENSIONS_BY_MIME_TYPE } from '../files/files.rules.ts';
 import { getFileKey } from '../files/files.service.ts';
 import { readCompanyRows, type CompanyTableName } from './companyTables.queries.ts';
 import { COMPANY_TABLES } from './companyTables.ts';
 import { readMembers } from './exportPages.ts';
 import { buildMovementTable } from './stockExports.service.ts';
-
-const FILE_EXTENSIONS: Record<string, string> = {
-  'application/pdf': '.pdf',
-  'image/jpeg': '.jpg',
-  'image/png': '.png',
-  'image/heic': '.heic',
-};
 
 const README = `This is an export of one company from Firmhand.
 
@@ -61,7 +55,7 @@ async function* listFiles(
     for (const { folder, title, fileRef, mimeType } of documents) {
       yield {
         fileRef,
-        name: `documents/${sanitizePathSegment(folder)}/${sanitizePathSegment(title)} ${fileRef}${FILE_EXTENSIONS[mimeType] ?? ''}`,
+        name: `documents/${sanitizePathSegment(folder)}/${sanitizePathSegment(title)} ${fileRef}.${EXTENSIONS_BY_MIME_TYPE[mimeType]}`,
       };
     }
   }

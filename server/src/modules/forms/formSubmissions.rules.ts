@@ -1,15 +1,11 @@
 import dayjs from 'dayjs';
 import { ApiError, createFieldError } from '../../http/apiError.ts';
+import { EXTENSIONS_BY_MIME_TYPE } from '../files/files.rules.ts';
 import type { Role } from '../members/roles.ts';
 import type { FormAnswer, FormField, FormTemplate, FormValues } from './forms.schemas.ts';
 
 const DATE_PATTERN = /^(19|20|21)\d\d-\d\d-\d\d$/;
 const FILE_REF_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
-const PHOTO_EXTENSIONS: Record<string, string> = {
-  'image/jpeg': 'jpg',
-  'image/png': 'png',
-  'image/heic': 'heic',
-};
 
 interface AnswerRule {
   isValid(answer: FormAnswer, field: FormField): boolean;
@@ -85,7 +81,7 @@ export function listPhotoAnswers(
 
 /** Returns the file extension of the upload that answers `field`, or throws if it is no image. */
 export function requirePhotoExtension({ key }: FormField, mimeType: string): string {
-  const extension = PHOTO_EXTENSIONS[mimeType];
+  const extension = mimeType.startsWith('image/') && EXTENSIONS_BY_MIME_TYPE[mimeType];
   if (!extension) {
     throw createFieldError(
       'invalid_value',
