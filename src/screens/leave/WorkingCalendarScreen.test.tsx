@@ -51,6 +51,21 @@ it('adds a holiday', async () => {
   });
 });
 
+it('refuses a new holiday on the date of one that the phone has not loaded', async () => {
+  const handlers = await openWorkingCalendar();
+  await press('Add holiday');
+  await pickDate('Date', '2027-06-24');
+  await fillField('Name', 'Summer fair');
+  handlers.getWorkingCalendar = () => ({
+    workingWeekdays: [1],
+    holidays: [{ date: '2027-06-24', name: 'Midsummer' }],
+  });
+
+  await press('Save holiday');
+
+  expect(screen.getByText('Midsummer is already on this date')).toBeOnTheScreen();
+});
+
 it('refuses a new holiday on the date of another', async () => {
   const { setHoliday } = await openWorkingCalendar();
   await press('Add holiday');

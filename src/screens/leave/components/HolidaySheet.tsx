@@ -1,4 +1,3 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -11,7 +10,7 @@ import { Sheet } from '../../../components/modals/Sheet';
 import { useSheet } from '../../../components/modals/useSheet';
 import { Button } from '../../../components/ui/Button';
 import {
-  useGetWorkingCalendarQuery,
+  generatedApi,
   useSetHolidayMutation,
   type Holiday,
 } from '../../../state/api/generated/endpoints';
@@ -28,20 +27,22 @@ interface HolidaySheetProps {
 export function HolidaySheet({ holiday, onSaved, onClose }: HolidaySheetProps): ReactElement {
   const sheet = useSheet(onClose);
   const [setHoliday] = useSetHolidayMutation();
+  const [fetchCalendar] = generatedApi.endpoints.getWorkingCalendar.useLazyQuery();
   const form = useForm({ defaultValues: holiday ?? { date: '', name: '' } });
-  const chosenDate = form.watch('date');
-  const { currentData: calendar } = useGetWorkingCalendarQuery(
-    chosenDate ? { year: dayjs(chosenDate).year() } : skipToken,
-  );
 
-  function validateUniqueDate(date: string) {
-    const otherHoliday = calendar?.holidays.find(other => other.date === date);
-    return otherHoliday ? `${otherHoliday.name} is already on this date` : true;
+  async function findHoliday(date: string) {
+    const { holidays } = await fetchCalendar({ year: dayjs(date).year() }).unwrap();
+    return holidays.find(other => other.date === date);
   }
 
   const submit = useSubmit(form, {
     failureTitle: 'Couldn’t save the holiday.',
     async save({ date, name }) {
+      const otherHoliday = !holiday && (await findHoliday(date));
+      if (otherHoliday) {
+        form.setError('date', { message: `${otherHoliday.name} is already on this date` });
+        return;
+      }
       await setHoliday({ date, setHolidayInput: { name } }).unwrap();
       onSaved(date);
       sheet.close();
@@ -62,7 +63,7 @@ export function HolidaySheet({ holiday, onSaved, onClose }: HolidaySheetProps): 
           control={form.control}
           name="date"
           label="Date"
-          rules={{ required: 'Choose the date', validate: validateUniqueDate }}
+          rules={{ required: 'Choose the date' }}
         />
       )}
       <TextField
