@@ -16,6 +16,8 @@ test('imports a stock count from a Windows CSV file', async ({ openApp }) => {
     'Stock list\r\n\r\nName;SKU;Unit;Menge\r\nCafé crème;C-1;kg;1.234\r\nPacking tape;PK-1;;9\r\n';
 
   await chooseSpreadsheet(app, { name: 'Stock.csv', content: Buffer.from(text, 'latin1') });
+  await app.press('Fix letters');
+  await app.press(/Western.*Café crème/);
   await app.press(/^Quantity/);
   await app.press(/^Menge/);
   await app.press('Exactly 1234');

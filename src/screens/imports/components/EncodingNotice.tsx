@@ -4,7 +4,7 @@ import { Notice } from '../../../components/ui/Notice';
 import type { PreviewProps } from '../hooks/useImport';
 import { ENCODING_LABELS } from '../importLabels';
 
-/** Shows text as the guessed encoding reads it, so that a wrong guess is seen and corrected. */
+/** Asks for the encoding of a file that is not UTF-8, and shows a sample in the chosen one. */
 export function EncodingNotice({
   preview: { report },
   onChange,
@@ -18,7 +18,11 @@ export function EncodingNotice({
     <>
       <Notice
         icon="language-outline"
-        message={`Letters are read as ${ENCODING_LABELS[sample.encoding]}. Does “${sample.text}” look right?`}
+        message={
+          sample.encoding === 'utf-8'
+            ? 'Some letters can’t be read yet. Pick the spelling that looks right.'
+            : `Letters are read as ${ENCODING_LABELS[sample.encoding]}. Does “${sample.text}” look right?`
+        }
         action={{ label: 'Fix letters', onPress: () => setIsOpen(true) }}
       />
       {isOpen && (
