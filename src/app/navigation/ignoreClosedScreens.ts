@@ -1,6 +1,6 @@
 import type { NavigationAction, NavigationState, Router } from '@react-navigation/native';
 
-const CLOSING_ACTION_TYPES = ['GO_BACK', 'POP', 'REPLACE'];
+const CLOSING_ACTION_TYPES = ['GO_BACK', 'POP', 'POP_TO', 'REPLACE'];
 
 /** A form that was left while it saved must not close the screen that is showing by then. */
 export function ignoreClosedScreens<State extends NavigationState, Action extends NavigationAction>(

@@ -100,10 +100,6 @@ export function AccountEditorScreen({
   );
 
   function leaveEditor({ id, name }: CurrentAccount) {
-    // The user can leave while the save is running.
-    if (!navigation.isFocused()) {
-      return;
-    }
     if (entryType) {
       navigation.popTo('EntryForm', { type: entryType, addedAccount: { id, name } });
     } else {

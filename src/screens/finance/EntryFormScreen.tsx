@@ -6,7 +6,6 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { listOptions } from '../../components/forms/listOptions';
 import { SelectField } from '../../components/forms/SelectField';
 import { TextField } from '../../components/forms/TextField';
-import { useCloseScreen } from '../../components/layout/useCloseScreen';
 import { Card } from '../../components/ui/Card';
 import { useGetCurrentAccountQuery } from '../../state/api/generated/endpoints';
 import { LIMITS } from '../../state/api/generated/limits';
@@ -23,7 +22,7 @@ export function EntryFormScreen({ navigation, route }: ScreenProps<'EntryForm'>)
   const { type, addedAccount } = route.params;
   const isAccountGiven = route.params.accountId !== undefined;
   const { title, detail } = ENTRY_LABELS[type];
-  const { form, submit } = useEntryForm(route.params, useCloseScreen());
+  const { form, submit } = useEntryForm(route.params, navigation.goBack);
   const { control } = form;
   const accountId = form.watch('accountId');
   const { data: account } = getQueryState(
