@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { createTestAccount, createTestEntry } from '../../../dev/testing/factories/finance';
-import { applyChange, fillField, press, renderApp } from '../../../dev/testing/renderApp';
+import {
+  advanceTime,
+  applyChange,
+  fillField,
+  press,
+  renderApp,
+} from '../../../dev/testing/renderApp';
 import { createTestCompany } from '../../../dev/testing/testCompany';
 
 async function openAccounts() {
@@ -39,6 +45,26 @@ it('searches the accounts', async () => {
 
   expect(await screen.findByText('Cedar Workshop')).toBeOnTheScreen();
   expect(screen.queryByText('Baltic Packaging')).toBeNull();
+});
+
+it('keeps the rows while a search is in flight', async () => {
+  const { device } = await openAccounts();
+  await press('Search accounts');
+  device.faults.delayMs = 5000;
+
+  await fillField('Search name, tax ID or phone', 'cedar');
+  await advanceTime(1000);
+
+  expect(screen.getByText('Cedar Workshop')).toBeOnTheScreen();
+});
+
+it('shows no rows of another filter while its own are loading', async () => {
+  const { device } = await openAccounts();
+  device.faults.delayMs = 5000;
+
+  await press('Suppliers', 'radio');
+
+  expect(screen.queryByText('Cedar Workshop')).toBeNull();
 });
 
 it("updates the net balance after a colleague's entry", async () => {

@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import isEqual from 'lodash/isEqual';
+import { useMemo, useState } from 'react';
 import type { Page } from './definePagedQuery';
 import { convertToFailure, isRejection, type Failure } from './failure';
 
@@ -63,4 +64,21 @@ export function usePagedList<Item>(query: PagedQueryResult<Item>): LoadState & {
     isLoadingMore: query.hasNextPage && query.isFetching,
     loadMore: query.hasNextPage ? () => void query.fetchNextPage() : undefined,
   };
+}
+
+/**
+ * Like `usePagedList`, but keeps the previous rows while a new search is in flight. `filter` stands
+ * for the query's other arguments: rows that were loaded with another one are not kept.
+ */
+export function useSearchedList<Item>(
+  query: PagedQueryResult<Item>,
+  filter: unknown,
+): LoadState & { items: Item[] } {
+  const [loadedFilter, setLoadedFilter] = useState(filter);
+  const isFilterLoaded = isEqual(filter, loadedFilter);
+  if (query.currentData && !isFilterLoaded) {
+    setLoadedFilter(filter);
+  }
+  const previousData = query.isFetching && isFilterLoaded ? query.data : undefined;
+  return usePagedList({ ...query, currentData: query.currentData ?? previousData });
 }

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { createCachedItemsSelector } from '../../../state/api/createCachedItemsSelector';
 import type { ArchiveDocument } from '../../../state/api/generated/endpoints';
 import { useListDocumentsPagesInfiniteQuery } from '../../../state/api/generated/pagedEndpoints';
-import { usePagedList, type LoadState } from '../../../state/api/loadState';
+import { useSearchedList, type LoadState } from '../../../state/api/loadState';
 import { useAppSelector, useIsOnline } from '../../../state/hooks';
 import { createSearchTextGetter, filterBySearch } from '../../../utils/search';
 import { useDebouncedValue } from '../../../utils/useDebouncedValue';
@@ -25,7 +25,7 @@ export function useDocumentSearch(
   folder?: string,
 ): LoadState & { items: ArchiveDocument[]; search?: string } {
   const search = useDebouncedValue(text.trim()) || undefined;
-  const list = usePagedList(useListDocumentsPagesInfiniteQuery({ search, folder }));
+  const list = useSearchedList(useListDocumentsPagesInfiniteQuery({ search, folder }), folder);
   const isOnline = useIsOnline();
   const cachedDocuments = useAppSelector(selectCachedDocuments);
   const cachedMatches = useMemo(

@@ -4,7 +4,7 @@ import type {
   ListCurrentAccountsApiArg,
 } from '../../../state/api/generated/endpoints';
 import { useListCurrentAccountsPagesInfiniteQuery } from '../../../state/api/generated/pagedEndpoints';
-import { usePagedList, type LoadState } from '../../../state/api/loadState';
+import { useSearchedList, type LoadState } from '../../../state/api/loadState';
 import { useIsOnline } from '../../../state/hooks';
 import { createSearchTextGetter, filterBySearch } from '../../../utils/search';
 
@@ -20,8 +20,9 @@ export function useAccountList({
   ...filter
 }: ListCurrentAccountsApiArg): LoadState & { items: CurrentAccount[] } {
   const isOnline = useIsOnline();
-  const { items: accounts, ...state } = usePagedList(
+  const { items: accounts, ...state } = useSearchedList(
     useListCurrentAccountsPagesInfiniteQuery(isOnline ? { ...filter, search } : filter),
+    filter,
   );
   const items = useMemo(
     () => (isOnline ? accounts : filterBySearch(accounts, search ?? '', getAccountSearchText)),

@@ -3,7 +3,7 @@ import differenceBy from 'lodash/differenceBy';
 import { useMemo } from 'react';
 import type { TaskStatus } from '../../../state/api/generated/endpoints';
 import { useListTasksPagesInfiniteQuery } from '../../../state/api/generated/pagedEndpoints';
-import { usePagedList, type LoadState } from '../../../state/api/loadState';
+import { useSearchedList, type LoadState } from '../../../state/api/loadState';
 import { useAppSelector, useIsOnline } from '../../../state/hooks';
 import { getTaskSearchText, selectTasks, type LocalTask } from '../../../state/workingSet/tasks';
 import { filterBySearch } from '../../../utils/search';
@@ -24,14 +24,7 @@ export function useClosedTasks(
   const query = useListTasksPagesInfiniteQuery(
     status ? { status, search: serverSearch } : skipToken,
   );
-  // While a search is in flight, `data` is the result of the previous arguments.
-  const keepsPreviousRows =
-    serverSearch !== undefined &&
-    query.isFetching &&
-    query.data?.pages[0]?.items.every(task => task.status === status);
-  const { items: pagedTasks, ...state } = usePagedList(
-    keepsPreviousRows ? { ...query, currentData: query.currentData ?? query.data } : query,
-  );
+  const { items: pagedTasks, ...state } = useSearchedList(query, status);
   const localTasks = useAppSelector(selectTasks);
 
   const tasks = useMemo(() => {
