@@ -79,6 +79,9 @@ test('account import', async ({ openApp }) => {
   });
   await app.waitForText('Choose');
   await captureScreen(app, 'imports-unmatched');
+  await app.press('Fix letters');
+  await captureScreen(app, 'imports-letters');
+  await app.press(/Western/);
   await app.press(/^Name/);
   await app.press(/^Kunde/);
   await app.waitForText('Exactly 1250');

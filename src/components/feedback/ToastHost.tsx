@@ -7,7 +7,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { ANIMATION_DURATION_MS, createStyles, GUTTER, radii, shadows, spacing } from '../../theme';
 import { ADD_BUTTON_SIZE } from '../ui/AddButton';
 import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import { FontScaleLimit, Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
 import { dismissToast, renderActiveToast, type ToastContent } from './toasts';
 
@@ -49,7 +49,12 @@ function ToastView({ kind, title, detail, action }: ToastContent): ReactElement 
 }
 
 const TOAST_CONFIG: ToastConfig = {
-  app: ({ props, isVisible }) => isVisible && <ToastView {...props} />,
+  app: ({ props, isVisible }) =>
+    isVisible && (
+      <FontScaleLimit>
+        <ToastView {...props} />
+      </FontScaleLimit>
+    ),
 };
 
 const hostStack: ((isActive: boolean) => void)[] = [];

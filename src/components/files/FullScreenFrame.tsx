@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { darkTheme, GUTTER, MIN_TARGET_SIZE, spacing, ThemeContext } from '../../theme';
 import { Row } from '../layout/Stacks';
 import { IconButton, type IconButtonProps } from '../ui/IconButton';
-import { Text } from '../ui/Text';
+import { FontScaleLimit, Text } from '../ui/Text';
 
 export interface FullScreenFrameProps {
   title: string;
@@ -24,22 +24,24 @@ export function FullScreenFrame({
   return (
     <ThemeContext value={darkTheme}>
       <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-        <Row style={styles.header}>
-          <IconButton icon="close" label="Close" background="headerButton" onPress={onClose} />
-          <Text
-            role="heading"
-            variant="section"
-            align="center"
-            numberOfLines={1}
-            style={styles.title}
-          >
-            {title}
-          </Text>
-          <View style={styles.action}>
-            {action && <IconButton background="headerButton" {...action} />}
-          </View>
-        </Row>
-        {children}
+        <FontScaleLimit>
+          <Row style={styles.header}>
+            <IconButton icon="close" label="Close" background="headerButton" onPress={onClose} />
+            <Text
+              role="heading"
+              variant="section"
+              align="center"
+              numberOfLines={1}
+              style={styles.title}
+            >
+              {title}
+            </Text>
+            <View style={styles.action}>
+              {action && <IconButton background="headerButton" {...action} />}
+            </View>
+          </Row>
+          {children}
+        </FontScaleLimit>
       </View>
     </ThemeContext>
   );

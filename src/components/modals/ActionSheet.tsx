@@ -31,7 +31,7 @@ export function ActionSheet({ actions, onClose, ...props }: ActionSheetProps): R
             detail={detail}
             titleColor={tone === 'error' ? 'error' : undefined}
             leading={<IconDisc icon={icon} tone={tone} size={36} />}
-            trailing={isSelected && <Icon name="checkmark" color="primary" />}
+            accessory={isSelected && <Icon name="checkmark" color="primary" />}
             onPress={() => sheet.close(onPress)}
           />
         ))}

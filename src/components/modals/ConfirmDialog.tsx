@@ -7,7 +7,7 @@ import { Column } from '../layout/Stacks';
 import { Button } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
 import { IconDisc } from '../ui/IconDisc';
-import { Text } from '../ui/Text';
+import { FontScaleLimit, Text } from '../ui/Text';
 import { ModalWindow } from './ModalWindow';
 
 interface ConfirmDialogProps {
@@ -57,9 +57,11 @@ export function ConfirmDialog({
         <Column gap="xl" style={[styles.dialog, insetStyle]}>
           <Column gap="sm" align="center">
             <IconDisc icon={icon} tone={tone} size={52} />
-            <Text role="heading" variant="title" align="center">
-              {title}
-            </Text>
+            <FontScaleLimit>
+              <Text role="heading" variant="title" align="center">
+                {title}
+              </Text>
+            </FontScaleLimit>
             <Text variant="rowTitle" weight="regular" color="textSecondary" align="center">
               {message}
             </Text>

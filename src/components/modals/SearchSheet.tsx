@@ -60,7 +60,7 @@ export function SearchSheet<Value>({
             title={option.label}
             detail={option.detail}
             leading={renderLeading?.(option)}
-            trailing={option.value === value && <Icon name="checkmark" color="primary" />}
+            accessory={option.value === value && <Icon name="checkmark" color="primary" />}
             onPress={() => selectOption(option)}
           />
         )}
