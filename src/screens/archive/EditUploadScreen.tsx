@@ -17,8 +17,9 @@ import { useDocumentForm } from './hooks/useDocumentForm';
 /** Removes from a rejected upload what the form has no field for, and says so in `message`. */
 function correctUpload({ payload: { input }, failure }: QueuedUpload, canSeeFinance: boolean) {
   if (input.restricted && !canSeeFinance) {
+    const attachTo = input.attachTo?.recordType === 'entry' ? undefined : input.attachTo;
     return {
-      input: { ...input, restricted: false, attachTo: undefined },
+      input: { ...input, restricted: false, attachTo },
       message:
         'Your role can no longer restrict documents. If you save this one, everyone in the company can see it in the archive.',
     };

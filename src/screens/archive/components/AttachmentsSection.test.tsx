@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { pickFile, saveInFolder } from '../../../../dev/testing/archiveSteps';
+import { createTestItem } from '../../../../dev/testing/factories/stock';
 import {
   advanceTime,
   applyChange,
@@ -45,4 +46,24 @@ it('files an upload in the archive alone when its item was rejected', async () =
   await press('Save document');
 
   expect(staff.call('listDocuments').items).toMatchObject([{ title: 'Invoice' }]);
+});
+
+it('keeps the item of a restricted upload that is corrected after a demotion', async () => {
+  const { backend, finance } = createTestCompany();
+  const target = { recordType: 'item', recordId: createTestItem(finance).id };
+  const device = await renderApp(finance, 'Stock');
+  await press(/Packing tape/);
+  await applyChange(() => device.setOnline(false));
+  await press(/^Attach a document/);
+  await pickFile(device);
+  await applyChange(() => fireEvent(screen.getByLabelText('Restricted'), 'valueChange', true));
+  await saveInFolder();
+  backend.database.memberships.find(({ userId }) => userId === finance.userId).role = 'staff';
+  await applyChange(() => device.setOnline(true));
+
+  await press('View');
+  await press('Edit');
+  await press('Save document');
+
+  expect(finance.call('listAttachments', target).items).toMatchObject([{ restricted: false }]);
 });
