@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   createTestTemplate,
   ODOMETER_FIELD,
@@ -6,6 +6,7 @@ import {
   VEHICLE_FIELD,
 } from '../../../dev/testing/factories/forms';
 import {
+  advanceTime,
   applyChange,
   fillField,
   press,
@@ -108,6 +109,21 @@ describe('draft', () => {
     expect(listDraftFiles()).toEqual([]);
   });
 
+  it('survives the late response to the previous submission', async () => {
+    const { device } = await openForm([VEHICLE_FIELD]);
+    Object.assign(device.faults, { delayMs: 9000, appliesTo: ({ body }) => !!body });
+    await fillField('Vehicle', 'Van 2');
+    await applyChange(() => void fireEvent.press(screen.getByRole('button', { name: 'Submit' })));
+    await press('Close');
+    await press('Fill in form');
+    await fillField('Vehicle', 'Van 3');
+    await press('Close');
+
+    await advanceTime(9000);
+
+    expect(screen.getByRole('button', { name: 'Continue filling in' })).toBeOnTheScreen();
+  });
+
   it('carries its answers over to a newer version', async () => {
     const { publishFields } = await openForm([VEHICLE_FIELD]);
     await fillField('Vehicle', 'Van 2');
@@ -141,24 +157,60 @@ it('holds a submission back while its photo cannot be uploaded', async () => {
   expect(listSubmissions()).toEqual([]);
 });
 
-it('corrects a rejected submission with the fields of its own version', async () => {
-  const { device, publishFields, listSubmissions } = await openForm([VEHICLE_FIELD, PHOTO_FIELD]);
-  Object.assign(device.faults, {
-    status: 422,
-    appliesTo: ({ body }) => body?.values?.vehicle === 'Van 2',
+describe('the correction of a rejected submission', () => {
+  async function submitRejectedForm() {
+    const fixture = await openForm([VEHICLE_FIELD, PHOTO_FIELD]);
+    Object.assign(fixture.device.faults, {
+      status: 422,
+      appliesTo: ({ body }) => body?.values?.vehicle === 'Van 2',
+    });
+    await fillField('Vehicle', 'Van 2');
+    await takePhoto();
+    const submittedAt = new Date().toISOString();
+    await press('Submit');
+    return { ...fixture, submittedAt };
+  }
+
+  async function openCorrection() {
+    await press(/Not synced/);
+    await press('Review');
+    await press('Edit');
+  }
+
+  it('has the fields of its own version', async () => {
+    const { publishFields, listSubmissions } = await submitRejectedForm();
+    await publishFields([ODOMETER_FIELD]);
+
+    await openCorrection();
+    await fillField('Vehicle', 'Van 3');
+    await press('Submit');
+
+    expect(listSubmissions()).toMatchObject([
+      { templateVersion: 1, values: { vehicle: 'Van 3', damage: expect.any(String) } },
+    ]);
   });
-  await fillField('Vehicle', 'Van 2');
-  await takePhoto();
-  await press('Submit');
-  await publishFields([ODOMETER_FIELD]);
 
-  await press(/Not synced/);
-  await press('Review');
-  await press('Edit');
-  await fillField('Vehicle', 'Van 3');
-  await press('Submit');
+  it('keeps the time at which the form was filled in', async () => {
+    const { submittedAt, listSubmissions } = await submitRejectedForm();
 
-  expect(listSubmissions()).toMatchObject([
-    { templateVersion: 1, values: { vehicle: 'Van 3', damage: expect.any(String) } },
-  ]);
+    await openCorrection();
+    await fillField('Vehicle', 'Van 3');
+    await press('Submit');
+
+    expect(listSubmissions()).toMatchObject([{ at: submittedAt }]);
+  });
+
+  it('leaves only the original photo at the next start if it is discarded', async () => {
+    const { device, listDraftFiles } = await submitRejectedForm();
+    const [originalPath] = listDraftFiles();
+    await openCorrection();
+    await press('Remove photo: Damage');
+    await takePhoto();
+
+    await press('Close');
+    await press('Discard');
+    await restartApp(device);
+
+    expect(listDraftFiles()).toEqual([originalPath]);
+  });
 });

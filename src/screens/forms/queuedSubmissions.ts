@@ -20,9 +20,10 @@ export function buildSubmissionWrite(
   submissionId: string,
   templateId: string,
   draft: FormDraft,
+  at = new Date().toISOString(),
 ): NewWrite {
   const { version } = draft;
-  const payload = { templateId, version, at: new Date().toISOString(), ...convertToAnswers(draft) };
+  const payload = { templateId, version, at, ...convertToAnswers(draft) };
   const detail = joinDetails('Form submission', findSummaryAnswer(version.fields, payload.values));
   return {
     kind: 'createFormSubmission',

@@ -11,6 +11,7 @@ async function openItem(initialQuantity) {
   return {
     device,
     getStoredQuantity: () => admin.call('getStockItem', { id: item.id }).quantity,
+    listStoredMovements: () => admin.call('listStockMovements', { id: item.id }).items,
     issueAsColleague: quantity =>
       applyChange(() => createTestMovement(admin, item, { type: 'issue', quantity })),
   };
@@ -78,6 +79,24 @@ it('keeps the form open without "pending sync" when storage is full', async () =
   expect(screen.getByText('This phone’s storage is full or unavailable.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('3');
   expect(screen.queryByText('pending sync', { includeHiddenElements: true })).toBeNull();
+});
+
+it('keeps the time of a rejected movement when it is corrected', async () => {
+  const { device, issueAsColleague, listStoredMovements } = await openItem('10');
+  await applyChange(() => device.setOnline(false));
+  await press('Issue');
+  await fillField('Quantity', '8');
+  const issuedAt = new Date().toISOString();
+  await press('Issue 8 rolls');
+  await issueAsColleague('5');
+  await applyChange(() => device.setOnline(true));
+
+  await press('View');
+  await press('Edit');
+  await fillField('Quantity', '4');
+  await press('Issue 4 rolls');
+
+  expect(listStoredMovements()[0]).toMatchObject({ quantity: '4', at: issuedAt });
 });
 
 describe('when the item moves during a count', () => {

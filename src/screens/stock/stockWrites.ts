@@ -32,7 +32,7 @@ export function buildMovementWrite(
   item: LocalStockItem,
   movement: CreateStockMovementInput,
 ): NewWrite {
-  const input = { at: new Date().toISOString(), ...movement };
+  const input = { ...movement, at: movement.at ?? new Date().toISOString() };
   const change = describeMovement(input, item.unit);
   const summary = { title: item.name, detail: joinDetails(change, input.note) };
   return { kind: 'createStockMovement', recordId: item.id, payload: { input }, summary };

@@ -52,7 +52,7 @@ export async function openOfflineQueue(dependencies: QueueDependencies): Promise
       ...newWrite,
       id: rejectedWrite?.id ?? generateUuid(),
       sequence: rejectedWrite?.sequence ?? lastSequence,
-      createdAt: new Date().toISOString(),
+      createdAt: rejectedWrite?.createdAt ?? new Date().toISOString(),
       status: 'pending',
     };
   }

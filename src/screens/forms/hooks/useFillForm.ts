@@ -11,6 +11,7 @@ import type { FormVersion } from '../../../state/api/generated/endpoints';
 import { useWorkspace } from '../../../state/hooks';
 import type { QueuedWrite } from '../../../state/offlineQueue/queuedWrite';
 import { formDraftRemoved, selectFormDraft } from '../../../state/slices/draftsSlice';
+import { useIsMounted } from '../../../utils/useIsMounted';
 import { convertToInputs, restoreInputs, type FillFormValues } from '../answerInputs';
 import { buildSubmissionWrite } from '../queuedSubmissions';
 import { useDraftSaving } from './useDraftSaving';
@@ -49,6 +50,7 @@ export function useFillForm(
   const { store } = useWorkspace();
   const submitWrite = useQueuedWrite();
   const newId = useRecordId();
+  const isMounted = useIsMounted();
   const [draft] = useState(() =>
     rejectedWrite ? undefined : selectFormDraft(store.getState(), templateId),
   );
@@ -73,10 +75,12 @@ export function useFillForm(
   const submit = useSubmit(form, {
     failureTitle: 'Couldn’t submit the form.',
     async save({ inputs }) {
-      const write = buildSubmissionWrite(rejectedWrite?.recordId ?? newId, templateId, {
-        version,
-        inputs,
-      });
+      const write = buildSubmissionWrite(
+        rejectedWrite?.recordId ?? newId,
+        templateId,
+        { version, inputs },
+        rejectedWrite?.payload.at,
+      );
       try {
         const { isSent, failure } = await submitWrite(write, rejectedWrite);
         if (!failure) {
@@ -92,7 +96,8 @@ export function useFillForm(
         }
         throw error;
       }
-      if (!rejectedWrite) {
+      // Once this form has closed, the template's draft may belong to a newer one.
+      if (!rejectedWrite && isMounted()) {
         store.dispatch(formDraftRemoved(templateId));
       }
       onSubmitted();
