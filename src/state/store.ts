@@ -8,7 +8,7 @@ import { persistReducer } from 'redux-persist';
 import type { Api } from '../services/api';
 import type { KeyValueStorage } from '../services/storage';
 import { baseApi } from './api/baseApi';
-import { dropRefusedData, keepOfflineQueries } from './persistence/cachedQueries';
+import { dropRejectedData, keepOfflineQueries } from './persistence/cachedQueries';
 import { queueSlice } from './offlineQueue/queueSlice';
 import { FORMAT_VERSION } from './persistence/storagePaths';
 import { draftsSlice } from './slices/draftsSlice';
@@ -40,7 +40,7 @@ export function createStore(api: Api, storage: KeyValueStorage, draftsPath: stri
         // Both development checks walk the whole working set on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(keepOfflineQueries, dropRefusedData, baseApi.middleware),
+      }).concat(keepOfflineQueries, dropRejectedData, baseApi.middleware),
     enhancers: getDefaultEnhancers =>
       getDefaultEnhancers({ autoBatch: false }).concat(throttleNotifications),
   });

@@ -1,4 +1,4 @@
-export type DecimalInputResult =
+type DecimalInputResult =
   | { value: string; error?: undefined }
   | { value?: undefined; error: 'blank' | 'invalid' | 'ambiguous' };
 

@@ -22,7 +22,7 @@ const QR_HINTS = new Map([[DecodeHintType.TRY_HARDER, true]]);
 /** ZXing reads a linear barcode from rows that are 1/32 of the height apart. */
 const SAMPLED_COLUMN_COUNT = 32;
 
-export interface CameraFrame {
+interface CameraFrame {
   width: number;
   height: number;
   /** Four bytes per pixel, RGBA or BGRA, row by row. */

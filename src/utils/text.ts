@@ -14,7 +14,7 @@ export function getFirstName(displayName: string): string {
   return displayName.split(/\s+/, 1).join('');
 }
 
-/** Orders by UTF-16 code unit, which suits ISO dates and normalised search text. */
+/** Orders by UTF-16 code unit, which suits ISO dates and timestamps. */
 export function compareText(left: string, right: string): number {
   return Number(left > right) - Number(left < right);
 }

@@ -20,12 +20,12 @@ export function WorkspaceProvider({ children }: PropsWithChildren): ReactElement
     if (hasFailed) {
       return;
     }
-    async function open() {
+    async function openNextWorkspace() {
       await previousClose.current;
       await removeRevokedCaches(services, deviceStore.getState());
       return openWorkspace(services, deviceStore, scope);
     }
-    const opening = open();
+    const opening = openNextWorkspace();
     opening.then(setWorkspace, () => setHasFailed(true));
     return () => {
       previousClose.current = Promise.allSettled([opening.then(opened => opened.close())]);

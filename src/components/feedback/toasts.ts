@@ -33,7 +33,7 @@ export function presentSuccess(title: string): void {
   presentToast({ kind: 'success', title });
 }
 
-/** Shows why an action failed. Retry is offered unless the server refused the request. */
+/** Shows why an action failed. Retry is offered unless the server rejected the request. */
 export function presentFailure(title: string, error: unknown, onRetry?: () => void): void {
   const failure = convertToFailure(error);
   const action =

@@ -36,10 +36,18 @@ it('returns the pages in order, without the one that was retaken', async () => {
 });
 
 it('offers no second page for a photo', async () => {
-  const { camera, onDone } = await renderCapture('photo');
+  await renderCapture('photo');
+
   await pressButtons('Take picture');
+
   expect(screen.queryByRole('button', { name: 'Add page' })).toBeNull();
-  await pressButtons('Use photo');
+});
+
+it('returns the photo on Use photo', async () => {
+  const { camera, onDone } = await renderCapture('photo');
+
+  await pressButtons('Take picture', 'Use photo');
+
   expect(onDone).toHaveBeenCalledWith(await getCapturedPhotos(camera));
 });
 

@@ -35,7 +35,7 @@ it('uploads a picked file under its name and shows it as done', async () => {
   ]);
 });
 
-it('refuses a file over 25 MB before the form opens', async () => {
+it('rejects a file over 25 MB before the form opens', async () => {
   await openForm(createTestCompany().staff, { sizeBytes: 26_214_401 });
 
   expect(screen.getByText('Files can be at most 25 MB.')).toBeOnTheScreen();
@@ -143,17 +143,29 @@ it('shows the progress of an upload', async () => {
   });
 });
 
-it('stops after three failures with the reason, and uploads on Retry', async () => {
-  const device = await openForm(createTestCompany().staff);
-  failRequests(device, '/archive/uploads', { status: 500 });
-  await saveInFolder();
-  await advanceTime(30_000);
-  expect(screen.getByText('The server had a problem.')).toBeOnTheScreen();
-  device.faults.status = undefined;
+describe('an upload that has failed three times', () => {
+  async function failUpload() {
+    const device = await openForm(createTestCompany().staff);
+    failRequests(device, '/archive/uploads', { status: 500 });
+    await saveInFolder();
+    await advanceTime(30_000);
+    return device;
+  }
 
-  await press('Retry');
+  it('shows the reason', async () => {
+    await failUpload();
 
-  expect(screen.getByText('Done')).toBeOnTheScreen();
+    expect(screen.getByText('The server had a problem.')).toBeOnTheScreen();
+  });
+
+  it('is sent on Retry', async () => {
+    const device = await failUpload();
+    device.faults.status = undefined;
+
+    await press('Retry');
+
+    expect(screen.getByText('Done')).toBeOnTheScreen();
+  });
 });
 
 it('creates one document when a response is lost', async () => {

@@ -134,7 +134,7 @@ it('says that the item is archived', async () => {
   expect(screen.getByText('Packing tape is archived')).toBeOnTheScreen();
 });
 
-it('refuses a code of more than 100 characters', async () => {
+it('rejects a code of more than 100 characters', async () => {
   const { device } = await openScanner();
 
   await showCode(device, 'x'.repeat(101));

@@ -31,7 +31,7 @@ it('takes a comma as the decimal separator', async () => {
   expect(getStoredQuantity()).toBe('7.5');
 });
 
-it('refuses an issue above the quantity while offline', async () => {
+it('rejects an issue above the quantity while offline', async () => {
   const { device } = await openItem('4');
   await applyChange(() => device.setOnline(false));
 

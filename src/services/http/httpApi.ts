@@ -12,7 +12,7 @@ import {
   type TransferOptions,
 } from './transport';
 
-export interface HttpApiDependencies {
+interface HttpApiDependencies {
   baseUrl: string;
   tokenStorage: TokenStorage;
   fileTransfer: FileTransfer;

@@ -6,7 +6,7 @@ jest.mock('socket.io-client', () => ({ io: jest.fn() }));
 
 afterEach(() => jest.clearAllTimers());
 
-/** The socket is not `active`, as after the server has refused or closed it. */
+/** The socket is not `active`, as after the server has rejected or closed it. */
 async function setUpSocket() {
   const handshakes = [];
   const socket = Object.assign(new EventEmitter(), {

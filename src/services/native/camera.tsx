@@ -93,7 +93,7 @@ function CameraView(props: CameraViewProps): ReactElement {
 }
 
 export const nativeCamera: Camera = {
-  // After a final refusal, both systems answer false without showing a dialog.
+  // After a permanent denial, both systems answer false without showing a dialog.
   requestPermission: async () =>
     VisionCamera.cameraPermissionStatus === 'authorized' || VisionCamera.requestCameraPermission(),
   openSystemSettings: () => Linking.openSettings(),

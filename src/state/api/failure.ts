@@ -20,7 +20,7 @@ export function convertToFailure(error: unknown): Failure {
   return { code: 'unexpected_error', message: String(error) };
 }
 
-/** Whether the server refused the request, so that sending it again unchanged is pointless. */
+/** Whether the server rejected the request, so that sending it again unchanged is pointless. */
 export function isRejection({ status = 0 }: Failure): boolean {
   return status >= 400 && status < 500 && status !== 401 && status !== 429;
 }

@@ -1,7 +1,7 @@
 import type { FileStorage } from '../../services/files';
-import { removeFiles } from '../offlineQueue/queueSender';
 import { getDownloadsPath, getStoragePath, type StorageOwner } from '../persistence/storagePaths';
 import type { AppStore } from '../store';
+import { removeFiles } from './removeFiles';
 
 const UUID_PATTERN = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 

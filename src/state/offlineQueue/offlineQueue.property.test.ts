@@ -14,19 +14,19 @@ const MAX_BACKOFF_MS = 120_000;
 /** Serves `fetch` from the fake backend, with tokens, latency and one queued fault per request. */
 function createUnreliableNetwork(member) {
   const network = { accessToken: 'initial', faults: [] };
-  const respond = (status, body) => ({
+  const buildResponse = (status, body) => ({
     status,
     headers: { get: () => '1' },
     text: async () => JSON.stringify(body),
   });
-  const respondWithError = (status, code) => respond(status, { code, requestId: '1' });
+  const buildErrorResponse = (status, code) => buildResponse(status, { code, requestId: '1' });
 
   function handleRequest(url, { method, headers, body }) {
     if (url === '/auth/refresh') {
-      return respond(200, { accessToken: network.accessToken, refreshToken: 'refresh' });
+      return buildResponse(200, { accessToken: network.accessToken, refreshToken: 'refresh' });
     }
     if (headers.Authorization !== `Bearer ${network.accessToken}`) {
-      return respondWithError(401, 'unauthenticated');
+      return buildErrorResponse(401, 'unauthenticated');
     }
     const { operationId, args } = matchOperation({
       method,
@@ -34,9 +34,9 @@ function createUnreliableNetwork(member) {
       body: body && JSON.parse(body),
     });
     try {
-      return respond(200, member.call(operationId, args));
+      return buildResponse(200, member.call(operationId, args));
     } catch (error) {
-      return respondWithError(error.status, error.code);
+      return buildErrorResponse(error.status, error.code);
     }
   }
 
@@ -46,7 +46,9 @@ function createUnreliableNetwork(member) {
       throw new TypeError('Network request failed');
     }
     const response =
-      fault === 'serverError' ? respondWithError(500, 'internal_error') : handleRequest(url, init);
+      fault === 'serverError'
+        ? buildErrorResponse(500, 'internal_error')
+        : handleRequest(url, init);
     await new Promise(resolve => setTimeout(resolve, LATENCY_MS));
     if (fault === 'lostResponse') {
       throw new TypeError('Network request failed');
@@ -74,7 +76,7 @@ async function createSimulation() {
     ...createHttpApi({ baseUrl: '', tokenStorage }, options),
     subscribe: () => () => {},
   });
-  // The phone believes it is offline, so no form waits for an attempt; the queue sends regardless.
+  // The network status is offline, so no form waits for an attempt; the queue sends regardless.
   device.setOnline(false);
   let workspace = await openTestWorkspace(device, admin);
   const submittedLabels = [];
@@ -90,25 +92,25 @@ async function createSimulation() {
   }
 
   const commands = {
-    move: (itemIndex, type, quantity) =>
+    submitMovement: (itemIndex, type, quantity) =>
       submitWrite('createStockMovement', items[itemIndex].id, note => ({
         input: { id: generateUuid(), type, quantity, note },
       })),
-    comment: () =>
+    submitComment: () =>
       submitWrite('createTaskComment', task.id, text => ({ id: generateUuid(), text })),
     injectFault: fault => network.faults.push(fault),
     expireToken: () => (network.accessToken = generateUuid()),
-    wait: durationMs => jest.advanceTimersByTimeAsync(durationMs),
-    async restart() {
+    advanceTime: durationMs => jest.advanceTimersByTimeAsync(durationMs),
+    async restartApp() {
       await workspace.close();
       workspace = await openTestWorkspace(device, admin);
     },
   };
 
-  /** Lets the queue run dry, discarding each rejected write, and returns their labels. */
+  /** Runs the queue until it is empty, discarding each rejected write, and returns their labels. */
   async function drainQueue() {
     network.faults = [];
-    await commands.wait(MAX_BACKOFF_MS);
+    await commands.advanceTime(MAX_BACKOFF_MS);
     const rejectedWrites = selectStoppedWrites(workspace.store.getState());
     if (rejectedWrites.length === 0) {
       expect(selectQueuedWrites(workspace.store.getState())).toEqual([]);
@@ -136,12 +138,12 @@ async function createSimulation() {
   return { commands, submittedLabels, drainQueue, listAppliedLabels };
 }
 
-const command = (name, ...args) => fc.tuple(fc.constant(name), ...args);
-const anyCommand = fc.oneof(
+const buildCommand = (name, ...args) => fc.tuple(fc.constant(name), ...args);
+const commandArbitrary = fc.oneof(
   {
     weight: 3,
-    arbitrary: command(
-      'move',
+    arbitrary: buildCommand(
+      'submitMovement',
       fc.nat(1),
       fc.constantFrom('receive', 'issue'),
       fc.constantFrom('1', '2.5', '4'),
@@ -149,22 +151,22 @@ const anyCommand = fc.oneof(
   },
   {
     weight: 3,
-    arbitrary: command(
+    arbitrary: buildCommand(
       'injectFault',
       fc.constantFrom('lostRequest', 'lostResponse', 'serverError'),
     ),
   },
-  { weight: 2, arbitrary: command('wait', fc.constantFrom(1, LATENCY_MS, 3000)) },
-  command('comment'),
-  command('expireToken'),
-  command('restart'),
+  { weight: 2, arbitrary: buildCommand('advanceTime', fc.constantFrom(1, LATENCY_MS, 3000)) },
+  buildCommand('submitComment'),
+  buildCommand('expireToken'),
+  buildCommand('restartApp'),
 );
 
 const sortLabels = labels => [...labels].sort((left, right) => left - right);
 
 it('applies every write exactly once and in order, or lists it as rejected', async () => {
   const property = fc.asyncProperty(
-    fc.array(anyCommand, { minLength: 10, maxLength: 45 }),
+    fc.array(commandArbitrary, { minLength: 10, maxLength: 45 }),
     async steps => {
       const { commands, submittedLabels, drainQueue, listAppliedLabels } = await createSimulation();
       for (const [name, ...args] of steps) {

@@ -147,18 +147,30 @@ it("neither shows nor sends another user's writes", async () => {
   expect(getServerQuantity()).toBe('10');
 });
 
-it('leaves an unreadable write on disk and sends the others', async () => {
-  const { admin, device, workspace, submitMovement, getServerQuantity } = await setUpQueue();
-  const damagedKey = `${getStoragePath(admin, 'queue')}/damaged`;
-  await device.services.keyValueStorage.setItem(damagedKey, '{"formatVer');
-  device.setOnline(false);
-  await submitMovement('issue', '3');
-  await jest.advanceTimersByTimeAsync(0);
-  await workspace.close();
-  await reconnect(device);
+describe('an unreadable write', () => {
+  async function restartWithUnreadableWrite() {
+    const { admin, device, workspace, submitMovement, getServerQuantity } = await setUpQueue();
+    const { keyValueStorage } = device.services;
+    const damagedKey = `${getStoragePath(admin, 'queue')}/damaged`;
+    await keyValueStorage.setItem(damagedKey, '{"formatVer');
+    device.setOnline(false);
+    await submitMovement('issue', '3');
+    await jest.advanceTimersByTimeAsync(0);
+    await workspace.close();
+    await reconnect(device);
+    await openTestWorkspace(device, admin);
+    return { getServerQuantity, readDamagedValue: () => keyValueStorage.getItem(damagedKey) };
+  }
 
-  await openTestWorkspace(device, admin);
+  it('stays on disk', async () => {
+    const { readDamagedValue } = await restartWithUnreadableWrite();
 
-  expect(await device.services.keyValueStorage.getItem(damagedKey)).toBe('{"formatVer');
-  expect(getServerQuantity()).toBe('7');
+    expect(await readDamagedValue()).toBe('{"formatVer');
+  });
+
+  it('blocks no other write', async () => {
+    const { getServerQuantity } = await restartWithUnreadableWrite();
+
+    expect(getServerQuantity()).toBe('7');
+  });
 });

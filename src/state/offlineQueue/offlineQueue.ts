@@ -2,8 +2,9 @@ import difference from 'lodash/difference';
 import { v4 as generateUuid } from 'uuid';
 import { FailureError } from '../../services/failure';
 import { isRejection, type Failure } from '../api/failure';
+import { removeFiles } from '../files/removeFiles';
 import type { NewWrite, QueuedWrite } from './queuedWrite';
-import { createQueueSender, removeFiles, type QueueDependencies } from './queueSender';
+import { createQueueSender, type QueueDependencies } from './queueSender';
 import {
   selectDependentWrites,
   selectQueuedWrites,
@@ -14,7 +15,7 @@ import {
 } from './queueSlice';
 import { getFilePaths, isUpload } from './writeHandlers';
 
-export interface SubmitResult {
+interface SubmitResult {
   isSent: boolean;
   /** Why the first attempt failed, if one was awaited. */
   failure?: Failure;
@@ -105,7 +106,7 @@ export async function openOfflineQueue(dependencies: QueueDependencies): Promise
       sender.flush();
     },
     async discard(write) {
-      // `write` holds up its dependents, so it is removed last.
+      // `write` blocks its dependents, so it is removed last.
       await Promise.all(selectDependentWrites(store.getState(), write).map(storage.remove));
       await storage.remove(write);
       await removeFiles(fileStorage, getFilePaths(write));

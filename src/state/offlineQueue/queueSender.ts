@@ -1,6 +1,7 @@
 import type { Api } from '../../services/api';
 import type { FileStorage } from '../../services/files';
 import { convertToFailure, isRejection, type Failure } from '../api/failure';
+import { removeFiles } from '../files/removeFiles';
 import type { AppStore } from '../store';
 import type { QueuedWrite } from './queuedWrite';
 import { attemptEnded, selectSendableWrites, uploadProgressed } from './queueSlice';
@@ -8,7 +9,7 @@ import type { QueueStorage } from './queueStorage';
 import { createRetrySchedule } from './retrySchedule';
 import { getFilePaths, getWriteHandler, isUpload } from './writeHandlers';
 
-// Uploads have their own limit, so that they hold up no other write.
+// Uploads have their own limit, so that they block no other write.
 const MAX_CONCURRENT_WRITES = 4;
 const MAX_CONCURRENT_UPLOADS = 2;
 const MAX_UPLOAD_ATTEMPTS = 3;
@@ -20,7 +21,7 @@ export interface QueueDependencies {
   storage: QueueStorage;
 }
 
-export interface QueueSender {
+interface QueueSender {
   /** Sends `write` now, unless it is in flight already. Resolves with the failure, if any. */
   send(write: QueuedWrite): Promise<Failure | undefined>;
   /** Sends every write that is due, and schedules the next retry. */
@@ -28,11 +29,6 @@ export interface QueueSender {
   /** Drops the backoff and sends. */
   flush(): void;
   stop(): void;
-}
-
-/** A file that cannot be removed now is removed when the workspace next opens. */
-export async function removeFiles(fileStorage: FileStorage, paths: string[]): Promise<void> {
-  await Promise.allSettled(paths.map(path => fileStorage.remove(path)));
 }
 
 export function createQueueSender({

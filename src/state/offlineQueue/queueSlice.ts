@@ -118,7 +118,7 @@ function hasPendingParent(
   return targetWrite?.status === 'pending' && isParentCreation(targetWrite);
 }
 
-/** The pending writes that no other write holds up. */
+/** The pending writes that no other write blocks. */
 export const selectSendableWrites = createSelector(
   [selectQueuedWrites, selectWritesByRecordId],
   (writes, writesByRecordId) =>

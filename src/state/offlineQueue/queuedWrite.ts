@@ -24,7 +24,7 @@ export type QueuedWrite<Kind extends WriteKind = WriteKind> = NewWrite<Kind> & {
   createdAt: string;
   /**
    * - `pending`: sent automatically, with backoff.
-   * - `rejected`: refused by the server, so it can be retried, edited or discarded.
+   * - `rejected`: `isRejection` holds for its failure, so it can be retried, edited or discarded.
    * - `failed`: an upload that ran out of attempts. Its outcome is unknown, so it can only be retried.
    */
   status: 'pending' | 'rejected' | 'failed';

@@ -38,7 +38,7 @@ it('keeps a write whose rejection arrives after its form has closed', async () =
   expect(listWrites()).toMatchObject([{ status: 'rejected' }]);
 });
 
-it('refuses the correction of a write that has since been retried and applied', async () => {
+it('rejects the correction of a write that has since been retried and applied', async () => {
   const { admin, item, queue, rejectedWrite } = await setUpRejection();
   createTestMovement(admin, item, { type: 'receive', quantity: '20' });
   await queue.retry(rejectedWrite);

@@ -2,7 +2,7 @@ import { calculateBackoffMs } from '../../utils/backoff';
 import type { Failure } from '../api/failure';
 
 /** Decides when each write may be sent again. It is kept in memory: a restart sends at once. */
-export interface RetrySchedule {
+interface RetrySchedule {
   getRetryTime(writeId: string): number;
   recordFailure(writeId: string, failure: Failure): void;
   recordSuccess(writeId: string): void;

@@ -61,7 +61,7 @@ it.each([true, false])('keeps an unchanged document when isOnline is %s', async 
   expect(await getStoredParts()).toEqual({ hasFile: true, hasTitle: true });
 });
 
-it('does not show a refused document again when a later refetch fails', async () => {
+it('does not show a rejected document again when a later refetch fails', async () => {
   const { device, restrictDocument } = await openDocument();
   await applyChange(restrictDocument);
   device.faults.status = 503;

@@ -29,8 +29,8 @@ export function isCachedDocumentQuery(entry: QueryEntry): boolean {
   return isKeptOffline(entry) && DOCUMENT_ENDPOINT_NAMES.includes(entry?.endpointName ?? '');
 }
 
-/** RTK Query keeps an entry's data through any failure. This drops what the server has refused. */
-export const dropRefusedData: Middleware = store => next => action => {
+/** RTK Query keeps an entry's data through any failure. This drops what the server has rejected. */
+export const dropRejectedData: Middleware = store => next => action => {
   const result = next(action);
   if (isRejectedWithValue(action) && isRejection(convertToFailure(action.payload))) {
     const { queryCacheKey } = action.meta.arg as { queryCacheKey?: QueryCacheKey };

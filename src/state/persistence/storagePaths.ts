@@ -4,7 +4,7 @@ import type { KeyValueStorage } from '../../services/storage';
 /** The version of every value that the app stores. */
 export const FORMAT_VERSION = 1;
 
-export type StorageArea = 'cache' | 'queue' | 'drafts';
+type StorageArea = 'cache' | 'queue' | 'drafts';
 
 export interface StorageOwner {
   userId: string | null;

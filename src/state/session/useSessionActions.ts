@@ -5,7 +5,7 @@ import { useDeviceStore, useWorkspace } from '../hooks';
 import { getStoragePath, listKeys, removeStoredData } from '../persistence/storagePaths';
 import { companyRemoved, signedIn, signedOut } from '../slices/sessionSlice';
 
-export interface SessionActions {
+interface SessionActions {
   completeSignIn(result: AuthResult): Promise<void>;
   /** Counts the user's queued writes in all companies, which signing out would discard. */
   countUnsentWrites(): Promise<number>;

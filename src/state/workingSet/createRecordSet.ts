@@ -15,7 +15,7 @@ import { buildIndexedRecords, findRecord, type IndexedRecords } from './indexedR
 
 const PAGE_SIZE = 1000;
 
-export interface RecordSetState<Item> extends IndexedRecords<Item> {
+interface RecordSetState<Item> extends IndexedRecords<Item> {
   /** Whether the whole set has been fetched, now or before the last restart. */
   isLoaded: boolean;
   failure?: Failure;
@@ -39,7 +39,7 @@ interface RecordSetOptions<Name, Item> {
 }
 
 /** Records that the phone holds whole, whether or not a screen has shown them. */
-export interface RecordSet<Name extends string, Item> {
+interface RecordSet<Name extends string, Item> {
   name: Name;
   tag: string;
   reducer: Reducer<RecordSetState<Item>>;

@@ -12,7 +12,7 @@ export function getSyncStatus(writes: QueuedWrite[]): SyncStatus {
   return writes.every(write => write.status === 'pending') ? 'pending' : 'rejected';
 }
 
-export interface WriteMerger<Item> {
+interface WriteMerger<Item> {
   mergeOne(
     item: Item | undefined,
     writes: QueuedWrite[] | undefined,

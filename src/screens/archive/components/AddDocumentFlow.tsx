@@ -29,7 +29,7 @@ export function AddDocumentFlow({
   const navigation = useNavigation();
   const { filePickers } = useServices();
   const { prepareFile } = useFileIntake();
-  const close = () => onStepChange(undefined);
+  const closeFlow = () => onStepChange(undefined);
 
   async function openForm(source: DocumentContent['source'], originals: LocalFile[]) {
     const files: LocalFile[] = [];
@@ -37,7 +37,7 @@ export function AddDocumentFlow({
     for (const original of originals) {
       files.push(await prepareFile(original));
     }
-    close();
+    closeFlow();
     navigation.navigate('NewDocument', { source, files, ...destination });
   }
 
@@ -60,7 +60,7 @@ export function AddDocumentFlow({
         alternative={{ label: 'Choose a file instead', onPress: () => addPick.run('file') }}
         isBusy={addScan.isRunning}
         onDone={addScan.run}
-        onClose={close}
+        onClose={closeFlow}
       />
     );
   }
@@ -68,7 +68,7 @@ export function AddDocumentFlow({
     return (
       <ActionSheet
         title={title}
-        onClose={close}
+        onClose={closeFlow}
         actions={[
           {
             title: 'Scan',

@@ -4,8 +4,8 @@ import { useEffect } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useServices } from '../../../services/services';
 import type { FormVersion } from '../../../state/api/generated/endpoints';
+import { removeFiles } from '../../../state/files/removeFiles';
 import { useWorkspace } from '../../../state/hooks';
-import { removeFiles } from '../../../state/offlineQueue/queueSender';
 import { selectQueuedWrites } from '../../../state/offlineQueue/queueSlice';
 import { getFilePaths } from '../../../state/offlineQueue/writeHandlers';
 import {

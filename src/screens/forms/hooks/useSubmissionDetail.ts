@@ -38,6 +38,6 @@ export function useSubmissionDetail(id: string): {
   if (queuedSubmission) {
     return { state: LOCAL_STATE, submission: queuedSubmission };
   }
-  const isRefused = state.failure && isRejection(state.failure);
-  return { state, submission: isRefused ? undefined : (data ?? listedSubmission) };
+  const isRejected = state.failure && isRejection(state.failure);
+  return { state, submission: isRejected ? undefined : (data ?? listedSubmission) };
 }

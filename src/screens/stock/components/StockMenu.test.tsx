@@ -3,19 +3,24 @@ import { createTestItem } from '../../../../dev/testing/factories/stock';
 import { fillField, press, renderApp } from '../../../../dev/testing/renderApp';
 import { createTestCompany } from '../../../../dev/testing/testCompany';
 
-it.each([
+describe.each([
   ['admin', 1],
   ['staff', 0],
-])(
-  'offers role %s the import %i times in the empty state and in the menu',
-  async (role, expectedCount) => {
+])('role %s has %i import actions', (role, expectedCount) => {
+  it('in the empty state', async () => {
     await renderApp(createTestCompany()[role], 'Stock');
+
     expect(screen.queryAllByText('Import from a spreadsheet')).toHaveLength(expectedCount);
+  });
+
+  it('in the menu', async () => {
+    await renderApp(createTestCompany()[role], 'Stock');
 
     await press('Stock options');
+
     expect(screen.queryAllByText('Import items')).toHaveLength(expectedCount);
-  },
-);
+  });
+});
 
 it('limits the labels to the current search', async () => {
   await renderApp(createTestCompany().staff, 'Stock');

@@ -15,10 +15,15 @@ async function submitSearch(text) {
   );
 }
 
-it('opens the movement of a typed barcode and clears the field', async () => {
+it('opens the movement of a typed barcode', async () => {
   await submitSearch('0036000291452');
 
   expect(screen.getByText('Packing tape · 10 rolls in stock')).toBeOnTheScreen();
+});
+
+it('clears the field after a typed barcode', async () => {
+  await submitSearch('0036000291452');
+
   expect(screen.getByLabelText(LABEL)).toHaveDisplayValue('');
 });
 

@@ -47,7 +47,7 @@ export function useMovementForm(
   const submitWrite = useQueuedWrite();
   const rejectedWrite = useRejectedWrite(rejectedWriteId, ['createStockMovement']);
   const rejectedInput = rejectedWrite?.payload.input;
-  // A correction keeps the id: the movement may have been applied before its replay was refused.
+  // A correction keeps the id: the movement may have been applied before its replay was rejected.
   const id = rejectedInput?.id ?? newId;
   // A live event can change the item while the user is counting.
   const [quantityWhenOpened] = useState(item.quantity);
