@@ -15,10 +15,8 @@ const UTC_TIMESTAMP_PATTERN = /^(\S+) ([\d:]+)\.?(\d{0,3})\d*\+00$/;
 /** Gives PostgreSQL's text the format of `toISOString`, at a fraction of the cost of a `Date`. */
 function formatTimestamp(text: string): string {
   const [, date, time, fraction = ''] = UTC_TIMESTAMP_PATTERN.exec(text) ?? [];
-  if (!date) {
-    throw new Error(`timestamp ${text} is not in UTC; DATABASE_URL must not override options`);
-  }
-  return `${date}T${time}.${fraction.padEnd(3, '0')}Z`;
+  // `options` in DATABASE_URL replaces the pool's, and with it the time zone.
+  return date ? `${date}T${time}.${fraction.padEnd(3, '0')}Z` : new Date(text).toISOString();
 }
 
 function createTypeParsers(): pg.CustomTypesConfig {
