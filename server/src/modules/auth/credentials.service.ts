@@ -7,10 +7,9 @@ import { enqueueJob } from '../../jobs/job.ts';
 import { sendMailJob } from '../../mail/mail.jobs.ts';
 import { hashCode } from '../../text/secrets.ts';
 import { deletePasskeys } from '../passkeys/passkeys.service.ts';
-import { endUserSessions } from '../sessions/sessions.service.ts';
+import { changeAccount, endUserSessions } from '../sessions/sessions.service.ts';
 import type { User } from '../users/users.schemas.ts';
 import {
-  changeAccount,
   lockAccount,
   requireUnusedEmail,
   updateProfile,

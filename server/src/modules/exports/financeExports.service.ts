@@ -11,8 +11,12 @@ import type { ExportTable, ExportColumn } from '../../documents/table.ts';
 import { ApiError } from '../../http/apiError.ts';
 import { getBalanceChange, hasMethod } from '../finance/finance.rules.ts';
 import type { CurrentAccount } from '../finance/finance.schemas.ts';
-import { findAccountPage, getFinanceEntry } from '../finance/finance.service.ts';
-import { findLedgerPage, getBalanceBroughtForward } from '../finance/financeLedger.service.ts';
+import {
+  findAccountPage,
+  findLedgerPage,
+  getBalanceBroughtForward,
+  getFinanceEntry,
+} from '../finance/finance.service.ts';
 import { loadMemberNames, mapPages } from './exportPages.ts';
 
 const MAX_PDF_ENTRY_COUNT = 1000;

@@ -5,8 +5,12 @@ import { createPdfResponse, getPaperSize } from '../../documents/pdf.ts';
 import type { ExportTable } from '../../documents/table.ts';
 import { ApiError } from '../../http/apiError.ts';
 import type { StockItem } from '../stock/stock.schemas.ts';
-import { findItemPage, getStockItem } from '../stock/stock.service.ts';
-import { findStockHistoryPage, type HistoryFilter } from '../stock/stockHistory.service.ts';
+import {
+  findItemPage,
+  findStockHistoryPage,
+  getStockItem,
+  type HistoryFilter,
+} from '../stock/stock.service.ts';
 import { loadMemberNames, mapPages } from './exportPages.ts';
 import type { LabelQuery } from './exports.schemas.ts';
 

@@ -52,6 +52,7 @@ import {
 
 export { findAccountPage } from './financeAccounts.queries.ts';
 export { getNetBalance, hasFinanceEntries } from './financeInsights.queries.ts';
+export { findLedgerPage, getBalanceBroughtForward } from './financeLedger.queries.ts';
 
 export function getCompanyToday({ clock, company }: MemberContext): string {
   return getToday(clock, company.timeZone);

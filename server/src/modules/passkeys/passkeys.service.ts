@@ -3,7 +3,8 @@ import { ApiError, requireFound } from '../../http/apiError.ts';
 import type { RateLimit } from '../../http/rateLimiter.ts';
 import type { Reauthentication } from '../auth/auth.schemas.ts';
 import { requireReauthentication } from '../auth/reauthentication.service.ts';
-import { changeAccount, getUser } from '../users/users.service.ts';
+import { changeAccount } from '../sessions/sessions.service.ts';
+import { getUser } from '../users/users.service.ts';
 import {
   createAssertionOptions,
   createPasskeyError,

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, getTimestamp, MINUTE_MS } from '../../clock.ts';
 import type { AppContext, MemberContext, UserContext } from '../../context.ts';
 import { runInTransaction } from '../../db/transaction.ts';
-import { ApiError } from '../../http/apiError.ts';
+import { ApiError, requireFound } from '../../http/apiError.ts';
 import { getSessionRooms } from '../../realtime/realtime.ts';
 import { generateToken, hashToken } from '../../text/secrets.ts';
-import { lockAccount } from '../users/users.service.ts';
+import { lockAccount, type Account } from '../users/users.service.ts';
 import {
   deleteSession,
   deleteSupersededTokens,
@@ -85,6 +85,21 @@ export async function requireActiveSession({ db, sessionId }: UserContext): Prom
   if (!(await hasSession(db, sessionId))) {
     throw new ApiError('unauthenticated', `sessionId ${sessionId} has ended`);
   }
+}
+
+/**
+ * Runs `change` in a transaction that locks the caller's account, so that changes of credentials
+ * apply one at a time, and none applies after a password reset has ended the caller's session.
+ */
+export function changeAccount<Result>(
+  context: UserContext,
+  change: (transaction: UserContext, account: Account) => Promise<Result>,
+): Promise<Result> {
+  return runInTransaction(context, async transaction => {
+    const account = await lockAccount(transaction.db, { id: context.userId });
+    await requireActiveSession(transaction);
+    return change(transaction, requireFound(account, `userId ${context.userId}`));
+  });
 }
 
 async function requireCaller({ db, clock }: AppContext, accessToken: string): Promise<Caller> {

@@ -19,6 +19,7 @@ import type {
 import { findItem, insertItem, lockItem, updateItem } from './stockItems.queries.ts';
 import { findMovementPage, getMovement, storeMovement } from './stockMovements.queries.ts';
 
+export { findStockHistoryPage, type HistoryFilter } from './stockHistory.queries.ts';
 export { countLowStockItems, findItemPage } from './stockItems.queries.ts';
 
 function emitStockChanged({ realtime, companyId }: MemberContext, item: StockItem): void {

@@ -2,9 +2,8 @@ import type { UserContext } from '../../context.ts';
 import type { Reauthentication } from '../auth/auth.schemas.ts';
 import { requireReauthentication } from '../auth/reauthentication.service.ts';
 import { endAllMemberships } from '../members/memberships.service.ts';
-import { endUserSessions } from '../sessions/sessions.service.ts';
+import { changeAccount, endUserSessions } from '../sessions/sessions.service.ts';
 import { deleteUser } from './users.queries.ts';
-import { changeAccount } from './users.service.ts';
 
 /** Erases the profile, credentials and memberships. Company records keep the bare user id. */
 export async function deleteAccount(

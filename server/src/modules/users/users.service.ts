@@ -1,23 +1,19 @@
 import { getTimestamp } from '../../clock.ts';
 import type { AppContext, UserContext } from '../../context.ts';
 import { isConstraintViolation } from '../../db/databaseErrors.ts';
-import { runInTransaction } from '../../db/transaction.ts';
 import { createFieldError, requireFound, type ApiError } from '../../http/apiError.ts';
 import { hasPendingInvite } from '../invites/invites.service.ts';
 import { emitMembersChanged } from '../members/members.service.ts';
-import { requireActiveSession } from '../sessions/sessions.service.ts';
 import {
   findAccount,
   findActiveMemberships,
   findProfile,
   insertUser,
-  lockAccount,
   updateUser,
-  type Account,
 } from './users.queries.ts';
 import type { UpdateProfileInput, User } from './users.schemas.ts';
 
-export { findAccount, lockAccount, updateUser } from './users.queries.ts';
+export { findAccount, lockAccount, updateUser, type Account } from './users.queries.ts';
 
 function createEmailTakenError(): ApiError {
   return createFieldError('email_taken', 'email', 'email belongs to another account');
@@ -48,21 +44,6 @@ export async function createUser(
     throw createEmailTakenError();
   }
   return user.id;
-}
-
-/**
- * Runs `change` in a transaction that locks the caller's account, so that changes of credentials
- * apply one at a time, and none applies after a password reset has ended the caller's session.
- */
-export function changeAccount<Result>(
-  context: UserContext,
-  change: (transaction: UserContext, account: Account) => Promise<Result>,
-): Promise<Result> {
-  return runInTransaction(context, async transaction => {
-    const account = await lockAccount(transaction.db, { id: context.userId });
-    await requireActiveSession(transaction);
-    return change(transaction, requireFound(account, `userId ${context.userId}`));
-  });
 }
 
 export async function updateProfile(

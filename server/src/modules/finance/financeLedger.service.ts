@@ -1,1 +1,0 @@
-export { findLedgerPage, getBalanceBroughtForward } from './financeLedger.queries.ts';

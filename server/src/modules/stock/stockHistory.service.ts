@@ -1,1 +1,0 @@
-export { findStockHistoryPage, type HistoryFilter } from './stockHistory.queries.ts';
