@@ -80,7 +80,7 @@ it('keeps an assignee who has left', async () => {
   });
 });
 
-it('creates a rejected task once it has another assignee', async () => {
+async function correctRejectedTask() {
   const { staff, admin, finance } = createTestCompany();
   const device = await renderApp(admin, 'Tasks');
   await applyChange(() => device.setOnline(false));
@@ -90,15 +90,24 @@ it('creates a rejected task once it has another assignee', async () => {
   await press(/Ben Okafor/);
   await press('Save task');
   removeMember(staff);
-
+  jest.setSystemTime(Date.parse('2027-01-11T09:05:00Z'));
   await editRejectedWrite(device);
   await press('Assignee: Ben Okafor');
   await press(/Farah Haddad/);
   await press('Save task');
+  return { finance, tasks: admin.call('listTasks').items };
+}
 
-  expect(admin.call('listTasks').items).toMatchObject([
-    { title: 'Order tape', assigneeId: finance.userId },
-  ]);
+it('creates a rejected task once it has another assignee', async () => {
+  const { finance, tasks } = await correctRejectedTask();
+
+  expect(tasks).toMatchObject([{ title: 'Order tape', assigneeId: finance.userId }]);
+});
+
+it('keeps the time at which a corrected task was first saved', async () => {
+  const { tasks } = await correctRejectedTask();
+
+  expect(tasks[0].createdAt).toMatch(/^2027-01-11T09:00:/);
 });
 
 it('offers the current status in place of a rejected status change', async () => {

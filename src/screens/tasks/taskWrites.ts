@@ -10,7 +10,7 @@ import { joinDetails } from '../../utils/text';
 import { STATUS_BADGES } from './taskLabels';
 
 export function buildCreateTaskWrite(values: CreateTaskInput, createdBy: string): NewWrite {
-  const input = { at: new Date().toISOString(), ...values };
+  const input = { ...values, at: values.at ?? new Date().toISOString() };
   const summary = { title: input.title, detail: 'New task' };
   return { kind: 'createTask', recordId: input.id, payload: { input, createdBy }, summary };
 }

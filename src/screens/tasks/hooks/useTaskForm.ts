@@ -88,8 +88,10 @@ export function useTaskForm(
           await submitWrite(buildUpdateTaskWrite(editedTask, changes), rejectedWrite);
         }
       } else {
+        const at =
+          rejectedWrite?.kind === 'createTask' ? rejectedWrite.payload.input.at : undefined;
         const { isSent } = await submitWrite(
-          buildCreateTaskWrite({ id, ...fields }, userId),
+          buildCreateTaskWrite({ id, ...fields, at }, userId),
           rejectedWrite,
         );
         // The screen behind the form may list only the user's own tasks.
