@@ -17,8 +17,9 @@ import { RowDivider } from './RowGroup';
 
 /** FlashList lays out every entry that it is given, so it gets more only as the user scrolls. */
 const INITIAL_ENTRY_LIMIT = 100;
-/** FlashList's default on phones. Its default on the web is twice that. */
-const DRAW_DISTANCE = 250;
+/** Until a list is scrolled, it renders about one row beyond the visible ones. */
+const INITIAL_DRAW_DISTANCE = 40;
+const SCROLLING_DRAW_DISTANCE = 250;
 
 interface CardListProps<Item> {
   /** The rows of one card. Pass either this or `sections`, with a stable identity. */
@@ -54,6 +55,7 @@ export function CardList<Item>({
   const { colors } = useTheme();
   const listRef = useRef<FlashListRef<ListEntry<Item>>>(null);
   const paddingBottom = useBottomInset() + ADD_BUTTON_SIZE + GUTTER;
+  const [hasScrolled, setHasScrolled] = useState(false);
   const [entryLimit, setEntryLimit] = useState(INITIAL_ENTRY_LIMIT);
   const entries = useMemo(
     () => buildListEntries(sections ?? [{ items: items ?? [] }], entryLimit),
@@ -122,7 +124,8 @@ export function CardList<Item>({
         ListHeaderComponent={header ? <Column style={styles.block}>{header}</Column> : null}
         ListEmptyComponent={renderEmpty()}
         ListFooterComponent={renderFooter()}
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={hasScrolled ? SCROLLING_DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
+        onScroll={() => setHasScrolled(true)}
         onEndReached={extendList}
         onEndReachedThreshold={1}
         refreshControl={useRefreshControl(state.refresh)}
