@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { globalAgent } from 'node:http';
 import { createRequire } from 'node:module';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
@@ -42,7 +43,7 @@ export async function startPreviewServer(
   apiUrl: string,
   serveBundle: RequestHandler,
 ): Promise<string> {
-  const apiProxy = createProxyMiddleware({ target: apiUrl });
+  const apiProxy = createProxyMiddleware({ target: apiUrl, agent: globalAgent });
   const server = express()
     .get(BUNDLE_PATH, serveBundle)
     // A mailed link opens the preview, as it opens an installed app.
