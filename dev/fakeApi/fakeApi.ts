@@ -40,12 +40,10 @@ export function createFakeApi(
 
   return {
     request: async request => copyAsJson(await callBackend(request)) as never,
-    async upload({ file, fields, ...request }) {
+    async upload({ file, ...request }) {
       const uploadedFile = { ...file, bytes: await files.readBytes(file.uri) };
       request.onProgress?.(1);
-      return copyAsJson(
-        await callBackend({ ...request, method: 'POST', body: fields }, uploadedFile),
-      ) as never;
+      return copyAsJson(await callBackend({ ...request, method: 'POST' }, uploadedFile)) as never;
     },
     async download(request) {
       const file = (await callBackend(request)) as FakeFile;

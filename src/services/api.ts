@@ -15,9 +15,8 @@ interface TransferRequest extends Pick<ApiRequest, 'url' | 'params'> {
 }
 
 export interface UploadRequest extends TransferRequest {
-  /** Sent as the multipart part `file`, after `fields`. */
+  /** Sent as the multipart part `file`. */
   file: Omit<LocalFile, 'sizeBytes'>;
-  fields?: Record<string, string>;
 }
 
 export interface DownloadRequest extends TransferRequest {

@@ -30,9 +30,8 @@ function sendRequest({ url, headers, signal, onProgress }: TransferOptions, body
 }
 
 export const browserFileTransfer: FileTransfer = {
-  async upload({ file, fields = {}, ...options }) {
+  async upload({ file, ...options }) {
     const body = new FormData();
-    Object.entries(fields).forEach(([name, value]) => body.append(name, value));
     body.append('file', await readBlob(file.uri));
     const { blob, ...response } = await sendRequest(options, body);
     return { ...response, text: await blob.text() };

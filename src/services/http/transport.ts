@@ -19,7 +19,7 @@ export interface TransferOptions {
 
 /** Moves files between the phone's storage and the server without loading them into JavaScript. */
 export interface FileTransfer {
-  upload(options: TransferOptions & Pick<UploadRequest, 'file' | 'fields'>): Promise<RawResponse>;
+  upload(options: TransferOptions & Pick<UploadRequest, 'file'>): Promise<RawResponse>;
   /**
    * Stores the body at `path` of `FileStorage` if it arrived whole and `isSuccessResponse` holds.
    * Otherwise it stores nothing and returns the body as `text`.

@@ -48,9 +48,8 @@ async function requireWholeFile(
 }
 
 export const nativeFileTransfer: FileTransfer = {
-  async upload({ file, fields = {}, ...options }) {
+  async upload({ file, ...options }) {
     const parts = [
-      ...Object.entries(fields).map(([name, data]) => ({ name, data })),
       // blob-util writes `filename` into the part's header unescaped, and the server ignores it.
       {
         name: 'file',

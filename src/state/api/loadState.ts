@@ -42,7 +42,7 @@ function getFailure({ error }: { error?: unknown }): Failure | undefined {
   return error ? convertToFailure(error) : undefined;
 }
 
-/** Reads a query hook's result. Cached data is withheld once the server has refused it. */
+/** Reads a query hook's result. Cached data is withheld once the server has rejected it. */
 export function getQueryState<Data>(query: QueryResult<Data>): LoadState & { data?: Data } {
   const failure = getFailure(query);
   const data = failure && isRejection(failure) ? undefined : query.currentData;
