@@ -22,9 +22,13 @@ export function isLowStock(item: { quantity: string; minQuantity: string }): boo
   return Number(item.quantity) <= Number(item.minQuantity);
 }
 
-/** A SKU is unique regardless of letter case. */
+/** A SKU is unique regardless of letter case and of the kind of its spaces. */
 export function buildSkuKey(sku: string): string {
-  return sku.trim().normalize().toUpperCase();
+  return sku
+    .trim()
+    .normalize()
+    .replace(/[^\S ]+/g, ' ')
+    .toUpperCase();
 }
 
 /** UPC-A, EAN-13 and GTIN-14 spell one number with more or fewer leading zeros. */

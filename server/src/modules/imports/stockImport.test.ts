@@ -37,6 +37,15 @@ function buildBarcodeWorkbook(barcode) {
   });
 }
 
+it('matches a stored SKU that has a no-break space', async () => {
+  const sku = 'AB\u00A01';
+  const { admin } = await createCompanyWithItem({ sku });
+
+  const report = await previewImport(admin, 'stock-items', `Name,SKU\nBrown tape,${sku}`);
+
+  expect(report).toMatchObject({ newCount: 0, changedCount: 1 });
+});
+
 describe('new items', () => {
   const content = 'Name,SKU,Barcode,Unit,Minimum,Quantity\nWood glue,G-1,4006381333931,kg,2,12.5';
 

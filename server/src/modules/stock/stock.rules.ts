@@ -12,9 +12,12 @@ export function formatThousandths(thousandths: number): string {
   return String(thousandths / 1000);
 }
 
-/** A SKU is unique regardless of letter case. */
+/** A SKU is unique regardless of letter case and of the kind of its spaces. */
 export function buildSkuKey(sku: string): string {
-  return sku.normalize().toUpperCase();
+  return sku
+    .normalize()
+    .replace(/[^\S ]+/g, ' ')
+    .toUpperCase();
 }
 
 /** UPC-A, EAN-13 and GTIN-14 spell one number with more or fewer leading zeros. */
