@@ -33,6 +33,16 @@ it.each([
   expect(screen.queryByText('Lease')).toBeNull();
 });
 
+it('searches offline without waiting for its request to fail', async () => {
+  const device = await openFilledArchive();
+  await applyChange(() => device.setOnline(false));
+  device.faults.delayMs = 9000;
+
+  await fillField('Search title, tag or text', 'securite');
+
+  expect(screen.queryByText('Lease')).toBeNull();
+});
+
 it('reaches the folders that have no tile through See all', async () => {
   const { staff } = createTestCompany();
   [...'ABCDEFG'].forEach(folder => createTestDocument(staff, { folder }));

@@ -25,7 +25,8 @@ export function useDocumentSearch(
   folder?: string,
 ): LoadState & { items: ArchiveDocument[]; search?: string } {
   const search = useDebouncedValue(text.trim()) || undefined;
-  const list = useSearchedList(useListDocumentsPagesInfiniteQuery({ search, folder }), folder);
+  const query = useListDocumentsPagesInfiniteQuery({ search, folder });
+  const list = useSearchedList(query, folder);
   const isOnline = useIsOnline();
   const cachedDocuments = useAppSelector(selectCachedDocuments);
   const cachedMatches = useMemo(
@@ -40,6 +41,6 @@ export function useDocumentSearch(
   return {
     ...list,
     search,
-    ...(cachedMatches && !list.isLoaded && { items: cachedMatches, isLoaded: true }),
+    ...(cachedMatches && !query.currentData && { items: cachedMatches, isLoaded: true }),
   };
 }
