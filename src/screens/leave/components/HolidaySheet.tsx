@@ -39,7 +39,8 @@ export function HolidaySheet({ holiday, onSaved, onClose }: HolidaySheetProps): 
     failureTitle: 'Couldn’t save the holiday.',
     async save({ date, name }) {
       const otherHoliday = !holiday && (await findHoliday(date));
-      if (otherHoliday) {
+      // A retry after a lost response finds its own holiday.
+      if (otherHoliday && otherHoliday.name !== name.trim()) {
         form.setError('date', { message: `${otherHoliday.name} is already on this date` });
         return;
       }
