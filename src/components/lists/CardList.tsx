@@ -64,6 +64,7 @@ export function CardList<Item>({
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    setEntryLimit(INITIAL_ENTRY_LIMIT);
   }, [scrollResetKey]);
 
   useEffect(() => {
