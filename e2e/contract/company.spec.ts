@@ -58,7 +58,7 @@ test('makes the caller staff on a transfer of admin', async ({ admin, connect })
   expect(await admin.get('/me')).toMatchObject({ memberships: [{ role: 'staff' }] });
 });
 
-test('refuses a removed member', async ({ admin, connect }) => {
+test('rejects a removed member', async ({ admin, connect }) => {
   const { user, acceptInvite, memberPath } = await inviteUser(admin, connect);
   await acceptInvite();
 

@@ -63,7 +63,7 @@ test('rejects an entry on an archived account', async ({ admin }) => {
   });
 });
 
-test('refuses to delete an account with entries', async ({ admin }) => {
+test('rejects deleting an account with entries', async ({ admin }) => {
   expect(await admin.delete(await createAccountPath(admin))).toMatchObject({
     status: 409,
     code: 'account_has_entries',

@@ -19,7 +19,7 @@ test('acceptance 9: an approved Monday to Friday makes 5 days used and 9 remaini
   await expect(staffApp.getText('9 days remaining')).toBeVisible();
 });
 
-test('acceptance 10: 3 weekdays are refused with "2 days remaining"', async ({ openApp }) => {
+test('acceptance 10: 3 weekdays are rejected with "2 days remaining"', async ({ openApp }) => {
   const staff = await addTestMember(await createTestCompany({ defaultLeaveDays: 2 }), 'staff');
   const app = await openLeave(openApp, staff);
 

@@ -61,7 +61,7 @@ test('acceptance 2: issuing 6 of 10 leaves 4 and flags the item as low', async (
   await expect(app.getText('Low · minimum 5')).toBeVisible();
 });
 
-test('acceptance 3: issuing 5 of 4 is refused and leaves the quantity', async ({ openApp }) => {
+test('acceptance 3: issuing 5 of 4 is rejected and leaves the quantity', async ({ openApp }) => {
   const { app, getStoredItem } = await openItem(openApp, { quantity: '4' });
 
   await issueRolls(app, '5');

@@ -15,7 +15,7 @@ test('account sign-in', async ({ openApp }) => {
   await app.fillField('Password', 'wrong password');
   await app.press('Sign in');
   await app.waitForText('Wrong e-mail or password');
-  await captureScreen(app, 'account-sign-in-refused');
+  await captureScreen(app, 'account-sign-in-rejected');
   await app.press('Forgot password?');
   await captureScreen(app, 'account-password-forgotten');
   await app.press('Send code');

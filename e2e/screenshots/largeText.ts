@@ -4,9 +4,10 @@
 /** Sets `fontScale` in the state of each mounted `useWindowDimensions`. */
 function setWindowFontScale(fontScale) {
   // The server's link page has no root.
-  const fibers = Object.entries(document.getElementById('root') ?? {})
-    .filter(([key]) => key.startsWith('__reactContainer'))
-    .map(([, container]) => container.stateNode.current);
+  const fibers = [...document.querySelectorAll('#root')].map(
+    root =>
+      root[Object.keys(root).find(key => key.startsWith('__reactContainer'))].stateNode.current,
+  );
   for (const fiber of fibers) {
     fibers.push(...[fiber.child, fiber.sibling].filter(Boolean));
     for (let hook = fiber.memoizedState; hook; hook = hook.next) {

@@ -76,7 +76,7 @@ test('empty leave', async ({ openApp }) => {
   await fillLeaveRequest(app, TEST_WEEK.monday, TEST_WEEK.wednesday);
   await app.press('Send request');
   await app.waitForText('2 days remaining');
-  await captureScreen(app, 'leave-form-refused');
+  await captureScreen(app, 'leave-form-rejected');
 });
 
 test('leave with long texts and an overdrawn balance', async ({ openApp }) => {

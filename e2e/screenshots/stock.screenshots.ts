@@ -26,7 +26,7 @@ test('stock item', async ({ openApp }) => {
   await app.fillField('Quantity', '5');
   await app.fillField('Note (optional)', 'Order 1043');
   await app.press('Issue 5 rolls');
-  await captureScreen(app, 'stock-movement-refused');
+  await captureScreen(app, 'stock-movement-rejected');
   await app.page.keyboard.press('Escape');
   await captureScreen(app, 'stock-movement-discard');
   await app.press('Discard');

@@ -20,15 +20,11 @@ interface MultipartOptions<Result> {
 }
 
 /**
- * Declares a body of the part `file` and the text parts `fieldNames`. It is plain JSON Schema,
- * because the router would buffer the whole body to validate it against a zod schema.
+ * Declares a body of the part `file`. It is plain JSON Schema, because the router would buffer the
+ * whole body to validate it against a zod schema.
  */
-export function defineMultipartBody(fieldNames: string[] = []): RequestBody {
-  const fields = fieldNames.map(name => [name, { type: 'string' }] as const);
-  const properties = {
-    ...Object.fromEntries(fields),
-    [FILE_PART_NAME]: { type: 'string', format: 'binary' } as const,
-  };
+export function defineMultipartBody(): RequestBody {
+  const properties = { [FILE_PART_NAME]: { type: 'string', format: 'binary' } as const };
   return {
     required: true,
     content: {
@@ -61,17 +57,16 @@ function createParser(request: IncomingMessage, maxFileBytes: number) {
   }
 }
 
-/** Streams the part `file` into `consumeFile`, and returns its result with the text parts. */
+/** Streams the part `file` into `consumeFile`, and returns its result. Text parts are ignored. */
 export async function readMultipart<Result>(
   request: IncomingMessage,
   { maxFileBytes, tooLargeCode, consumeFile }: MultipartOptions<Result>,
-): Promise<{ file: Result; fields: Record<string, string> }> {
+): Promise<Result> {
   const parser = createParser(request, maxFileBytes);
   const tooLargeError = new ApiError(tooLargeCode, `file exceeds ${maxFileBytes} bytes`);
   // A client that is cut off while it sends sees a connection reset instead of the 413, so a body
   // that is only somewhat too large is read to its end.
   let remainingBytes = 2 * maxFileBytes;
-  const fields = new Map<string, string>();
   let part: { content: BusboyFileStream; result: Promise<Result> } | undefined;
 
   try {
@@ -81,8 +76,7 @@ export async function readMultipart<Result>(
         part = { content: content.on('error', rejectAsMalformed), result: consumeFile(content) };
         part.result.catch(reject);
       });
-      parser.on('field', (name, value, _isNameTruncated, isValueTruncated) => {
-        fields.set(name, value);
+      parser.on('field', (_name, _value, _isNameTruncated, isValueTruncated) => {
         if (isValueTruncated) {
           rejectAsMalformed(`a part other than ${FILE_PART_NAME} exceeds ${MAX_FIELD_BYTES} bytes`);
         }
@@ -114,5 +108,5 @@ export async function readMultipart<Result>(
   if (part.content.truncated) {
     throw tooLargeError;
   }
-  return { file, fields: Object.fromEntries(fields) };
+  return file;
 }

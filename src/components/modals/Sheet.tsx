@@ -12,16 +12,9 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-import {
-  ANIMATION_DURATION_MS,
-  createStyles,
-  GUTTER,
-  MAX_HEADER_FONT_SCALE,
-  radii,
-  spacing,
-} from '../../theme';
+import { ANIMATION_DURATION_MS, createStyles, GUTTER, radii, spacing } from '../../theme';
 import { ScrollContent } from '../layout/ScrollContent';
-import { Text } from '../ui/Text';
+import { FontScaleLimit, Text } from '../ui/Text';
 import { DiscardDialog } from './DiscardDialog';
 import { ModalWindow } from './ModalWindow';
 import type { SheetController } from './useSheet';
@@ -121,23 +114,16 @@ export function Sheet({
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false} style={styles.header}>
               <View style={styles.handle} />
-              <Text
-                role="heading"
-                variant="title"
-                numberOfLines={3}
-                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-              >
-                {title}
-              </Text>
-              {subtitle !== undefined && (
-                <Text
-                  variant="detail"
-                  color="textTertiary"
-                  maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-                >
-                  {subtitle}
+              <FontScaleLimit>
+                <Text role="heading" variant="title" numberOfLines={3}>
+                  {title}
                 </Text>
-              )}
+                {subtitle !== undefined && (
+                  <Text variant="detail" color="textTertiary">
+                    {subtitle}
+                  </Text>
+                )}
+              </FontScaleLimit>
             </View>
           </GestureDetector>
           {layout === 'list' ? (

@@ -21,7 +21,7 @@ export interface ExportDefinition {
   formats: [ExportFormat, ...ExportFormat[]];
   /** Makes the sheet offer a choice of period. */
   initialPeriod?: Period;
-  /** What to do when the server refuses a PDF for its size. */
+  /** What to do when the server rejects a PDF for its size. */
   pdfLimitMessage?: string;
 }
 

@@ -43,7 +43,7 @@ it('offers staff no way to build a form', async () => {
   expect(screen.queryByRole('button', { name: 'Add form' })).toBeNull();
 });
 
-it('refuses to publish after the last field is deleted', async () => {
+it('rejects publishing after the last field is deleted', async () => {
   await openBuilder([VEHICLE_FIELD]);
   await press(/^Vehicle/);
   await press('Delete');

@@ -42,7 +42,8 @@ export const ENCODING_LABELS: Record<ImportEncoding, string> = {
 const FAULT_MESSAGES: Record<ImportFaultCause, string | ((fault: ImportFault) => string)> = {
   missing: 'This cell can’t be empty.',
   too_long: ({ limit }) => `Use at most ${limit} characters.`,
-  invalid_characters: 'Some characters can’t be read. Tap Fix letters, or type them again.',
+  invalid_characters:
+    'Some characters can’t be read. Tap Fix letters if it’s offered, or type them again.',
   formula_error: 'The formula has no result. Check it and save the file again.',
   date_cell: 'The spreadsheet made this a date. Format the cell as text and type it again.',
   digits_lost: 'The spreadsheet dropped digits. Format the cell as text and type it again.',

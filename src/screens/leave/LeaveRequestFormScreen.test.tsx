@@ -47,7 +47,7 @@ it('marks a last day that is before the first', async () => {
   expect(screen.getByText('The last day can’t be before the first')).toBeOnTheScreen();
 });
 
-it('shows the remaining days of a refused request until the period changes', async () => {
+it('shows the remaining days of a rejected request until the period changes', async () => {
   await fillPeriod({ defaultLeaveDays: 2 });
 
   await press('Send request');

@@ -51,7 +51,7 @@ it('adds a holiday', async () => {
   });
 });
 
-it('refuses a new holiday on the date of one that the phone has not loaded', async () => {
+it('rejects a new holiday on the date of one that the phone has not loaded', async () => {
   const handlers = await openWorkingCalendar();
   await press('Add holiday');
   await pickDate('Date', '2027-06-24');
@@ -66,7 +66,7 @@ it('refuses a new holiday on the date of one that the phone has not loaded', asy
   expect(screen.getByText('Midsummer is already on this date')).toBeOnTheScreen();
 });
 
-it('refuses a new holiday on the date of another', async () => {
+it('rejects a new holiday on the date of another', async () => {
   const { setHoliday } = await openWorkingCalendar();
   await press('Add holiday');
   await pickDate('Date', '2027-05-01');

@@ -3,7 +3,7 @@ import type { Sharing } from '../files';
 import { convertPathToUri, copyToPath, removeIfPresent } from './fileSystem';
 import { getShareDirectory } from './temporaryFiles';
 
-/** Replaces reserved characters, and shortens a name that could exceed their 255 bytes. */
+/** Replaces reserved characters, and shortens a name that could exceed the limit of 255 bytes. */
 function sanitizeFileName(name: string): string {
   return name.replace(/^\.|[/\\:*?"<>|]/g, '_').replace(/^(.{52}).{2,}(.{10})$/u, '$1…$2');
 }

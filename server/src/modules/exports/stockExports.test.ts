@@ -47,11 +47,14 @@ describe('movements', () => {
     ]);
   });
 
-  it("bounds the period by the company's days", async () => {
+  it.each([
+    ['Europe/Athens', ['09T21:59', '09T22:00', '10T21:59', '10T22:00']],
+    ['Asia/Calcutta', ['09T18:29', '09T18:30', '10T18:29', '10T18:30']],
+  ])("bounds the period by the company's days in %s", async (timeZone, times) => {
     server.clock.setTime('2026-04-01T00:00:00Z');
-    const admin = await createTestCompany(server, { timeZone: 'Europe/Athens' });
+    const admin = await createTestCompany(server, { timeZone });
     const item = await createTestItem(admin);
-    for (const time of ['09T21:59', '09T22:00', '10T21:59', '10T22:00']) {
+    for (const time of times) {
       await postMovement(admin, item, {
         type: 'receive',
         quantity: '1',

@@ -122,7 +122,7 @@ it('deletes an account without entries', async () => {
   expect((await admin.get(path)).status).toBe(404);
 });
 
-it('refuses to delete an account whose only entry is voided', async () => {
+it('rejects deleting an account whose only entry is voided', async () => {
   const { admin, account, path } = await setUpAccount();
   const entry = await createTestEntry(admin, account);
   await admin.post(`/finance/entries/${entry.id}/void`);

@@ -104,7 +104,7 @@ export async function importFile<Values extends object, Stored extends Values>(
   request: IncomingMessage,
   query: ImportQuery,
 ): Promise<ImportSummary & { rows: ImportedRow<Values>[] }> {
-  const { file: bytes } = await readMultipart(request, {
+  const bytes = await readMultipart(request, {
     maxFileBytes: MAX_IMPORT_BYTES,
     tooLargeCode: 'import_too_large',
     consumeFile: buffer,

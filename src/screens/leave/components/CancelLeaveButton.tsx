@@ -9,7 +9,7 @@ import {
 import { useCurrentMember } from '../../../state/session/sessionContext';
 import { formatDays, formatPeriod } from '../leaveLabels';
 
-/** Stays mounted once `request` can no longer be cancelled, so that a refusal remains visible. */
+/** Stays mounted once `request` can no longer be cancelled, so that a rejection remains visible. */
 export function CancelLeaveButton({
   request,
 }: {

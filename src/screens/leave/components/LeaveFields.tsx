@@ -21,7 +21,7 @@ const DAY_PART_OPTIONS = [
   { value: 'afternoon', label: 'Afternoon only' },
 ] as const;
 
-/** The server's refusals show beside the last day; a change to the period clears them. */
+/** The server's rejections show beside the last day; a change to the period clears them. */
 const PERIOD_RULES = { deps: 'end' } as const;
 
 interface LeaveFieldsProps extends Pick<LeaveForm, 'form' | 'preview'> {
