@@ -55,21 +55,21 @@ export function ConfirmDialog({
         contentContainerStyle={styles.backdrop}
       >
         <Column gap="xl" style={[styles.dialog, insetStyle]}>
-          <Column gap="sm" align="center">
-            <IconDisc icon={icon} tone={tone} size={52} />
-            <FontScaleLimit>
+          <FontScaleLimit>
+            <Column gap="sm" align="center">
+              <IconDisc icon={icon} tone={tone} size={52} />
               <Text role="heading" variant="title" align="center">
                 {title}
               </Text>
-            </FontScaleLimit>
-            <Text variant="rowTitle" weight="regular" color="textSecondary" align="center">
-              {message}
-            </Text>
-          </Column>
-          <Column gap="sm">
-            <Button label={confirmLabel} tone={tone} isLoading={isLoading} onPress={onConfirm} />
-            <Button label={cancelLabel} tone="neutral" variant="tinted" onPress={onCancel} />
-          </Column>
+              <Text variant="rowTitle" weight="regular" color="textSecondary" align="center">
+                {message}
+              </Text>
+            </Column>
+            <Column gap="sm">
+              <Button label={confirmLabel} tone={tone} isLoading={isLoading} onPress={onConfirm} />
+              <Button label={cancelLabel} tone="neutral" variant="tinted" onPress={onCancel} />
+            </Column>
+          </FontScaleLimit>
         </Column>
       </Animated.ScrollView>
     </ModalWindow>
