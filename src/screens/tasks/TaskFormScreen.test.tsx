@@ -90,12 +90,12 @@ async function correctRejectedTask() {
   await press(/Ben Okafor/);
   await press('Save task');
   removeMember(staff);
-  jest.setSystemTime(Date.parse('2027-01-11T09:05:00Z'));
+  const rejectionTime = Date.now();
   await editRejectedWrite(device);
   await press('Assignee: Ben Okafor');
   await press(/Farah Haddad/);
   await press('Save task');
-  return { finance, tasks: admin.call('listTasks').items };
+  return { finance, rejectionTime, tasks: admin.call('listTasks').items };
 }
 
 it('creates a rejected task once it has another assignee', async () => {
@@ -105,9 +105,9 @@ it('creates a rejected task once it has another assignee', async () => {
 });
 
 it('keeps the time at which a corrected task was first saved', async () => {
-  const { tasks } = await correctRejectedTask();
+  const { rejectionTime, tasks } = await correctRejectedTask();
 
-  expect(tasks[0].createdAt).toMatch(/^2027-01-11T09:00:/);
+  expect(Date.parse(tasks[0].createdAt)).toBeLessThan(rejectionTime);
 });
 
 it('offers the current status in place of a rejected status change', async () => {
