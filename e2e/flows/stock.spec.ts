@@ -36,20 +36,36 @@ test('adds an item with an initial quantity', async ({ openApp }) => {
   expect((await admin.get('/stock/items')).body.items).toMatchObject([{ quantity: '12.75' }]);
 });
 
-test('scrolls to the last item of a long list', async ({ openApp }) => {
+async function scrollToLastItem(openApp, itemCount) {
   const admin = await createTestCompany();
-  const skus = Array.from({ length: 250 }, (_, index) => `A-${1001 + index}`);
+  const skus = Array.from({ length: itemCount }, (_, index) => `A-${1001 + index}`);
   for (const sku of skus) {
     await createRecord(admin, '/stock/items', { name: 'Bolt', sku, unit: 'pcs' });
   }
   const app = await openApp(admin);
   await app.openTab('Stock');
   await app.getText(skus[0]).hover();
-
+  const lastRow = app.getByRole('button', new RegExp(skus.at(-1)));
   await expect(async () => {
     await app.page.mouse.wheel(0, 50_000);
-    await expect(app.getText(skus.at(-1))).toBeInViewport({ timeout: 500 });
+    await expect(lastRow).toBeInViewport({ timeout: 500 });
   }).toPass();
+  return { app, lastRow };
+}
+
+test('scrolls to the last item of a long list', async ({ openApp }) => {
+  const { app } = await scrollToLastItem(openApp, 250);
+
+  await expect(app.getText('A-1250')).toBeVisible();
+});
+
+test("keeps the list's scroll offset while an item is open", async ({ openApp }) => {
+  const { app, lastRow } = await scrollToLastItem(openApp, 40);
+
+  await lastRow.click();
+  await app.press('Back');
+
+  await expect(lastRow).toBeInViewport();
 });
 
 test('acceptance 2: issuing 6 of 10 leaves 4 and flags the item as low', async ({ openApp }) => {

@@ -21,6 +21,11 @@
         outline: none;
         scrollbar-width: none;
       }
+      /* A phone keeps a covered screen laid out. With display: none, a list's rows measure 0 px. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
