@@ -95,6 +95,17 @@ it.each([
   expect(importItems.mock.lastCall).toMatchObject([{ dryRun: true, decimalMark }]);
 });
 
+it('asks for no other file while the encoding is unanswered', async () => {
+  await openPreview({
+    encoding: 'utf-8',
+    encodingSamples: [{ encoding: 'utf-8', text: 'Caf\uFFFD' }],
+    faultyCount: 1,
+    faults: [{ rowNumber: 2, field: 'name', value: 'Caf\uFFFD', cause: 'invalid_characters' }],
+  });
+
+  expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
+});
+
 it('offers the encodings by how they read the text', async () => {
   const importItems = await openPreview({
     encoding: 'windows-1252',

@@ -14,7 +14,7 @@ import type { ImportReport } from '../importKinds';
 import { describeFault, FIELD_LABELS } from '../importLabels';
 
 const INLINE_FAULT_COUNT = 4;
-const INSTRUCTION = 'Nothing is imported until these are fixed in your file.';
+const INSTRUCTION = 'Nothing is imported until these are fixed.';
 
 function FaultRow({ fault }: { fault: ImportFault }): ReactElement {
   const { rowNumber, field, value } = fault;

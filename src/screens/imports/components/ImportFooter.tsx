@@ -16,8 +16,10 @@ function getMainButton({ kind, flow }: ImportFooterProps): ButtonProps {
   if (!flow.preview) {
     return { ...chooseButton, label: 'Choose a file' };
   }
-  const { newCount, changedCount, faults, columns } = flow.preview.report;
+  const { newCount, changedCount, faults, columns, encoding, encodingSamples } =
+    flow.preview.report;
   if (
+    (encoding === 'utf-8' && encodingSamples.length > 0 && faults.length > 0) ||
     columns.some(column => column.isUnresolved) ||
     faults.some(fault => fault.cause === 'ambiguous_number')
   ) {
