@@ -64,7 +64,6 @@ export function CardList<Item>({
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-    setEntryLimit(INITIAL_ENTRY_LIMIT);
   }, [scrollResetKey]);
 
   useEffect(() => {
@@ -72,6 +71,13 @@ export function CardList<Item>({
       void listRef.current?.scrollToIndex({ index: 0, viewPosition: 0.5, animated: true });
     }
   }, [revealCount]);
+
+  function handleScroll(offset: number) {
+    setHasScrolled(true);
+    if (offset <= 0) {
+      setEntryLimit(INITIAL_ENTRY_LIMIT);
+    }
+  }
 
   function extendList() {
     if (entries.length === entryLimit) {
@@ -89,7 +95,14 @@ export function CardList<Item>({
       );
     }
     return (
-      <View style={[styles.row, entry.isFirst && styles.firstRow, entry.isLast && styles.lastRow]}>
+      <View
+        style={[
+          styles.row,
+          entry.isFirst && styles.firstRow,
+          entry.isLast && styles.lastRow,
+          state.isStale && styles.staleRow,
+        ]}
+      >
         {!entry.isFirst && <RowDivider />}
         {renderRow(entry.item)}
       </View>
@@ -126,7 +139,7 @@ export function CardList<Item>({
         ListEmptyComponent={renderEmpty()}
         ListFooterComponent={renderFooter()}
         drawDistance={hasScrolled ? SCROLLING_DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
-        onScroll={() => setHasScrolled(true)}
+        onScroll={event => handleScroll(event.nativeEvent.contentOffset.y)}
         onEndReached={extendList}
         onEndReachedThreshold={1}
         refreshControl={useRefreshControl(state.refresh)}
@@ -149,6 +162,7 @@ const useStyles = createStyles(colors => ({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  staleRow: { opacity: 0.5 },
   firstRow: {
     borderTopWidth: 1,
     borderTopLeftRadius: radii.card,

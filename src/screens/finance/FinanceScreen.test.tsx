@@ -58,6 +58,19 @@ it('keeps the rows while a search is in flight', async () => {
   expect(screen.getByText('Cedar Workshop')).toBeOnTheScreen();
 });
 
+it('drops "No matches" while the next search is in flight', async () => {
+  const { device } = await openAccounts();
+  await press('Search accounts');
+  await fillField('Search name, tax ID or phone', 'zebra');
+  await screen.findByText('No matches');
+  device.faults.delayMs = 5000;
+
+  await fillField('Search name, tax ID or phone', 'cedar');
+  await advanceTime(1000);
+
+  expect(screen.queryByText('No matches')).toBeNull();
+});
+
 it('shows no rows of another filter while its own are loading', async () => {
   const { device } = await openAccounts();
   device.faults.delayMs = 5000;

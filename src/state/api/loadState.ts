@@ -10,6 +10,8 @@ export interface LoadState {
   failure?: Failure;
   /** Resolves with the failure, if the refresh had one. */
   refresh(): Promise<Failure | undefined>;
+  /** Whether the rows are those of the previous search. */
+  isStale?: boolean;
   isLoadingMore?: boolean;
   /** Set while the list has further pages. */
   loadMore?(): void;
@@ -79,6 +81,7 @@ export function useSearchedList<Item>(
   if (query.currentData && !isFilterLoaded) {
     setLoadedFilter(filter);
   }
-  const previousData = query.isFetching && isFilterLoaded ? query.data : undefined;
-  return usePagedList({ ...query, currentData: query.currentData ?? previousData });
+  const hasPreviousRows = isFilterLoaded && !!query.data?.pages[0]?.items.length;
+  const isStale = query.isFetching && !query.currentData && hasPreviousRows;
+  return { ...usePagedList(isStale ? { ...query, currentData: query.data } : query), isStale };
 }

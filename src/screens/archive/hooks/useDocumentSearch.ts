@@ -41,6 +41,7 @@ export function useDocumentSearch(
   return {
     ...list,
     search,
-    ...(cachedMatches && !query.currentData && { items: cachedMatches, isLoaded: true }),
+    ...(cachedMatches &&
+      !query.currentData && { items: cachedMatches, isLoaded: true, isStale: false }),
   };
 }
