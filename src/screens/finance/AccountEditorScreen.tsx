@@ -25,11 +25,12 @@ const ACCOUNT_LIMITS = LIMITS.CreateCurrentAccountInput;
 
 interface AccountEditorProps {
   account?: CurrentAccount;
+  initialName?: string;
   onSaved(account: CurrentAccount): void;
 }
 
-function AccountEditor({ account, onSaved }: AccountEditorProps): ReactElement {
-  const { form, submit } = useAccountEditor(account, onSaved);
+function AccountEditor({ account, initialName, onSaved }: AccountEditorProps): ReactElement {
+  const { form, submit } = useAccountEditor(account, onSaved, initialName);
   const { control } = form;
   return (
     <FormScreen
@@ -94,7 +95,7 @@ export function AccountEditorScreen({
   navigation,
   route,
 }: ScreenProps<'AccountEditor'>): ReactElement {
-  const { accountId, entryType } = route.params ?? {};
+  const { accountId, entryType, initialName } = route.params ?? {};
   const { data: account, ...state } = getQueryState(
     useGetCurrentAccountQuery(accountId ? { id: accountId } : skipToken),
   );
@@ -110,6 +111,6 @@ export function AccountEditorScreen({
   return accountId && !account ? (
     <MissingRecordScreen title="Edit account" state={state} />
   ) : (
-    <AccountEditor account={account} onSaved={leaveEditor} />
+    <AccountEditor account={account} initialName={initialName} onSaved={leaveEditor} />
   );
 }

@@ -43,7 +43,9 @@ export function EntryFormScreen({ navigation, route }: ScreenProps<'EntryForm'>)
           <AccountField
             control={control}
             addedAccount={addedAccount}
-            onAddAccount={() => navigation.navigate('AccountEditor', { entryType: type })}
+            onAddAccount={initialName =>
+              navigation.navigate('AccountEditor', { entryType: type, initialName })
+            }
           />
         )}
         <EntryAmountFields

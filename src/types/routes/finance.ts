@@ -11,5 +11,5 @@ export type FinanceRoutes = {
   /** Without `accountId`, the form asks for the account. */
   EntryForm: { type: EntryType; accountId?: string; addedAccount?: AccountReference };
   /** With `entryType`, the new account returns to that open `EntryForm` as its `addedAccount`. */
-  AccountEditor: { accountId?: string; entryType?: EntryType } | undefined;
+  AccountEditor: { accountId?: string; entryType?: EntryType; initialName?: string } | undefined;
 };

@@ -10,7 +10,7 @@ interface AccountFieldProps {
   control: Control<EntryFormValues>;
   /** The account that `onAddAccount` last led to. The field selects it when it arrives. */
   addedAccount?: AccountReference;
-  onAddAccount(): void;
+  onAddAccount(name: string): void;
 }
 
 export function AccountField({

@@ -13,7 +13,7 @@ import { AccountRow } from './AccountRow';
 
 interface AccountPickerSheetProps {
   onSelect(account: CurrentAccount): void;
-  onAddAccount(): void;
+  onAddAccount(name: string): void;
   onClose(): void;
 }
 
@@ -33,7 +33,7 @@ export function AccountPickerSheet({
     action: {
       label: 'Add account',
       icon: 'add',
-      onPress: () => sheet.close(onAddAccount),
+      onPress: () => sheet.close(() => onAddAccount(search.trim())),
     },
   };
 

@@ -27,6 +27,7 @@ interface AccountEditorValues {
 export function useAccountEditor(
   account: CurrentAccount | undefined,
   onSaved: (account: CurrentAccount) => void,
+  initialName = '',
 ): { form: UseFormReturn<AccountEditorValues>; submit: Action<[]> } {
   const { company, today } = useCurrentMember();
   const newId = useRecordId();
@@ -36,7 +37,7 @@ export function useAccountEditor(
   const [accountWhenOpened] = useState(account);
   const form = useForm<AccountEditorValues>({
     defaultValues: {
-      name: account?.name ?? '',
+      name: account?.name ?? initialName,
       kind: account?.kind ?? 'customer',
       taxId: account?.taxId ?? '',
       phone: account?.phone ?? '',
