@@ -163,14 +163,14 @@ describe('searching done tasks', () => {
     expect(getTexts(/^Job/)).toEqual(['Job 2']);
   });
 
-  it('shows no skeleton after a search without matches', async () => {
+  it('shows a skeleton in place of an earlier search without matches', async () => {
     await openDoneSearch();
     await fillField('Search title or description', '3');
     await advanceTime(RESPONSE_DELAY_MS);
 
     await fillField('Search title or description', '34');
 
-    expect(screen.queryByLabelText('Loading')).toBeNull();
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
   });
 
   it('shows a skeleton while another status loads', async () => {
