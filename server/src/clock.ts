@@ -28,3 +28,7 @@ const getDateFormat = memoize((timeZone: string) => new Intl.DateTimeFormat('sv'
 export function getToday(clock: Clock, timeZone: string): string {
   return getDateFormat(timeZone).format(clock.getTime());
 }
+
+export function getCompanyToday(context: { clock: Clock; company: { timeZone: string } }): string {
+  return getToday(context.clock, context.company.timeZone);
+}

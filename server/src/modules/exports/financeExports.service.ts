@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit';
-import { getToday } from '../../clock.ts';
+import { getCompanyToday } from '../../clock.ts';
 import type { MemberContext } from '../../context.ts';
 import type { Period } from '../../db/period.ts';
 import { ENTRY_LABELS, METHOD_LABELS } from '../../documents/financeLabels.ts';
@@ -122,7 +122,7 @@ export function exportStatementPdf(
   period: Period,
   locale: string,
 ): Promise<Response> {
-  const { company, clock } = context;
+  const { company } = context;
   return createPdfResponse(context, { title: `Statement ${account.name}`, locale }, async pdf => {
     const broughtForwardMinor = await getBalanceBroughtForward(context, account.id, period.from);
     const { items: entries, nextCursor } = await findLedgerPage(
@@ -138,7 +138,7 @@ export function exportStatementPdf(
         `format pdf holds at most ${MAX_PDF_ENTRY_COUNT} entries and ${MAX_PDF_CHARACTER_COUNT} description characters; narrow from and to`,
       );
     }
-    const today = getToday(clock, company.timeZone);
+    const today = getCompanyToday(context);
     await drawStatement(
       pdf,
       { ...period, company, account, today, broughtForwardMinor, entries },
@@ -152,7 +152,7 @@ export async function exportReceipt(
   entryId: string,
   locale: string,
 ): Promise<Response> {
-  const { company, clock } = context;
+  const { company } = context;
   const entry = await getFinanceEntry(context, entryId);
   if (!hasMethod(entry.type)) {
     throw new ApiError(
@@ -165,7 +165,7 @@ export async function exportReceipt(
     company,
     entry,
     recorderName: getMemberName(entry.userId),
-    today: getToday(clock, company.timeZone),
+    today: getCompanyToday(context),
   };
   return createPdfResponse(context, { title: `Receipt ${entry.account.name}`, locale }, pdf =>
     drawReceipt(pdf, receipt, createFormats(company, locale)),

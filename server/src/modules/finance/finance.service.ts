@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getTimestamp, getToday } from '../../clock.ts';
+import { getCompanyToday, getTimestamp } from '../../clock.ts';
 import type { CompanyScope, MemberContext } from '../../context.ts';
 import { runIdempotentWrite, type WriteResult } from '../../db/idempotency.ts';
 import { runInTransaction } from '../../db/transaction.ts';
@@ -53,10 +53,6 @@ import {
 export { findAccountPage } from './financeAccounts.queries.ts';
 export { getNetBalance, hasFinanceEntries } from './financeInsights.queries.ts';
 export { findLedgerPage, getBalanceBroughtForward } from './financeLedger.queries.ts';
-
-export function getCompanyToday({ clock, company }: MemberContext): string {
-  return getToday(clock, company.timeZone);
-}
 
 export function emitFinanceChanged({ realtime, companyId }: MemberContext): void {
   realtime.emit(getRoleRooms(companyId, FINANCE_ROLES), {

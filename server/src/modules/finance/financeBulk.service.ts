@@ -1,13 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { getTimestamp } from '../../clock.ts';
+import { getCompanyToday, getTimestamp } from '../../clock.ts';
 import type { MemberContext } from '../../context.ts';
 import { buildEntryValues, type EntryValues } from './finance.rules.ts';
 import type { CurrentAccount } from './finance.schemas.ts';
-import {
-  emitFinanceChanged,
-  getCompanyToday,
-  requireUnchangedCurrency,
-} from './finance.service.ts';
+import { emitFinanceChanged, requireUnchangedCurrency } from './finance.service.ts';
 import { insertEntries, upsertAccounts } from './financeBulk.queries.ts';
 
 export { findAllAccounts } from './financeBulk.queries.ts';

@@ -1,4 +1,4 @@
-import { getToday } from '../../clock.ts';
+import { getCompanyToday } from '../../clock.ts';
 import type { CompanyScope, MemberContext } from '../../context.ts';
 import { runInTransaction } from '../../db/transaction.ts';
 import { createFieldError, requireFound } from '../../http/apiError.ts';
@@ -20,8 +20,8 @@ import type {
   LeaveBalanceQuery,
 } from './leaveBalances.schemas.ts';
 
-function getCurrentLeaveYear({ clock, company }: MemberContext): number {
-  return getLeaveYear(getToday(clock, company.timeZone), company.leaveYearStartMonth);
+function getCurrentLeaveYear(context: MemberContext): number {
+  return getLeaveYear(getCompanyToday(context), context.company.leaveYearStartMonth);
 }
 
 export async function lockActiveMember(transaction: CompanyScope, userId: string): Promise<void> {

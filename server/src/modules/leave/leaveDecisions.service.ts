@@ -1,4 +1,4 @@
-import { getToday } from '../../clock.ts';
+import { getCompanyToday } from '../../clock.ts';
 import type { MemberContext } from '../../context.ts';
 import { runInTransaction } from '../../db/transaction.ts';
 import { ADMIN_ROLES } from '../members/roles.ts';
@@ -59,7 +59,7 @@ export function rejectLeaveRequest(
 }
 
 export function cancelLeaveRequest(context: MemberContext, id: string): Promise<LeaveRequest> {
-  const today = getToday(context.clock, context.company.timeZone);
+  const today = getCompanyToday(context);
   const change = { status: 'cancelled', cancelledBy: context.userId } as const;
   return changeStatus(context, id, change, request => requireCancellable(request, today));
 }
