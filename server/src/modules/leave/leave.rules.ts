@@ -2,7 +2,12 @@ import dayjs from 'dayjs';
 import { ApiError } from '../../http/apiError.ts';
 import type { LeaveBalance } from './leaveBalances.schemas.ts';
 import type { WorkingCalendar } from './leaveCalendar.schemas.ts';
-import type { LeavePreview, LeaveRequest } from './leaveRequests.schemas.ts';
+import type {
+  LeaveAbsence,
+  LeavePreview,
+  LeaveRequest,
+  LeaveRequestDetail,
+} from './leaveRequests.schemas.ts';
 
 const DATE_PATTERN = 'YYYY-MM-DD';
 
@@ -72,8 +77,23 @@ function sumDays(leaveDays: LeaveDay[]): number {
   return leaveDays.reduce((total, { days }) => total + days, 0);
 }
 
-export function sumDaysInRange(leaveDays: LeaveDay[], { start, end }: DateRange): number {
-  return sumDays(leaveDays.filter(({ date }) => date >= start && date <= end));
+function isInRange(date: string, { start, end }: DateRange): boolean {
+  return date >= start && date <= end;
+}
+
+export function sumDaysInRange(leaveDays: LeaveDay[], range: DateRange): number {
+  return sumDays(leaveDays.filter(({ date }) => isInRange(date, range)));
+}
+
+/** Lists the other members' `absences` that count a date from the start to the end of `request`. */
+export function listOtherAbsences(
+  request: LeaveRequest,
+  absences: LeaveAbsence[],
+): LeaveRequestDetail['otherAbsences'] {
+  return absences
+    .filter(({ userId }) => userId !== request.userId)
+    .filter(({ dates }) => dates.some(date => isInRange(date, request)))
+    .map(({ id, userId, start, end, status }) => ({ id, userId, start, end, status }));
 }
 
 /** Lists the leave years that annual leave touches: at most two, given the limit on its length. */

@@ -1,54 +1,32 @@
 import { sql } from 'kysely';
 import type { CompanyScope } from '../../context.ts';
 import { BOOKED_STATUSES, type DateRange } from './leave.rules.ts';
-import type { LeaveAbsence, LeaveRequestDetail } from './leaveRequests.schemas.ts';
+import type { LeaveAbsence } from './leaveRequests.schemas.ts';
 
-type OtherAbsence = LeaveRequestDetail['otherAbsences'][number];
-
-/** Selects the counted dates of active members' pending and approved leave. */
-function selectAbsentDays({ db, companyId }: CompanyScope) {
+/** Returns active members' pending and approved leave, each with its counted dates in `ranges`. */
+export function findAbsences(
+  { db, companyId }: CompanyScope,
+  ranges: DateRange[],
+): Promise<LeaveAbsence[]> {
+  const starts = ranges.map(range => range.start);
+  const ends = ranges.map(range => range.end);
+  const isInRanges = sql<boolean>`date = any(array(
+    select distinct generate_series(first_date, last_date, '1 day')::date
+    from unnest(${starts}::timestamp[], ${ends}::timestamp[]) as ranges (first_date, last_date)
+  ))`;
   return db
     .selectFrom('leaveDays')
     .innerJoin('leaveRequests as absence', 'absence.id', 'leaveDays.requestId')
     .innerJoin('memberships', 'memberships.userId', 'absence.userId')
+    .selectAll('absence')
+    .select(sql<string[]>`json_agg(date order by date)`.as('dates'))
     .where('leaveDays.companyId', '=', companyId)
     .where('memberships.companyId', '=', companyId)
     .where('memberships.status', '=', 'active')
     .where('absence.status', 'in', BOOKED_STATUSES)
-    .orderBy('absence.start')
-    .orderBy('absence.id');
-}
-
-export function findAbsences(
-  scope: CompanyScope,
-  { start, end }: DateRange,
-): Promise<LeaveAbsence[]> {
-  return selectAbsentDays(scope)
-    .selectAll('absence')
-    .select(sql<string[]>`json_agg(date order by date)`.as('dates'))
-    .where(eb => eb.between('date', start, end))
+    .where(isInRanges)
     .groupBy('absence.id')
-    .execute();
-}
-
-/** Returns, for each of `requestIds`, other members' leave that shares a counted date with it. */
-export function findOtherAbsences(
-  scope: CompanyScope,
-  requestIds: string[],
-): Promise<(OtherAbsence & { requestId: string })[]> {
-  return selectAbsentDays(scope)
-    .innerJoin('leaveDays as requestDay', 'requestDay.date', 'leaveDays.date')
-    .innerJoin('leaveRequests as request', 'request.id', 'requestDay.requestId')
-    .select([
-      'request.id as requestId',
-      'absence.id',
-      'absence.userId',
-      'absence.start',
-      'absence.end',
-      'absence.status',
-    ])
-    .distinct()
-    .where(sql<boolean>`request.id = any(${requestIds})`)
-    .whereRef('absence.userId', '!=', 'request.userId')
+    .orderBy('absence.start')
+    .orderBy('absence.id')
     .execute();
 }

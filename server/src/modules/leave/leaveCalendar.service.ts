@@ -19,7 +19,7 @@ export async function getLeaveMonth(scope: CompanyScope, month: string): Promise
   const range = getMonthRange(month);
   const [calendar, absences] = await Promise.all([
     findWorkingCalendar(scope, range),
-    findAbsences(scope, range),
+    findAbsences(scope, [range]),
   ]);
   return { ...calendar, absences };
 }

@@ -1,10 +1,10 @@
-import { groupBy, uniqBy } from 'es-toolkit';
-import { getToday } from '../../clock.ts';
+import { uniqBy } from 'es-toolkit';
+import { getCompanyToday } from '../../clock.ts';
 import type { MemberContext } from '../../context.ts';
 import type { Period } from '../../db/period.ts';
 import type { Page, PageQuery } from '../../http/pagination.ts';
-import { isCancellable, listBalanceYears } from './leave.rules.ts';
-import { findOtherAbsences } from './leaveAbsences.queries.ts';
+import { isCancellable, listBalanceYears, listOtherAbsences } from './leave.rules.ts';
+import { findAbsences } from './leaveAbsences.queries.ts';
 import { requireVisible, resolveUserId } from './leaveAccess.rules.ts';
 import { findBalances } from './leaveBalances.queries.ts';
 import { findRequest, findRequestPage, getPendingLeaveSummary } from './leaveRequests.queries.ts';
@@ -20,19 +20,17 @@ async function loadDetails(
   context: MemberContext,
   requests: LeaveRequest[],
 ): Promise<(request: LeaveRequest) => LeaveRequestDetail> {
-  const { leaveYearStartMonth, timeZone } = context.company;
+  const { leaveYearStartMonth } = context.company;
   const listYears = (request: LeaveRequest) => listBalanceYears(request, leaveYearStartMonth);
   const keys = requests.flatMap(request =>
     listYears(request).map(year => ({ userId: request.userId, year })),
   );
   const uniqueKeys = uniqBy(keys, ({ userId, year }) => `${userId}/${year}`);
-  const requestIds = requests.map(request => request.id);
   const [balances, absences] = await Promise.all([
     findBalances(context, uniqueKeys),
-    context.role === 'admin' ? findOtherAbsences(context, requestIds) : [],
+    context.role === 'admin' ? findAbsences(context, requests) : [],
   ]);
-  const absencesByRequestId = groupBy(absences, absence => absence.requestId);
-  const today = getToday(context.clock, timeZone);
+  const today = getCompanyToday(context);
 
   return request => ({
     ...request,
@@ -40,9 +38,7 @@ async function loadDetails(
     balances: balances.filter(
       ({ userId, year }) => userId === request.userId && listYears(request).includes(year),
     ),
-    otherAbsences: (absencesByRequestId[request.id] ?? []).map(
-      ({ requestId, ...absence }) => absence,
-    ),
+    otherAbsences: listOtherAbsences(request, absences),
   });
 }
 

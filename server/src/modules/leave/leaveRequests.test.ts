@@ -84,6 +84,18 @@ it("gives an approval the member's balance and the overlapping absences", async 
   });
 });
 
+it('gives each approval of a page only the absences on its own dates', async () => {
+  const { admin, staff } = await createLeaveTeam(server);
+  const expectedItems = [];
+  for (const date of ['2027-01-18', '2027-01-20']) {
+    const { id } = await recordTestLeave(admin, admin, { start: date, end: date });
+    await createTestLeave(staff, { start: date, end: date });
+    expectedItems.push({ start: date, otherAbsences: [{ id }] });
+  }
+
+  expect((await admin.get('/leave/approvals')).body.items).toMatchObject(expectedItems);
+});
+
 it("keeps others' absences out of a staff member's own request", async () => {
   const { admin, staff } = await createLeaveTeam(server);
   await createTestLeave(admin);
