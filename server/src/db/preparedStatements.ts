@@ -1,8 +1,8 @@
 import { hash } from 'node:crypto';
 import { mapValues, memoize } from 'es-toolkit';
 import {
-  CompiledQuery,
   sql,
+  type CompiledQuery,
   type Expression,
   type PostgresPool,
   type PostgresPoolClient,
@@ -33,16 +33,19 @@ class Placeholder {
 export function prepareStatement<Input extends object, Row>(
   compile: (db: Database, placeholders: Placeholders<Input>) => CompiledQuery<Row>,
 ): (db: Database, input: Required<Input>) => Promise<Row[]> {
+  function compileStatement(db: Database, input: Input): CompiledQuery<Row> {
+    const placeholders = mapValues(input, (_, name) => sql.val(new Placeholder(name)));
+    const query = compile(db, placeholders as Placeholders<Input>);
+    return { ...query, sql: query.sql + MARKER };
+  }
+
   let statement: CompiledQuery<Row> | undefined;
   return async (db, input) => {
-    statement ??= compile(
-      db,
-      mapValues(input, (_, name) => sql.val(new Placeholder(name))) as Placeholders<Input>,
-    );
-    const values = statement.parameters.map(value =>
+    statement ??= compileStatement(db, input);
+    const parameters = statement.parameters.map(value =>
       value instanceof Placeholder ? input[value.name as keyof Input] : value,
     );
-    const { rows } = await db.executeQuery<Row>(CompiledQuery.raw(statement.sql + MARKER, values));
+    const { rows } = await db.executeQuery<Row>({ ...statement, parameters });
     return rows;
   };
 }
