@@ -88,6 +88,7 @@ export async function planImport<Values extends object, Stored extends Values>(
   const decimalMark =
     query.decimalMark ?? (await findDecimalMark(recordRows, listIndexes(numberColumns), currency));
   const format = {
+    fields: importer.fields,
     columns,
     columnCount: header.cells.length,
     isCsv: encoding !== null,

@@ -8,6 +8,8 @@ export interface FieldDefinition {
   headers: [string, ...string[]];
   isRequired?: boolean;
   isNumeric?: boolean;
+  /** Matches the part of a cell's text that is not part of the value. */
+  ignoredPattern?: RegExp;
 }
 
 export interface RecordWrite<Values, Stored> {

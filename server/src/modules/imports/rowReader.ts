@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { FieldDefinition } from './importer.ts';
 import type { DecimalMark, ImportColumn, ImportFault, ImportField } from './imports.schemas.ts';
 import { listNumberReadings, scaleToInteger } from './numbers.rules.ts';
 import type { ParsedCell, ParsedRow } from './reader/tableReader.ts';
@@ -10,12 +11,11 @@ const FORMULA_ERROR = /^#(N\/A|NAME\?|(DIV\/0|VALUE|REF|NUM|NULL|SPILL|CALC)!)$/
 const ROUNDED_NUMBER = /^-?\d([.,]\d+)?E\+\d\d$/i;
 /** The apostrophe with which a CSV export keeps text from being read as a formula. */
 const FORMULA_ESCAPE = /^'(?='*[=+\-@\t\r])/;
-/** The Number format, with which people make a barcode's digits show, adds two decimals. */
-const BARCODE_DECIMALS = /(?<=^\d{8,14})[.,]00?$/;
 /** Accounting formats show a dash in place of no amount. */
 const BLANK_NUMBER = /^[\s\p{Sc}\p{Pd}]*$/u;
 
 interface RowFormat {
+  fields: FieldDefinition[];
   columns: ImportColumn[];
   columnCount: number;
   isCsv: boolean;
@@ -70,7 +70,8 @@ export class RowReader {
   /** Returns the cell's text unchecked. */
   getText(field: ImportField): string {
     const cellText = formatCell(this.#getCell(field));
-    const text = field === 'barcode' ? cellText.replace(BARCODE_DECIMALS, '') : cellText;
+    const definition = this.#format.fields.find(candidate => candidate.field === field);
+    const text = cellText.replace(definition?.ignoredPattern ?? '', '');
     return this.#format.isCsv ? text.replace(FORMULA_ESCAPE, '') : text;
   }
 

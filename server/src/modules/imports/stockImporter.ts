@@ -38,7 +38,12 @@ const FIELDS: FieldDefinition[] = [
     ],
     isRequired: true,
   },
-  { field: 'barcode', headers: ['Barcode', 'EAN', 'EAN-13', 'UPC', 'GTIN'] },
+  {
+    field: 'barcode',
+    headers: ['Barcode', 'EAN', 'EAN-13', 'UPC', 'GTIN'],
+    // The Number format, with which people make a barcode's digits show, adds two decimals.
+    ignoredPattern: /(?<=^\d{8,14})[.,]00?$/,
+  },
   { field: 'unit', headers: ['Unit', 'Unit of measure', 'UOM'] },
   {
     field: 'minQuantity',
