@@ -41,7 +41,7 @@ export function NewDocumentScreen({ navigation, route }: ScreenProps<'NewDocumen
         combinesPages ? 'application/pdf' : String(files[0]?.mimeType),
       );
       const fileName = pickedName || `${values.title}.${extension}`;
-      const input = { id, ...values, fileName, attachTo, at: new Date().toISOString() };
+      const input = { id, ...values, fileName, attachTo };
       const storedFiles = await Promise.all(files.map(file => storeFile(file, 'queue')));
       await submitWrite(buildUploadWrite({ input, files: storedFiles, combinesPages }));
       navigation.goBack();

@@ -20,10 +20,9 @@ export function buildSubmissionWrite(
   submissionId: string,
   templateId: string,
   draft: FormDraft,
-  at = new Date().toISOString(),
 ): NewWrite {
   const { version } = draft;
-  const payload = { templateId, version, at, ...convertToAnswers(draft) };
+  const payload = { templateId, version, ...convertToAnswers(draft) };
   const detail = joinDetails('Form submission', findSummaryAnswer(version.fields, payload.values));
   return {
     kind: 'createFormSubmission',
@@ -45,6 +44,7 @@ function convertQueuedSubmission(
     templateVersion: version.version,
     fields: version.fields,
     submittedBy: userId,
+    at: write.createdAt,
     syncStatus: getSyncStatus([write]),
   };
 }

@@ -30,9 +30,8 @@ export function buildUpdateItemWrite(
 
 export function buildMovementWrite(
   item: LocalStockItem,
-  movement: CreateStockMovementInput,
+  input: CreateStockMovementInput,
 ): NewWrite {
-  const input = { ...movement, at: movement.at ?? new Date().toISOString() };
   const change = describeMovement(input, item.unit);
   const summary = { title: item.name, detail: joinDetails(change, input.note) };
   return { kind: 'createStockMovement', recordId: item.id, payload: { input }, summary };

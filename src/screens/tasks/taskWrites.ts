@@ -1,16 +1,11 @@
 import { v4 as generateUuid } from 'uuid';
-import type {
-  CreateTaskCommentInput,
-  CreateTaskInput,
-  UpdateTaskInput,
-} from '../../state/api/generated/endpoints';
+import type { CreateTaskInput, UpdateTaskInput } from '../../state/api/generated/endpoints';
 import type { NewWrite } from '../../state/offlineQueue/queuedWrite';
 import type { LocalTask } from '../../state/workingSet/tasks';
 import { joinDetails } from '../../utils/text';
 import { STATUS_BADGES } from './taskLabels';
 
-export function buildCreateTaskWrite(values: CreateTaskInput, createdBy: string): NewWrite {
-  const input = { ...values, at: values.at ?? new Date().toISOString() };
+export function buildCreateTaskWrite(input: CreateTaskInput, createdBy: string): NewWrite {
   const summary = { title: input.title, detail: 'New task' };
   return { kind: 'createTask', recordId: input.id, payload: { input, createdBy }, summary };
 }
@@ -22,14 +17,8 @@ export function buildUpdateTaskWrite(task: LocalTask, changes: UpdateTaskInput):
   return { kind: 'updateTask', recordId: task.id, payload, summary };
 }
 
-/** A correction keeps the id and time of `rejectedComment`, so that it cannot duplicate it. */
-export function buildCommentWrite(
-  task: LocalTask,
-  text: string,
-  rejectedComment?: CreateTaskCommentInput,
-): NewWrite {
-  const { id = generateUuid(), at = new Date().toISOString() } = rejectedComment ?? {};
-  const payload = { id, text, at };
+/** A correction passes the rejected comment's `id`, so that it cannot duplicate it. */
+export function buildCommentWrite(task: LocalTask, text: string, id = generateUuid()): NewWrite {
   const summary = { title: task.title, detail: joinDetails('Comment', text) };
-  return { kind: 'createTaskComment', recordId: task.id, payload, summary };
+  return { kind: 'createTaskComment', recordId: task.id, payload: { id, text }, summary };
 }

@@ -82,6 +82,7 @@ export function createQueueSender({
       write = await addPrediction(write);
       await getWriteHandler(write).send(write.payload, {
         recordId: write.recordId,
+        at: write.createdAt,
         store,
         api,
         fileStorage,

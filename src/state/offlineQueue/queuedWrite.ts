@@ -35,6 +35,8 @@ export type QueuedWrite<Kind extends WriteKind = WriteKind> = NewWrite<Kind> & {
 
 export interface SendContext<Payload> {
   recordId: string;
+  /** When the user made the write. A correction keeps the time of the write that it replaces. */
+  at: string;
   store: AppStore;
   api: Api;
   fileStorage: FileStorage;

@@ -75,12 +75,10 @@ export function useFillForm(
   const submit = useSubmit(form, {
     failureTitle: 'Couldn’t submit the form.',
     async save({ inputs }) {
-      const write = buildSubmissionWrite(
-        rejectedWrite?.recordId ?? newId,
-        templateId,
-        { version, inputs },
-        rejectedWrite?.payload.at,
-      );
+      const write = buildSubmissionWrite(rejectedWrite?.recordId ?? newId, templateId, {
+        version,
+        inputs,
+      });
       try {
         const { isSent, failure } = await submitWrite(write, rejectedWrite);
         if (!failure) {

@@ -77,7 +77,6 @@ export function useMovementForm(
         quantity: getDecimalValue(values.quantity),
         note: values.note.trim(),
         expectedQuantity,
-        at: rejectedInput?.at,
       };
       try {
         await submitWrite(buildMovementWrite(item, input), rejectedWrite);

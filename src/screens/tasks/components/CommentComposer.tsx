@@ -32,7 +32,10 @@ export function CommentComposer({
 
   const send = useAction('Couldn’t send the comment.', async () => {
     Keyboard.dismiss();
-    await submitWrite(buildCommentWrite(task, trimmedText, rejectedWrite?.payload), rejectedWrite);
+    await submitWrite(
+      buildCommentWrite(task, trimmedText, rejectedWrite?.payload.id),
+      rejectedWrite,
+    );
     setText('');
     onSaved();
   });

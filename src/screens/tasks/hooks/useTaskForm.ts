@@ -88,10 +88,8 @@ export function useTaskForm(
           await submitWrite(buildUpdateTaskWrite(editedTask, changes), rejectedWrite);
         }
       } else {
-        const at =
-          rejectedWrite?.kind === 'createTask' ? rejectedWrite.payload.input.at : undefined;
         const { isSent } = await submitWrite(
-          buildCreateTaskWrite({ id, ...fields, at }, userId),
+          buildCreateTaskWrite({ id, ...fields }, userId),
           rejectedWrite,
         );
         // The screen behind the form may list only the user's own tasks.

@@ -10,7 +10,7 @@ import type { AppStore } from '../../store';
 import type { WriteHandlers } from '../queuedWrite';
 
 export interface ArchiveWritePayloads {
-  createDocument: FilesPayload & { input: Omit<CreateDocumentInput, 'fileRef'> };
+  createDocument: FilesPayload & { input: Omit<CreateDocumentInput, 'fileRef' | 'at'> };
 }
 
 function addToCachedLists(store: AppStore, document: ArchiveDocument, recordId?: string): void {
@@ -33,12 +33,12 @@ export const archiveWriteHandlers: WriteHandlers<ArchiveWritePayloads> = {
   createDocument: {
     getFilePaths: getPayloadFilePaths,
     async send(payload, context) {
-      const { store } = context;
+      const { store, at } = context;
       const { input } = payload;
       const document = await sendWithFiles(payload, context, ([fileRef = '']) => {
         // The result stays in the store under the document's id, which marks its row as done.
         const request = generatedApi.endpoints.createDocument.initiate(
-          { createDocumentInput: { ...input, fileRef } },
+          { createDocumentInput: { ...input, fileRef, at } },
           { fixedCacheKey: input.id },
         );
         return store.dispatch(request).unwrap();

@@ -1,9 +1,5 @@
 import { formSubmissionApi } from '../../api/formSubmissionApi';
-import type {
-  CreateFormSubmissionInput,
-  FormValues,
-  FormVersion,
-} from '../../api/generated/endpoints';
+import type { FormValues, FormVersion } from '../../api/generated/endpoints';
 import { prependToPages } from '../../api/prependToPages';
 import { getPayloadFilePaths, sendWithFiles, type FilesPayload } from '../../files/sendWithFiles';
 import type { StoredFile } from '../../files/useFileIntake';
@@ -13,7 +9,6 @@ export interface SubmissionPayload extends FilesPayload {
   templateId: string;
   /** The version that was filled in. The working set may since have moved on to another. */
   version: FormVersion;
-  at: string;
   /** Every answer except the photos. */
   values: FormValues;
   files: (StoredFile & { fieldKey: string })[];
@@ -25,29 +20,25 @@ export interface FormWritePayloads {
 
 const { endpoints, util } = formSubmissionApi;
 
-function buildInput(
-  id: string,
-  { version, at, values, files }: SubmissionPayload,
-  fileRefs: string[],
-): CreateFormSubmissionInput {
+function buildValues({ values, files }: SubmissionPayload, fileRefs: string[]): FormValues {
   const photoEntries = files.map(({ fieldKey }, index) => [fieldKey, fileRefs[index]]);
-  return {
-    id,
-    at,
-    templateVersion: version.version,
-    values: Object.fromEntries([...Object.entries(values), ...photoEntries]),
-  };
+  return Object.fromEntries([...Object.entries(values), ...photoEntries]);
 }
 
 export const formWriteHandlers: WriteHandlers<FormWritePayloads> = {
   createFormSubmission: {
     getFilePaths: getPayloadFilePaths,
     async send(payload, context) {
-      const { store, recordId } = context;
+      const { store, recordId, at } = context;
       const submission = await sendWithFiles(payload, context, fileRefs => {
         const args = {
           id: payload.templateId,
-          createFormSubmissionInput: buildInput(recordId, payload, fileRefs),
+          createFormSubmissionInput: {
+            id: recordId,
+            at,
+            templateVersion: payload.version.version,
+            values: buildValues(payload, fileRefs),
+          },
         };
         return store
           .dispatch(endpoints.createFormSubmission.initiate(args, { track: false }))

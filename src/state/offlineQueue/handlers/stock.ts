@@ -15,7 +15,7 @@ export interface StockWritePayloads {
   createStockItem: CreateStockItemInput;
   updateStockItem: UpdateStockItemInput & { mutationId: string };
   createStockMovement: {
-    input: CreateStockMovementInput;
+    input: Omit<CreateStockMovementInput, 'at'>;
     /** Set by `predictResult`. */
     resultingQuantity?: string;
   };
@@ -49,8 +49,8 @@ export const stockWriteHandlers: WriteHandlers<StockWritePayloads> = {
       const item = findRecord(state.stockItems, itemId);
       return { input, resultingQuantity: item && calculateResultingQuantity(item.quantity, input) };
     },
-    async send({ input }, { store, recordId: id }) {
-      const args = { id, createStockMovementInput: input };
+    async send({ input }, { store, recordId: id, at }) {
+      const args = { id, createStockMovementInput: { ...input, at } };
       const request = endpoints.createStockMovement.initiate(args, { track: false });
       const { item, ...movement } = await store.dispatch(request).unwrap();
       store.dispatch(stockItemSet.receive([item]));

@@ -1,4 +1,3 @@
-import omit from 'lodash/omit';
 import {
   generatedApi,
   type CreateTaskCommentInput,
@@ -12,9 +11,9 @@ import { taskSet } from '../../workingSet/tasks';
 import type { WriteHandlers } from '../queuedWrite';
 
 export interface TaskWritePayloads {
-  createTask: { input: CreateTaskInput; createdBy: string };
+  createTask: { input: Omit<CreateTaskInput, 'at'>; createdBy: string };
   updateTask: UpdateTaskInput & { mutationId: string };
-  createTaskComment: CreateTaskCommentInput & {
+  createTaskComment: Omit<CreateTaskCommentInput, 'at'> & {
     /** The task's comment count with this comment. Set by `predictResult`. */
     resultingCount?: number;
   };
@@ -24,8 +23,9 @@ const { endpoints } = generatedApi;
 
 export const taskWriteHandlers: WriteHandlers<TaskWritePayloads> = {
   createTask: {
-    async send({ input }, { store }) {
-      const request = endpoints.createTask.initiate({ createTaskInput: input }, { track: false });
+    async send({ input }, { store, at }) {
+      const args = { createTaskInput: { ...input, at } };
+      const request = endpoints.createTask.initiate(args, { track: false });
       store.dispatch(taskSet.receive([await store.dispatch(request).unwrap()]));
     },
   },
@@ -42,8 +42,8 @@ export const taskWriteHandlers: WriteHandlers<TaskWritePayloads> = {
       const task = findRecord(state.tasks, taskId);
       return { ...payload, resultingCount: task && task.commentCount + 1 };
     },
-    async send(payload, { store, recordId: id }) {
-      const args = { id, createTaskCommentInput: omit(payload, 'resultingCount') };
+    async send(payload, { store, recordId: id, at }) {
+      const args = { id, createTaskCommentInput: { id: payload.id, text: payload.text, at } };
       const request = endpoints.createTaskComment.initiate(args, { track: false });
       const { task, ...comment } = await store.dispatch(request).unwrap();
       store.dispatch(taskSet.receive([task]));
