@@ -30,6 +30,16 @@ it('ignores a refresh that ends after a later one', async () => {
   expect(selectOpenTasks(store.getState())).toEqual([]);
 });
 
+it('removes a task that only the earlier of two overlapping refreshes lists', async () => {
+  const { task, api, store } = await setUpTask();
+  const earlierPage = { items: [{ ...task }, { ...task, id: 'removed' }], nextCursor: null };
+  jest.spyOn(api, 'request').mockResolvedValueOnce(earlierPage);
+
+  await Promise.all([store.dispatch(taskSet.refresh()), store.dispatch(taskSet.refresh())]);
+
+  expect(selectOpenTasks(store.getState()).map(({ id }) => id)).toEqual([task.id]);
+});
+
 it('finds a task by its id after an earlier one is removed', async () => {
   const { admin, task, store } = await setUpTask();
   const laterTask = createTestTask(admin, { title: 'Count the shelves' });

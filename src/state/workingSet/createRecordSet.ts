@@ -66,7 +66,7 @@ async function fetchAllPages<Item>(api: Api, request: ApiRequest): Promise<Item[
   return items;
 }
 
-export function createRecordSet<Name extends string, Item>({
+export function createRecordSet<Name extends string, Item extends object>({
   name,
   tag,
   request,
@@ -77,6 +77,7 @@ export function createRecordSet<Name extends string, Item>({
   type State = RecordSetState<Item>;
   const initialState: State = { records: [], indexById: {}, isLoaded: false, refreshIndex: 0 };
   let refreshCount = 0;
+  const fetchedItems = new WeakSet<Item>();
 
   // Reading through the draft would create a proxy for every record.
   const getOriginalState = (draft: State) => original<object>(draft) as State;
@@ -150,11 +151,14 @@ export function createRecordSet<Name extends string, Item>({
           const writesByRecordId = selectWritesByRecordId(getState());
           const listedIds = new Set(items.map(getId));
           // A record that changed during the refresh may be missing from pages that were read earlier.
+          const predatesRefresh = (item: Item) =>
+            fetchedItems.has(item) || item === findRecord(stateBefore, getId(item));
           const isRemoved = (item: Item) =>
             !listedIds.has(getId(item)) &&
-            item === findRecord(stateBefore, getId(item)) &&
+            predatesRefresh(item) &&
             !(writesByRecordId[getId(item)] && isExcluded?.(item));
           const removedIds = getState()[name].records.filter(isRemoved).map(getId);
+          items.forEach(item => fetchedItems.add(item));
           dispatch(actions.refreshed({ items, removedIds, refreshIndex }));
         } catch (error) {
           return isSuperseded()
