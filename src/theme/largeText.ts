@@ -1,10 +1,13 @@
-import { StyleSheet, useWindowDimensions, type FlexStyle } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet, type FlexStyle } from 'react-native';
 
 /** Up to this scale, what stands side by side still fits on a 360-point screen. */
 const MAX_REGULAR_FONT_SCALE = 1.2;
 
+export const FontScaleContext = createContext(1);
+
 export function useIsLargeText(): boolean {
-  return useWindowDimensions().fontScale > MAX_REGULAR_FONT_SCALE;
+  return useContext(FontScaleContext) > MAX_REGULAR_FONT_SCALE;
 }
 
 /**

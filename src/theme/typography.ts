@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 /** Each name is both the file name, which Android uses, and the PostScript name, which iOS uses. */
 export const fonts = {
@@ -10,7 +10,7 @@ export const fonts = {
 
 export type FontWeight = keyof typeof fonts;
 
-export const textStyles = {
+export const textStyles = StyleSheet.create({
   hero: { fontFamily: fonts.bold, fontSize: 36, lineHeight: 44, letterSpacing: -0.8 },
   tabTitle: { fontFamily: fonts.bold, fontSize: 26, lineHeight: 32, letterSpacing: -0.5 },
   figure: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.3 },
@@ -22,7 +22,7 @@ export const textStyles = {
   detail: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   badge: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16 },
   caption: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 14 },
-} satisfies Record<string, TextStyle>;
+});
 
 export type TextVariant = keyof typeof textStyles;
 

@@ -72,20 +72,25 @@ export function ListRow({
     </>
   );
 
+  const row = onPress ? (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+    >
+      {content}
+    </Pressable>
+  ) : (
+    <View style={style}>{content}</View>
+  );
+
+  if (!leadingControl && !trailingControl) {
+    return row;
+  }
   return (
     <View style={styles.container}>
       {!!leadingControl && <View style={styles.control}>{leadingControl}</View>}
-      {onPress ? (
-        <Pressable
-          role="button"
-          onPress={() => onPress()}
-          style={({ pressed }) => [style, pressed && styles.pressed]}
-        >
-          {content}
-        </Pressable>
-      ) : (
-        <View style={style}>{content}</View>
-      )}
+      {row}
       {!!trailingControl && <View style={styles.control}>{trailingControl}</View>}
     </View>
   );
@@ -94,7 +99,6 @@ export function ListRow({
 const useStyles = createStyles(colors => ({
   container: { flexDirection: 'row', alignItems: 'center' },
   row: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -102,8 +106,8 @@ const useStyles = createStyles(colors => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  afterControl: { paddingLeft: 0 },
-  beforeControl: { paddingRight: 0 },
+  afterControl: { flex: 1, paddingLeft: 0 },
+  beforeControl: { flex: 1, paddingRight: 0 },
   pressed: { backgroundColor: colors.inset },
   text: { flex: 1, gap: 1 },
   trailing: { alignItems: 'flex-end', gap: 2, maxWidth: '52%' },

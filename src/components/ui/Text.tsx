@@ -1,12 +1,13 @@
+import mapValues from 'lodash/mapValues';
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import {
+  createStyles,
   fonts,
   MAX_DISPLAY_FONT_SCALE,
   MAX_FONT_SCALE,
   MAX_HEADER_FONT_SCALE,
   textStyles,
-  useTheme,
   type ColorName,
   type FontWeight,
   type TextVariant,
@@ -39,7 +40,7 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   const maxFontScale = useContext(MaxFontScaleContext);
   const isDisplay = variant === 'hero' || variant === 'tabTitle';
   return (
@@ -48,8 +49,9 @@ export function Text({
       {...props}
       style={[
         textStyles[variant],
-        { color: colors[color], textAlign: align },
-        weight && { fontFamily: fonts[weight] },
+        colorStyles[color],
+        weight && weightStyles[weight],
+        align && styles[align],
         isTabular && styles.tabular,
         isStruckThrough && styles.struckThrough,
         style,
@@ -58,7 +60,14 @@ export function Text({
   );
 }
 
+const useColorStyles = createStyles(colors => mapValues(colors, color => ({ color })));
+
+const weightStyles = StyleSheet.create(mapValues(fonts, fontFamily => ({ fontFamily })));
+
 const styles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
   tabular: { fontVariant: ['tabular-nums'] },
   struckThrough: { textDecorationLine: 'line-through' },
 });
