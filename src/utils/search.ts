@@ -27,11 +27,8 @@ export function filterBySearch<Item>(
   getSearchText: (item: Item) => string,
 ): Item[] {
   const terms = normalizeSearchText(search).split(/\s+/).filter(Boolean);
-  if (terms.length === 0) {
-    return items;
-  }
-  return items.filter(item => {
-    const searchText = getSearchText(item);
-    return terms.every(term => searchText.includes(term));
-  });
+  return terms.reduce(
+    (matches, term) => matches.filter(item => getSearchText(item).includes(term)),
+    items,
+  );
 }

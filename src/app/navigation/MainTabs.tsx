@@ -1,7 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { HasBottomBarContext } from '../../components/layout/useBottomInset';
 import { useCurrentMember } from '../../state/session/sessionContext';
+import { TabSearchProvider } from '../../utils/tabSearch';
 import { companyScreens } from './modules/company';
 import { financeScreens } from './modules/finance';
 import { formScreens } from './modules/forms';
@@ -16,12 +17,20 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
   return <TabBar {...props} />;
 }
 
+function renderScreenLayout({ children }: PropsWithChildren): ReactElement {
+  return <TabSearchProvider>{children}</TabSearchProvider>;
+}
+
 export function MainTabs(): ReactElement {
   const { canSeeFinance } = useCurrentMember();
   useOpenPendingLinks();
   return (
     <HasBottomBarContext value>
-      <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tab.Navigator
+        tabBar={renderTabBar}
+        screenLayout={renderScreenLayout}
+        screenOptions={{ headerShown: false }}
+      >
         {homeScreens.tab}
         {stockScreens.tab}
         {taskScreens.tab}

@@ -74,7 +74,7 @@ export function defineItemLabelsExport({
 }
 
 export function defineSearchLabelsExport(search: string): ExportDefinition {
-  const subject = search.trim() ? `each item that matches “${search.trim()}”` : 'every active item';
+  const subject = search ? `each item that matches “${search}”` : 'every active item';
   return {
     ...LABELS_EXPORT,
     description: `One label for ${subject}. Print them at actual size.`,

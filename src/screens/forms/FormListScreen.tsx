@@ -15,8 +15,8 @@ import {
 } from '../../state/workingSet/formTemplates';
 import { useRecordSetState } from '../../state/workingSet/useRecordSetState';
 import { filterBySearch } from '../../utils/search';
+import { useTabSearch, useTabSearchField } from '../../utils/tabSearch';
 import { formatCount } from '../../utils/text';
-import { useTabSearch } from '../../utils/useTabSearch';
 import { AddFormButton, NoFormsView } from './components/NewFormChoices';
 import { TemplateRow } from './components/TemplateRow';
 
@@ -31,7 +31,8 @@ function buildSections(templates: FormTemplate[]): ListSection<FormTemplate>[] {
 
 export function FormListScreen(): ReactElement {
   const { isAdmin } = useCurrentMember();
-  const [search, setSearch] = useTabSearch();
+  const search = useTabSearch();
+  const searchField = useTabSearchField();
   const state = useRecordSetState(formTemplateSet);
   const templates = useAppSelector(selectFormTemplates);
   const sections = useMemo(
@@ -45,9 +46,7 @@ export function FormListScreen(): ReactElement {
     <ScreenLayout
       header={
         <ScreenHeader variant="tab" title="Forms" subtitle={state.isLoaded ? subtitle : undefined}>
-          {hasTemplates && (
-            <SearchField placeholder="Search forms" value={search} onChangeText={setSearch} />
-          )}
+          {hasTemplates && <SearchField placeholder="Search forms" {...searchField} />}
         </ScreenHeader>
       }
     >

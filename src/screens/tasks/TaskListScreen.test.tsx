@@ -153,10 +153,16 @@ describe('searching done tasks', () => {
     return device;
   }
 
+  async function searchTasks(text) {
+    await fillField('Search title or description', text);
+    // The request's debounce starts once the list has rendered with `text`.
+    await advanceTime();
+  }
+
   it('keeps the previous rows until the response arrives', async () => {
     await openDoneSearch();
 
-    await fillField('Search title or description', '2');
+    await searchTasks('2');
     expect(getTexts(/^Job/)).toHaveLength(2);
     await advanceTime(RESPONSE_DELAY_MS);
 
@@ -165,17 +171,17 @@ describe('searching done tasks', () => {
 
   it('shows a skeleton in place of an earlier search without matches', async () => {
     await openDoneSearch();
-    await fillField('Search title or description', '3');
+    await searchTasks('3');
     await advanceTime(RESPONSE_DELAY_MS);
 
-    await fillField('Search title or description', '34');
+    await searchTasks('34');
 
     expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
   });
 
   it('shows a skeleton while another status loads', async () => {
     await openDoneSearch();
-    await fillField('Search title or description', '2');
+    await searchTasks('2');
 
     await press('Cancelled', 'radio');
 
@@ -186,7 +192,7 @@ describe('searching done tasks', () => {
     const device = await openDoneSearch();
     device.faults.status = 500;
 
-    await fillField('Search title or description', '2');
+    await searchTasks('2');
     await advanceTime(RESPONSE_DELAY_MS);
 
     expect(screen.getByText('Couldn’t load this')).toBeOnTheScreen();
@@ -196,7 +202,7 @@ describe('searching done tasks', () => {
     const device = await openDoneSearch();
     await applyChange(() => device.setOnline(false));
 
-    await fillField('Search title or description', '2');
+    await searchTasks('2');
 
     expect(getTexts(/^Job/)).toEqual(['Job 2']);
   });

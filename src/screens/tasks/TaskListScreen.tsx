@@ -14,7 +14,7 @@ import {
 } from '../../state/workingSet/tasks';
 import type { TabRouteProps } from '../../types/navigation';
 import { filterBySearch } from '../../utils/search';
-import { useTabSearch } from '../../utils/useTabSearch';
+import { useTabSearch } from '../../utils/tabSearch';
 import { StatusChips } from './components/StatusChips';
 import { TaskListHeader } from './components/TaskListHeader';
 import { TaskRow } from './components/TaskRow';
@@ -59,25 +59,23 @@ export function TaskListScreen({ navigation, route }: TabRouteProps<'Tasks'>): R
   const view = route.params?.view ?? 'mine';
   const userId = useCurrentUser().id;
   const [status, setStatus] = useState<TaskStatus>('todo');
-  const [search, setSearch] = useTabSearch();
-  const trimmedSearch = search.trim();
+  const search = useTabSearch();
   const openTasks = useAppSelector(state =>
     view === 'mine' ? selectOpenTasksOfAssignee(state, userId) : selectOpenTasks(state),
   );
   const hasTeamTasks = useAppSelector(state => selectOpenTasks(state).length > 0);
   const matchingOpenTasks = useMemo(
-    () => filterBySearch(openTasks, trimmedSearch, getTaskSearchText),
-    [openTasks, trimmedSearch],
+    () => filterBySearch(openTasks, search, getTaskSearchText),
+    [openTasks, search],
   );
   const { state, sections } = useTaskSections(
     matchingOpenTasks,
     view === 'status' ? status : undefined,
-    trimmedSearch,
+    search,
   );
 
   const listName = view === 'status' ? status : view;
-  const isEmpty =
-    state.isLoaded && !trimmedSearch && sections.every(({ items }) => items.length === 0);
+  const isEmpty = state.isLoaded && !search && sections.every(({ items }) => items.length === 0);
   const addAction = {
     label: 'Add task',
     icon: 'add',
@@ -100,9 +98,7 @@ export function TaskListScreen({ navigation, route }: TabRouteProps<'Tasks'>): R
         <TaskListHeader
           openTasks={openTasks}
           view={view}
-          search={search}
           onViewChange={value => navigation.setParams({ view: value })}
-          onSearchChange={setSearch}
         />
       }
     >
@@ -111,8 +107,8 @@ export function TaskListScreen({ navigation, route }: TabRouteProps<'Tasks'>): R
         sections={sections}
         getKey={task => task.id}
         renderRow={task => <TaskRow task={task} showsAssignee={view !== 'mine'} />}
-        scrollResetKey={listName + trimmedSearch}
-        empty={trimmedSearch ? NO_MATCHES : emptyStatus}
+        scrollResetKey={listName + search}
+        empty={search ? NO_MATCHES : emptyStatus}
         header={
           view === 'status' && (
             <StatusChips openTasks={matchingOpenTasks} value={status} onChange={setStatus} />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useCurrentMember } from '../../../state/session/sessionContext';
+import { useTabSearch } from '../../../utils/tabSearch';
 import {
   defineSearchLabelsExport,
   STOCK_ITEMS_EXPORT,
@@ -8,9 +9,10 @@ import {
 } from '../../exports/exportDefinitions';
 import { ExportMenu, type MenuProps } from './ExportMenu';
 
-export function StockMenu({ search, ...menuProps }: MenuProps & { search: string }): ReactElement {
+export function StockMenu(menuProps: MenuProps): ReactElement {
   const { navigate } = useNavigation();
   const { isAdmin } = useCurrentMember();
+  const search = useTabSearch();
   return (
     <ExportMenu
       {...menuProps}

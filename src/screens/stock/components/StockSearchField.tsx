@@ -8,19 +8,16 @@ import { getItemSearchText, selectStockItems } from '../../../state/workingSet/s
 import { ANIMATION_DURATION_MS } from '../../../theme';
 import { filterBySearch } from '../../../utils/search';
 import { findItemByCode } from '../../../utils/stock';
+import { useTabSearchField } from '../../../utils/tabSearch';
 import { ScanSheets } from '../../scanner/components/ScanSheets';
 import { useScanFlow } from '../../scanner/hooks/useScanFlow';
 
 /** One word with a digit, which tells an unknown code from a misspelt name. */
 const CODE_PATTERN = /^\S*\d\S*$/;
 
-interface StockSearchFieldProps {
-  value: string;
-  onChangeText(text: string): void;
-}
-
 /** The search field, which also takes the codes that a hardware scanner types and ends with Enter. */
-export function StockSearchField(props: StockSearchFieldProps): ReactElement {
+export function StockSearchField(): ReactElement {
+  const field = useTabSearchField();
   const { navigate } = useNavigation();
   const isScreenFocused = useIsFocused();
   const items = useAppSelector(selectStockItems);
@@ -48,7 +45,7 @@ export function StockSearchField(props: StockSearchFieldProps): ReactElement {
       filterBySearch(items, text, getItemSearchText).length === 0;
     if (isUnknownCode || findItemByCode(items, text)) {
       shouldRefocus.current = true;
-      props.onChangeText('');
+      field.onChangeText('');
       submitCode(text);
     }
   }
@@ -56,7 +53,7 @@ export function StockSearchField(props: StockSearchFieldProps): ReactElement {
   return (
     <>
       <SearchField
-        {...props}
+        {...field}
         ref={inputRef}
         placeholder="Search name or SKU"
         onSubmitEditing={event => submitText(event.nativeEvent.text.trim())}

@@ -6,6 +6,7 @@ import { useCurrentMember } from '../../../state/session/sessionContext';
 import { isOverdueTask, taskSet, type LocalTask } from '../../../state/workingSet/tasks';
 import { useRecordSetState } from '../../../state/workingSet/useRecordSetState';
 import { formatNumber } from '../../../utils/numbers';
+import { useTabSearchField } from '../../../utils/tabSearch';
 import { joinDetails } from '../../../utils/text';
 
 const VIEW_OPTIONS = [
@@ -19,9 +20,7 @@ type TaskView = (typeof VIEW_OPTIONS)[number]['value'];
 interface TaskListHeaderProps {
   openTasks: LocalTask[];
   view: TaskView;
-  search: string;
   onViewChange(view: TaskView): void;
-  onSearchChange(search: string): void;
 }
 
 function summarizeTasks(openTasks: LocalTask[], today: string): string {
@@ -37,17 +36,16 @@ function summarizeTasks(openTasks: LocalTask[], today: string): string {
 export function TaskListHeader({
   openTasks,
   view,
-  search,
   onViewChange,
-  onSearchChange,
 }: TaskListHeaderProps): ReactElement {
   const { today } = useCurrentMember();
   const { isLoaded } = useRecordSetState(taskSet);
+  const searchField = useTabSearchField();
   const [isSearching, setIsSearching] = useState(false);
 
   function closeSearch() {
     setIsSearching(false);
-    onSearchChange('');
+    searchField.onChangeText('');
   }
 
   return (
@@ -62,12 +60,7 @@ export function TaskListHeader({
       ]}
     >
       {isSearching && (
-        <SearchField
-          placeholder="Search title or description"
-          autoFocus
-          value={search}
-          onChangeText={onSearchChange}
-        />
+        <SearchField placeholder="Search title or description" autoFocus {...searchField} />
       )}
       <HeaderTabs options={VIEW_OPTIONS} value={view} onChange={onViewChange} />
     </ScreenHeader>
