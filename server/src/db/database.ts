@@ -1,4 +1,5 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { mapKeys } from 'es-toolkit';
+import { CamelCasePlugin, Kysely, PostgresDialect, type UnknownRow } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { DB } from './generated/schema.ts';
@@ -47,9 +48,16 @@ export function createPool(databaseUrl: string, size: number, logger: Logger): p
   return pool;
 }
 
+/** Renames a row's columns only. The base class also walks and copies each array and JSON value. */
+class ShallowCamelCasePlugin extends CamelCasePlugin {
+  protected override mapRow(row: UnknownRow): UnknownRow {
+    return mapKeys(row, (_, column) => this.camelCase(column));
+  }
+}
+
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<DB>({
     dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [new ShallowCamelCasePlugin()],
   });
 }
