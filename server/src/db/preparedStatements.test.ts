@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 import { setUpTestServer } from '../../test/testServer.ts';
-import { prepareStatement } from './preparedStatements.ts';
+import { PREPARED, prepareStatement } from './preparedStatements.ts';
 
 const server = setUpTestServer();
 
@@ -24,6 +24,13 @@ it('reuses one prepared statement on a connection', async () => {
   const run = db => selectValue(db, { value: 1 });
 
   expect(await countPreparedRuns('select $1::integer', run)).toEqual([2]);
+});
+
+it('prepares a marked query that is extended afterwards', async () => {
+  const run = db =>
+    db.selectFrom('users').select('email').modifyEnd(PREPARED).where('email', '=', '').execute();
+
+  expect(await countPreparedRuns('select "email"', run)).toEqual([2]);
 });
 
 it('prepares no statement for an ordinary query', async () => {

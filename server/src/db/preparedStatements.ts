@@ -12,6 +12,12 @@ import type { Database } from './database.ts';
 
 const MARKER = '/* prepared */';
 
+/**
+ * A query that ends with this is prepared once on each connection, and PostgreSQL may reuse its
+ * plan. It must have few variants, and one good plan for all values, which a search does not have.
+ */
+export const PREPARED = sql.raw(MARKER);
+
 /** The SQL expressions that stand for a statement's `Input` while it is compiled. */
 export type Placeholders<Input> = { [Name in keyof Input]: Expression<Input[Name]> };
 
@@ -25,10 +31,8 @@ class Placeholder {
 
 /**
  * Returns a function that runs a statement with the values of `input`, which has the same keys in
- * every call. The process compiles the statement once, and each connection plans it once.
- *
- * It suits a frequent statement that writes a row or finds one by its key. Lists stay unprepared,
- * because their best plan depends on the company's size and on the search text.
+ * every call. The statement is `PREPARED`, and the process also compiles it only once. It suits a
+ * frequent statement that writes a row or finds one by its key.
  */
 export function prepareStatement<Input extends object, Row>(
   compile: (db: Database, placeholders: Placeholders<Input>) => CompiledQuery<Row>,
@@ -52,7 +56,7 @@ export function prepareStatement<Input extends object, Row>(
 
 const getStatementName = memoize((text: string) => hash('sha256', text, 'base64'));
 
-/** Gives the statements of `prepareStatement` a name, which makes node-postgres prepare them. */
+/** Gives each `PREPARED` statement a name, which makes node-postgres prepare it. */
 export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
   return {
     async connect() {

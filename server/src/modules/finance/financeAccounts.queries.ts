@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { CompanyScope } from '../../context.ts';
-import { prepareStatement, type Placeholders } from '../../db/preparedStatements.ts';
+import { PREPARED, prepareStatement, type Placeholders } from '../../db/preparedStatements.ts';
 import { matchSearch } from '../../db/search.ts';
 import { buildPage, decodeCursor, TextCursorSchema, type Page } from '../../http/pagination.ts';
 import { buildSearchText } from '../../text/searchText.ts';
@@ -44,7 +44,8 @@ export async function findAccountPage(
     .where(matchSearch('searchText', query.search))
     .orderBy('searchText')
     .orderBy('id')
-    .limit(query.limit + 1);
+    .limit(query.limit + 1)
+    .$if(!query.search, builder => builder.modifyEnd(PREPARED));
   if (query.kind) {
     select = select.where('kind', 'in', [query.kind, 'both']);
   }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { CompanyScope } from '../../context.ts';
 import { isConstraintViolation } from '../../db/databaseErrors.ts';
-import { prepareStatement, type Placeholders } from '../../db/preparedStatements.ts';
+import { PREPARED, prepareStatement, type Placeholders } from '../../db/preparedStatements.ts';
 import { matchSearch } from '../../db/search.ts';
 import { createFieldError } from '../../http/apiError.ts';
 import { buildPage, decodeCursor, TextCursorSchema, type Page } from '../../http/pagination.ts';
@@ -53,7 +53,8 @@ export async function findItemPage(
     .where(matchSearch('searchText', query.search))
     .orderBy('searchText')
     .orderBy('id')
-    .limit(query.limit + 1);
+    .limit(query.limit + 1)
+    .$if(!query.search, builder => builder.modifyEnd(PREPARED));
   if (!query.includeArchived) {
     select = select.where('archived', '=', false);
   }

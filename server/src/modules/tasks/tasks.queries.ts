@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import type { CompanyScope } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
-import { prepareStatement, type Placeholders } from '../../db/preparedStatements.ts';
+import { PREPARED, prepareStatement, type Placeholders } from '../../db/preparedStatements.ts';
 import { matchSearch } from '../../db/search.ts';
 import { buildPage, decodeCursor, type Page } from '../../http/pagination.ts';
 import { TimestampSchema } from '../../http/schemas.ts';
@@ -30,7 +30,8 @@ export async function findTaskPage(scope: CompanyScope, query: TaskQuery): Promi
   let select = selectTasks(scope)
     .where(matchSearch('searchText', query.search))
     .orderBy(isClosedList ? sql`updated_at desc, sequence desc` : sql`sequence desc`)
-    .limit(limit + 1);
+    .limit(limit + 1)
+    .$if(!query.search, builder => builder.modifyEnd(PREPARED));
   if (status) {
     select = select.where(status === 'open' ? IS_OPEN : sql<boolean>`status = ${sql.lit(status)}`);
   }
