@@ -13,7 +13,7 @@ interface PropertyRowProps {
 
 export function PropertyRow({ icon, label, value, isUrgent }: PropertyRowProps): ReactElement {
   return (
-    <WrappingRow gap="sm" rowGap={0} accessible>
+    <WrappingRow align={icon ? 'center' : 'flex-start'} gap="sm" rowGap={0} accessible>
       {icon && <Icon name={icon} size={18} color="textTertiary" />}
       <Text variant="label" weight="regular" color="textSecondary">
         {label}
@@ -23,6 +23,7 @@ export function PropertyRow({ icon, label, value, isUrgent }: PropertyRowProps):
         weight="semibold"
         color={isUrgent ? 'error' : 'text'}
         align={useIsLargeText() ? 'left' : 'right'}
+        selectable
         style={useFlexibleStyle()}
       >
         {value}

@@ -1,27 +1,19 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { WrappingRow } from '../../../components/layout/Stacks';
+import { StyleSheet, View } from 'react-native';
 import { RowGroup } from '../../../components/lists/RowGroup';
-import { Text } from '../../../components/ui/Text';
+import { PropertyRow } from '../../../components/ui/PropertyRow';
 import type { FinanceEntryDetail } from '../../../state/api/generated/endpoints';
 import { useCurrentMember } from '../../../state/session/sessionContext';
 import { useMemberNames } from '../../../state/workingSet/members';
-import { spacing, useFlexibleStyle, useIsLargeText } from '../../../theme';
+import { spacing } from '../../../theme';
 import { formatFullDate, formatFullTimestamp } from '../../../utils/dates';
 import { describeOpeningSign, METHOD_LABELS } from '../financeLabels';
 
 function DetailRow({ label, value }: { label: string; value: string }): ReactElement {
-  const isLargeText = useIsLargeText();
-  const flexibleStyle = useFlexibleStyle();
   return (
-    <WrappingRow accessible align="flex-start" gap="lg" rowGap={0} style={styles.row}>
-      <Text variant="label" weight="regular" color="textTertiary">
-        {label}
-      </Text>
-      <Text variant="label" align={isLargeText ? 'left' : 'right'} selectable style={flexibleStyle}>
-        {value}
-      </Text>
-    </WrappingRow>
+    <View style={styles.row}>
+      <PropertyRow label={label} value={value} />
+    </View>
   );
 }
 
