@@ -5,6 +5,8 @@ import { openTestWorkspace } from '../../../dev/testing/testWorkspace';
 import { buildUpdateTaskWrite } from '../../screens/tasks/taskWrites';
 import { selectOpenTasks, selectTask, taskSet } from './tasks';
 
+const RESPONSE_DELAY_MS = 5000;
+
 afterEach(() => jest.clearAllTimers());
 
 async function setUpTask() {
@@ -14,30 +16,47 @@ async function setUpTask() {
   return { admin, task, device, ...(await openTestWorkspace(device, admin)) };
 }
 
-it('ignores a refresh that ends after a later one', async () => {
-  const { admin, task, api, store } = await setUpTask();
-  const stalePage = { items: [{ ...task }], nextCursor: null };
-  jest
+/** Starts a refresh whose response lists `items` after `RESPONSE_DELAY_MS`. */
+async function startSlowRefresh({ api, store }, items) {
+  const page = { items, nextCursor: null };
+  const request = jest
     .spyOn(api, 'request')
-    .mockReturnValueOnce(new Promise(resolve => setTimeout(resolve, 5000, stalePage)));
+    .mockReturnValueOnce(new Promise(resolve => setTimeout(resolve, RESPONSE_DELAY_MS, page)));
   void store.dispatch(taskSet.refresh());
-  finishTestTask(admin, task);
   await jest.advanceTimersByTimeAsync(0);
-  await store.dispatch(taskSet.refresh());
+  return request;
+}
 
-  await jest.advanceTimersByTimeAsync(5000);
-
-  expect(selectOpenTasks(store.getState())).toEqual([]);
-});
-
-it('removes a task that only the earlier of two overlapping refreshes lists', async () => {
+it('removes a task that only the earlier of two refreshes lists', async () => {
   const { task, api, store } = await setUpTask();
-  const earlierPage = { items: [{ ...task }, { ...task, id: 'removed' }], nextCursor: null };
-  jest.spyOn(api, 'request').mockResolvedValueOnce(earlierPage);
+  await startSlowRefresh({ api, store }, [{ ...task }, { ...task, id: 'removed' }]);
 
-  await Promise.all([store.dispatch(taskSet.refresh()), store.dispatch(taskSet.refresh())]);
+  void store.dispatch(taskSet.refresh());
+  await jest.advanceTimersByTimeAsync(RESPONSE_DELAY_MS);
 
   expect(selectOpenTasks(store.getState()).map(({ id }) => id)).toEqual([task.id]);
+});
+
+it('keeps a task that is created during a refresh', async () => {
+  const { admin, task, api, store } = await setUpTask();
+  await startSlowRefresh({ api, store }, [{ ...task }]);
+
+  const newTask = createTestTask(admin);
+  await jest.advanceTimersByTimeAsync(RESPONSE_DELAY_MS);
+
+  expect(selectTask(store.getState(), newTask.id)).toMatchObject({ id: newTask.id });
+});
+
+it('sends one request for the refreshes that wait for a running one', async () => {
+  const { api, store } = await setUpTask();
+  const request = await startSlowRefresh({ api, store }, []);
+  request.mockClear();
+
+  void store.dispatch(taskSet.refresh());
+  void store.dispatch(taskSet.refresh());
+  await jest.advanceTimersByTimeAsync(RESPONSE_DELAY_MS);
+
+  expect(request).toHaveBeenCalledTimes(1);
 });
 
 it('finds a task by its id after an earlier one is removed', async () => {

@@ -7,6 +7,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { Api, ApiRequest } from '../../services/api';
+import { createSerialRunner, type SerialRunner } from '../../utils/createSerialRunner';
 import type { Page } from '../api/definePagedQuery';
 import { convertToFailure, type Failure } from '../api/failure';
 import { selectWritesByRecordId, type QueueState } from '../offlineQueue/queueSlice';
@@ -19,11 +20,16 @@ interface RecordSetState<Item> extends IndexedRecords<Item> {
   /** Whether the whole set has been fetched, now or before the last restart. */
   isLoaded: boolean;
   failure?: Failure;
-  /** The index of the latest refresh that has been applied. */
-  refreshIndex: number;
 }
 
 type StateWith<Name extends string, Item> = Record<Name, RecordSetState<Item>>;
+
+type RefreshThunk<Name extends string, Item> = ThunkAction<
+  Promise<Failure | undefined>,
+  StateWith<Name, Item> & { queue: QueueState },
+  { api: Api },
+  UnknownAction
+>;
 
 interface RecordSetOptions<Name, Item> {
   name: Name;
@@ -45,12 +51,7 @@ interface RecordSet<Name extends string, Item> {
   reducer: Reducer<RecordSetState<Item>>;
   receive(items: Item[]): UnknownAction;
   /** Fetches every page. Resolves with the failure, if there was one. */
-  refresh(): ThunkAction<
-    Promise<Failure | undefined>,
-    StateWith<Name, Item> & { queue: QueueState },
-    { api: Api },
-    UnknownAction
-  >;
+  refresh(): RefreshThunk<Name, Item>;
   selectAll(state: StateWith<Name, Item>): Item[];
 }
 
@@ -66,7 +67,7 @@ async function fetchAllPages<Item>(api: Api, request: ApiRequest): Promise<Item[
   return items;
 }
 
-export function createRecordSet<Name extends string, Item extends object>({
+export function createRecordSet<Name extends string, Item>({
   name,
   tag,
   request,
@@ -75,9 +76,7 @@ export function createRecordSet<Name extends string, Item extends object>({
   isExcluded,
 }: RecordSetOptions<Name, Item>): RecordSet<Name, Item> {
   type State = RecordSetState<Item>;
-  const initialState: State = { records: [], indexById: {}, isLoaded: false, refreshIndex: 0 };
-  let refreshCount = 0;
-  const fetchedItems = new WeakSet<Item>();
+  const initialState: State = { records: [], indexById: {}, isLoaded: false };
 
   // Reading through the draft would create a proxy for every record.
   const getOriginalState = (draft: State) => original<object>(draft) as State;
@@ -107,15 +106,11 @@ export function createRecordSet<Name extends string, Item extends object>({
       received(state, { payload }: PayloadAction<Item[]>) {
         keepNewerItems(state as State, payload);
       },
-      refreshed(
-        state,
-        { payload }: PayloadAction<{ items: Item[]; removedIds: string[]; refreshIndex: number }>,
-      ) {
+      refreshed(state, { payload }: PayloadAction<{ items: Item[]; removedIds: string[] }>) {
         removeItems(state as State, new Set(payload.removedIds));
         keepNewerItems(state as State, payload.items);
         state.isLoaded = true;
         state.failure = undefined;
-        state.refreshIndex = payload.refreshIndex;
       },
       refreshFailed(state, { payload }: PayloadAction<Failure>) {
         state.failure = payload;
@@ -130,41 +125,38 @@ export function createRecordSet<Name extends string, Item extends object>({
       }),
   });
 
+  const fetchRecords: RefreshThunk<Name, Item> = async (dispatch, getState, { api }) => {
+    const stateBefore = getState()[name];
+    try {
+      const items = await fetchAllPages<Item>(api, request);
+      const writesByRecordId = selectWritesByRecordId(getState());
+      const listedIds = new Set(items.map(getId));
+      // A record that changed during the refresh may be missing from pages that were read earlier.
+      const isRemoved = (item: Item) =>
+        !listedIds.has(getId(item)) &&
+        item === findRecord(stateBefore, getId(item)) &&
+        !(writesByRecordId[getId(item)] && isExcluded?.(item));
+      const removedIds = getState()[name].records.filter(isRemoved).map(getId);
+      dispatch(actions.refreshed({ items, removedIds }));
+    } catch (error) {
+      return dispatch(actions.refreshFailed(convertToFailure(error))).payload;
+    }
+  };
+
+  // Of two overlapping refreshes that disagree on a record, either could have read it last.
+  const runnersByApi = new WeakMap<Api, SerialRunner<Failure | undefined>>();
+  const fetchRecordsSerially: RefreshThunk<Name, Item> = (dispatch, _getState, { api }) => {
+    const runSerially = runnersByApi.get(api) ?? createSerialRunner();
+    runnersByApi.set(api, runSerially);
+    return runSerially(() => dispatch(fetchRecords));
+  };
+
   return {
     name,
     tag,
     reducer,
     receive: actions.received,
+    refresh: () => fetchRecordsSerially,
     selectAll: state => state[name].records,
-    refresh:
-      () =>
-      async (dispatch, getState, { api }) => {
-        const stateBefore = getState()[name];
-        const refreshIndex = ++refreshCount;
-        // An older response would restore the records that a later refresh has removed.
-        const isSuperseded = () => getState()[name].refreshIndex > refreshIndex;
-        try {
-          const items = await fetchAllPages<Item>(api, request);
-          if (isSuperseded()) {
-            return undefined;
-          }
-          const writesByRecordId = selectWritesByRecordId(getState());
-          const listedIds = new Set(items.map(getId));
-          // A record that changed during the refresh may be missing from pages that were read earlier.
-          const predatesRefresh = (item: Item) =>
-            fetchedItems.has(item) || item === findRecord(stateBefore, getId(item));
-          const isRemoved = (item: Item) =>
-            !listedIds.has(getId(item)) &&
-            predatesRefresh(item) &&
-            !(writesByRecordId[getId(item)] && isExcluded?.(item));
-          const removedIds = getState()[name].records.filter(isRemoved).map(getId);
-          items.forEach(item => fetchedItems.add(item));
-          dispatch(actions.refreshed({ items, removedIds, refreshIndex }));
-        } catch (error) {
-          return isSuperseded()
-            ? undefined
-            : dispatch(actions.refreshFailed(convertToFailure(error))).payload;
-        }
-      },
   };
 }
