@@ -30,7 +30,7 @@ export function buildUpdateItemWrite(
 
 export function buildMovementWrite(
   item: LocalStockItem,
-  input: CreateStockMovementInput,
+  input: Omit<CreateStockMovementInput, 'at'>,
 ): NewWrite {
   const change = describeMovement(input, item.unit);
   const summary = { title: item.name, detail: joinDetails(change, input.note) };

@@ -5,7 +5,10 @@ import type { LocalTask } from '../../state/workingSet/tasks';
 import { joinDetails } from '../../utils/text';
 import { STATUS_BADGES } from './taskLabels';
 
-export function buildCreateTaskWrite(input: CreateTaskInput, createdBy: string): NewWrite {
+export function buildCreateTaskWrite(
+  input: Omit<CreateTaskInput, 'at'>,
+  createdBy: string,
+): NewWrite {
   const summary = { title: input.title, detail: 'New task' };
   return { kind: 'createTask', recordId: input.id, payload: { input, createdBy }, summary };
 }

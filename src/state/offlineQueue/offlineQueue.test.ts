@@ -1,11 +1,12 @@
 import { v4 as generateUuid } from 'uuid';
 import { createTestItem } from '../../../dev/testing/factories/stock';
+import { createTestTask } from '../../../dev/testing/factories/tasks';
 import { createTestCompany } from '../../../dev/testing/testCompany';
 import { createTestDevice } from '../../../dev/testing/testServices';
 import { openTestWorkspace } from '../../../dev/testing/testWorkspace';
 import { buildUploadWrite } from '../../screens/archive/documentWrites';
 import { buildMovementWrite } from '../../screens/stock/stockWrites';
-import { buildCreateTaskWrite } from '../../screens/tasks/taskWrites';
+import { buildCommentWrite, buildCreateTaskWrite } from '../../screens/tasks/taskWrites';
 import { getStoragePath } from '../persistence/storagePaths';
 import { selectStockItem } from '../workingSet/stockItems';
 import { selectQueuedWrites } from './queueSlice';
@@ -28,6 +29,13 @@ async function setUpQueue() {
     getServerQuantity: (target = item) => admin.call('getStockItem', target).quantity,
     listWrites: ({ store } = workspace) => selectQueuedWrites(store.getState()),
   };
+}
+
+async function submitUpload({ device, workspace }, values) {
+  const file = { path: values.title, name: 'a.pdf', mimeType: 'application/pdf', sizeBytes: 1 };
+  await device.services.fileStorage.writeBytes(file.path, new Uint8Array(1));
+  const input = { id: generateUuid(), folder: 'Invoices', fileName: file.name, ...values };
+  await workspace.queue.submit(buildUploadWrite({ input, files: [file] }));
 }
 
 async function reconnect(device) {
@@ -56,6 +64,31 @@ it("sends a record's writes in order on reconnect", async () => {
   await reconnect(device);
 
   expect(getServerQuantity()).toBe('1');
+});
+
+it('gives a comment the time at which it was queued', async () => {
+  const { admin, device, workspace } = await setUpQueue();
+  const task = createTestTask(admin);
+  device.setOnline(false);
+  const at = new Date().toISOString();
+  await workspace.queue.submit(buildCommentWrite(task, 'On its way'));
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  await reconnect(device);
+
+  expect(admin.call('listTaskComments', task).items).toMatchObject([{ at }]);
+});
+
+it('gives a document the time at which it was queued', async () => {
+  const { admin, device, workspace } = await setUpQueue();
+  device.setOnline(false);
+  const at = new Date().toISOString();
+  await submitUpload({ device, workspace }, { title: 'Lease' });
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  await reconnect(device);
+
+  expect(admin.call('listDocuments').items).toMatchObject([{ at }]);
 });
 
 it.each([429, 500, 503])('retries by itself after a %i', async status => {
@@ -89,10 +122,7 @@ it('sends other uploads past attachments whose task cannot be created', async ()
   await workspace.queue.submit(buildCreateTaskWrite({ id: attachTo.recordId, title: 'Count' }));
 
   for (const values of [{ title: 'A', attachTo }, { title: 'B', attachTo }, { title: 'C' }]) {
-    const file = { path: values.title, name: 'a.pdf', mimeType: 'application/pdf', sizeBytes: 1 };
-    await device.services.fileStorage.writeBytes(file.path, new Uint8Array(1));
-    const input = { id: generateUuid(), folder: 'Invoices', fileName: file.name, ...values };
-    await workspace.queue.submit(buildUploadWrite({ input, files: [file] }));
+    await submitUpload({ device, workspace }, values);
   }
   await jest.advanceTimersByTimeAsync(0);
 
