@@ -9,9 +9,16 @@ interface PropertyRowProps {
   label: string;
   value: string;
   isUrgent?: boolean;
+  isSelectable?: boolean;
 }
 
-export function PropertyRow({ icon, label, value, isUrgent }: PropertyRowProps): ReactElement {
+export function PropertyRow({
+  icon,
+  label,
+  value,
+  isUrgent,
+  isSelectable,
+}: PropertyRowProps): ReactElement {
   return (
     <WrappingRow align={icon ? 'center' : 'flex-start'} gap="sm" rowGap={0} accessible>
       {icon && <Icon name={icon} size={18} color="textTertiary" />}
@@ -23,7 +30,7 @@ export function PropertyRow({ icon, label, value, isUrgent }: PropertyRowProps):
         weight="semibold"
         color={isUrgent ? 'error' : 'text'}
         align={useIsLargeText() ? 'left' : 'right'}
-        selectable
+        selectable={isSelectable}
         style={useFlexibleStyle()}
       >
         {value}

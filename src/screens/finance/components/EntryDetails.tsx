@@ -12,7 +12,7 @@ import { describeOpeningSign, METHOD_LABELS } from '../financeLabels';
 function DetailRow({ label, value }: { label: string; value: string }): ReactElement {
   return (
     <View style={styles.row}>
-      <PropertyRow label={label} value={value} />
+      <PropertyRow label={label} value={value} isSelectable />
     </View>
   );
 }
