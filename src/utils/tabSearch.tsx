@@ -4,8 +4,8 @@ import { createRequiredContext } from './createRequiredContext';
 import { useDebouncedValue } from './useDebouncedValue';
 
 /**
- * Just over a frame, so that the list renders after the field, and once for a scanner's burst of
- * keystrokes. `useDeferredValue` does not serve: FlashList fails after an interrupted render.
+ * Just over a frame, so that the list renders after the field, and not for each key of a fast
+ * scanner. `useDeferredValue` cannot replace it, because FlashList fails after an interrupted render.
  */
 const SEARCH_DELAY_MS = 20;
 

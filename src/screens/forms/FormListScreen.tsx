@@ -29,10 +29,13 @@ function buildSections(templates: FormTemplate[]): ListSection<FormTemplate>[] {
   ];
 }
 
+function FormSearchField(): ReactElement {
+  return <SearchField placeholder="Search forms" {...useTabSearchField()} />;
+}
+
 export function FormListScreen(): ReactElement {
   const { isAdmin } = useCurrentMember();
   const search = useTabSearch();
-  const searchField = useTabSearchField();
   const state = useRecordSetState(formTemplateSet);
   const templates = useAppSelector(selectFormTemplates);
   const sections = useMemo(
@@ -46,7 +49,7 @@ export function FormListScreen(): ReactElement {
     <ScreenLayout
       header={
         <ScreenHeader variant="tab" title="Forms" subtitle={state.isLoaded ? subtitle : undefined}>
-          {hasTemplates && <SearchField placeholder="Search forms" {...searchField} />}
+          {hasTemplates && <FormSearchField />}
         </ScreenHeader>
       }
     >
