@@ -2,11 +2,11 @@ import { minBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { CompanyScope, MemberContext } from '../../context.ts';
 import type { Member } from '../members/members.schemas.ts';
-import type { DateRange } from './leave.rules.ts';
+import { getYearRange } from './leave.rules.ts';
 import type { BalanceKey, LeaveBalance } from './leaveBalances.schemas.ts';
 
 interface BalanceRow
-  extends BalanceKey, DateRange, Pick<LeaveBalance, 'defaultDays' | 'usedDays' | 'pendingDays'> {
+  extends BalanceKey, Pick<LeaveBalance, 'defaultDays' | 'usedDays' | 'pendingDays'> {
   ownDays: number | null;
 }
 
@@ -16,8 +16,7 @@ export async function findBalances(
   keys: BalanceKey[],
 ): Promise<LeaveBalance[]> {
   const { rows } = await sql<BalanceRow>`
-    select key.user_id, key.year, year_start as start, next_year_start - 1 as "end",
-      entitlement.days as own_days, booked.*,
+    select key.user_id, key.year, entitlement.days as own_days, booked.*,
       coalesce((
         select days from leave_past_defaults
         where company_id = ${companyId} and last_year >= key.year
@@ -50,6 +49,7 @@ export async function findBalances(
     const entitledDays = ownDays ?? row.defaultDays;
     return {
       ...row,
+      ...getYearRange(row.year, company.leaveYearStartMonth),
       entitledDays,
       hasOwnEntitlement: ownDays !== null,
       remainingDays: entitledDays - row.usedDays - row.pendingDays,
