@@ -2,7 +2,13 @@ const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 const escapeRegExp = require('lodash/escapeRegExp');
 
-const UNWATCHED_DIRECTORIES = ['server/node_modules', 'build', 'screenshots', 'test-results'];
+const UNWATCHED_DIRECTORIES = [
+  'server/node_modules',
+  'dev/storage',
+  'build',
+  'screenshots',
+  'test-results',
+];
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
   // Babel inlines the address, so a cached transform is valid for one address only.

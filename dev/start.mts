@@ -73,10 +73,15 @@ const processes = concurrently(
   { killOthersOn: ['failure', 'success'] },
 );
 processes.result.then(
-  () => process.exit(0),
+  () => process.exit(),
   () => process.exit(1),
 );
-process.on('exit', () => processes.commands.forEach(command => command.kill()));
+// `kill` is asynchronous, so it would not finish in an `exit` listener.
+process.on('uncaughtException', error => {
+  console.error(error);
+  process.exitCode = 1;
+  processes.commands.forEach(command => command.kill());
+});
 
 await waitUntilHealthy(apiUrl);
 await seedCompanyOnce(apiUrl, databaseUrl);
