@@ -117,13 +117,16 @@ export function CardList<Item>({
   }
 
   function renderFooter() {
-    if (state.isLoadingMore) {
+    // Queued writes and live events add rows to a list that has not loaded.
+    const isPartial = !state.isLoaded && entries.length > 0;
+    if (state.isLoadingMore || (isPartial && !state.failure)) {
       return (
         <ActivityIndicator accessible accessibilityLabel="Loading more" color={colors.primary} />
       );
     }
-    return state.failure && state.loadMore ? (
-      <TextButton label="Couldn’t load more. Retry" onPress={state.loadMore} />
+    const retry = isPartial ? state.refresh : state.loadMore;
+    return state.failure && retry ? (
+      <TextButton label="Couldn’t load more. Retry" onPress={retry} />
     ) : null;
   }
 

@@ -44,7 +44,7 @@ it("shows a colleague's movement live", async () => {
   expect(screen.getByText('7 rolls')).toBeOnTheScreen();
 });
 
-it('loads the list on Retry after a server error', async () => {
+async function openListAfterServerError() {
   const { staff } = createTestCompany();
   createTestItem(staff);
   const device = await createSignedInDevice(staff);
@@ -52,8 +52,22 @@ it('loads the list on Retry after a server error', async () => {
   await startApp(device);
   await press('Stock', 'tab');
   device.faults.status = undefined;
+  return staff;
+}
+
+it('loads the list on Retry after a server error', async () => {
+  await openListAfterServerError();
 
   await press('Retry');
+
+  expect(screen.getByText('Packing tape')).toBeOnTheScreen();
+});
+
+it('still offers Retry once an event has added a row to the failed list', async () => {
+  const staff = await openListAfterServerError();
+  await applyChange(() => createTestItem(staff, { name: 'Hex bolt' }));
+
+  await press('Couldn’t load more. Retry');
 
   expect(screen.getByText('Packing tape')).toBeOnTheScreen();
 });
