@@ -34,6 +34,22 @@ test('stock item', async ({ openApp }) => {
   await captureScreen(app, 'stock-item-edit');
 });
 
+test('stock item whose movements are not cached', async ({ openApp }) => {
+  const app = await openApp(await signInSeededUser('staff'));
+  await app.openTab('Stock');
+  await app.waitForText('Pallet wrap');
+  await app.setOnline(false);
+  await app.press(/Pallet wrap/);
+  await app.press('Receive');
+  await app.fillField('Quantity', '20005009');
+  await app.press(/^Receive 20/);
+  await captureScreen(app, 'stock-movement-scanned-code');
+  await app.fillField('Quantity', '2');
+  await app.press('Receive 2 rolls');
+  await app.waitForText('Couldn’t load more. Retry');
+  await captureScreen(app, 'stock-item-partial');
+});
+
 test('stock menus', async ({ openApp }) => {
   const app = await openApp(await signInSeededUser('admin'));
   await app.openTab('Stock');

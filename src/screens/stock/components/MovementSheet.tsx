@@ -6,8 +6,10 @@ import { useSheet } from '../../../components/modals/useSheet';
 import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
 import { LIMITS } from '../../../state/api/generated/limits';
+import { useWorkspace } from '../../../state/hooks';
+import { selectStockItems } from '../../../state/workingSet/stockItems';
 import { parseDecimalInput } from '../../../utils/decimalInput';
-import { MAX_QUANTITY, QUANTITY_DECIMALS } from '../../../utils/stock';
+import { findItemByCode, MAX_QUANTITY, QUANTITY_DECIMALS } from '../../../utils/stock';
 import {
   useMovementForm,
   type MovementFormOptions,
@@ -15,6 +17,9 @@ import {
 } from '../hooks/useMovementForm';
 import { formatQuantity, MOVEMENT_LABELS } from '../stockLabels';
 import { QuantityStepper } from './QuantityStepper';
+
+/** EAN-8 is the shortest retail barcode. A shorter code, such as the SKU 100, is also a likely quantity. */
+const SCANNED_CODE_PATTERN = /^\d{8,}$/;
 
 interface MovementSheetProps extends MovementFormOptions {
   /** Shown above the quantity, to change `type`. */
@@ -30,6 +35,7 @@ export function MovementSheet({
   ...options
 }: MovementSheetProps): ReactElement {
   const { item, type } = options;
+  const { store } = useWorkspace();
   const sheet = useSheet(onClose);
   const { form, submit, conflictQuantity } = useMovementForm(options, movement => {
     onSaved?.(movement);
@@ -39,6 +45,11 @@ export function MovementSheet({
   const { action } = MOVEMENT_LABELS[type];
 
   const validators = {
+    // A hardware scanner types the next code into this field while the sheet is open.
+    scannedCode: (text: string) =>
+      !SCANNED_CODE_PATTERN.test(text) ||
+      !findItemByCode(selectStockItems(store.getState()), text) ||
+      'This is an item’s code. Enter a quantity',
     format: requireDecimal({
       maxDecimals: QUANTITY_DECIMALS,
       max: MAX_QUANTITY,

@@ -8,6 +8,7 @@ const LABEL = 'Search name or SKU';
 async function submitSearch(text) {
   const { staff } = createTestCompany();
   createTestItem(staff, { sku: 'PK-0048', barcode: '036000291452' });
+  createTestItem(staff, { name: 'Pallet wrap', sku: '100', barcode: '96385074' });
   await renderApp(staff, 'Stock');
   await fillField(LABEL, text);
   await applyChange(() =>
@@ -37,6 +38,24 @@ it.each(['anvil', 'PK-00'])('keeps %s as a search', async text => {
   await submitSearch(text);
 
   expect(screen.getByLabelText(LABEL)).toHaveDisplayValue(text);
+});
+
+it('rejects a second scan as the quantity', async () => {
+  await submitSearch('PK-0048');
+  await fillField('Quantity', '96385074');
+
+  await press(/^Receive \d/);
+
+  expect(screen.getByText('This is an item’s code. Enter a quantity')).toBeOnTheScreen();
+});
+
+it('accepts a quantity that equals a short SKU', async () => {
+  await submitSearch('PK-0048');
+  await fillField('Quantity', '100');
+
+  await press('Receive 100 rolls');
+
+  expect(screen.getByText('110 rolls')).toBeOnTheScreen();
 });
 
 it('applies the rules of the movement type that is selected in the sheet', async () => {
