@@ -9,18 +9,11 @@ interface PropertyRowProps {
   label: string;
   value: string;
   isUrgent?: boolean;
-  isSelectable?: boolean;
 }
 
-export function PropertyRow({
-  icon,
-  label,
-  value,
-  isUrgent,
-  isSelectable,
-}: PropertyRowProps): ReactElement {
+export function PropertyRow({ icon, label, value, isUrgent }: PropertyRowProps): ReactElement {
   return (
-    <WrappingRow align={icon ? 'center' : 'flex-start'} gap="sm" rowGap={0} accessible>
+    <WrappingRow gap="sm" rowGap={0} accessible>
       {icon && <Icon name={icon} size={18} color="textTertiary" />}
       <Text variant="label" weight="regular" color="textSecondary">
         {label}
@@ -30,7 +23,6 @@ export function PropertyRow({
         weight="semibold"
         color={isUrgent ? 'error' : 'text'}
         align={useIsLargeText() ? 'left' : 'right'}
-        selectable={isSelectable}
         style={useFlexibleStyle()}
       >
         {value}
