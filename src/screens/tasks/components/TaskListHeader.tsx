@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { HeaderTabs } from '../../../components/ui/HeaderTabs';
 import { SearchField } from '../../../components/ui/SearchField';
@@ -42,6 +42,7 @@ export function TaskListHeader({
   const { isLoaded } = useRecordSetState(taskSet);
   const searchField = useTabSearchField();
   const [isSearching, setIsSearching] = useState(false);
+  const summary = useMemo(() => summarizeTasks(openTasks, today), [openTasks, today]);
 
   function closeSearch() {
     setIsSearching(false);
@@ -52,7 +53,7 @@ export function TaskListHeader({
     <ScreenHeader
       variant="tab"
       title="Tasks"
-      subtitle={isLoaded ? summarizeTasks(openTasks, today) : undefined}
+      subtitle={isLoaded ? summary : undefined}
       actions={[
         isSearching
           ? { icon: 'close', label: 'Close search', onPress: closeSearch }
