@@ -13,3 +13,12 @@ test('search', async ({ openApp }) => {
   await app.fillField('Search everything', 'pa');
   await captureScreen(app, 'search-offline');
 });
+
+test('search while the server has not answered', async ({ openApp }) => {
+  const app = await openApp(await signInSeededUser('admin'));
+  await app.page.route(/\/search\?/, () => {});
+  await app.press('Search');
+  await app.fillField('Search everything', 'pallet wrap');
+  await app.waitForText('Pallet wrap');
+  await captureScreen(app, 'search-pending');
+});
